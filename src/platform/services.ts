@@ -64,10 +64,21 @@ export interface KeepAwake {
   deactivate(): void;
 }
 
-/** Each method opens the share sheet, and resolves also when the user dismisses it. */
+/** A temporary file that is written in chunks, then shared or discarded. */
+export interface ExportFile {
+  append(bytes: Uint8Array): Promise<void>;
+  share(): Promise<void>;
+  discard(): Promise<void>;
+}
+
+/**
+ * Each `share` method opens the share sheet, and resolves also when the user dismisses it.
+ * A `fileName` includes its extension; characters that file systems reserve are replaced.
+ */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   sharePdf(document: { fileName: string; html: string }): Promise<void>;
+  createFile(file: { fileName: string; mimeType: string }): Promise<ExportFile>;
 }
 
 /** What only a phone or a deployment can supply. An entry point passes it to `App`. */

@@ -1,0 +1,8 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+
+import type { KeepAwake } from './services';
+
+export const keepAwake: KeepAwake = {
+  activate: activateKeepAwake,
+  deactivate: deactivateKeepAwake,
+};
