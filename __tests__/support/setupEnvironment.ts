@@ -1,0 +1,3 @@
+import { exportEmulatorVariables } from '../../dev/backend/currentEnvironment';
+
+exportEmulatorVariables();

@@ -1,0 +1,3 @@
+import { runTeardowns } from '../../dev/teardown';
+
+afterAll(runTeardowns);

@@ -1,0 +1,29 @@
+import { defineConfig } from 'vite';
+import { type Environment, getPorts, HOST } from '../environments.ts';
+
+// Libraries ship their browser implementations as `.web.*` files.
+const BASE_EXTENSIONS = ['.mjs', '.js', '.tsx', '.ts', '.jsx', '.json'];
+const extensions = [...BASE_EXTENSIONS.map(extension => `.web${extension}`), ...BASE_EXTENSIONS];
+
+// `mode` names the environment whose emulators the preview connects to.
+export default defineConfig(({ command, mode }) => {
+  const define = { global: 'globalThis', __DEV__: JSON.stringify(command === 'serve') };
+  const address = { host: HOST, port: getPorts(mode as Environment).preview, strictPort: true };
+  return {
+    root: import.meta.dirname,
+    cacheDir: `../../node_modules/.cache/vite/${mode}`,
+    clearScreen: false,
+    define,
+    oxc: { jsx: { runtime: 'automatic' } },
+    resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+    optimizeDeps: {
+      // These have a module per icon or function, and each new import would rebundle the rest.
+      exclude: ['lucide-react-native', 'date-fns'],
+      rolldownOptions: { resolve: { extensions }, transform: { define } },
+    },
+    // A test must not be reloaded halfway by an edit to the source.
+    server: { ...address, hmr: mode === 'dev' },
+    preview: address,
+    build: { outDir: `../../build/preview/${mode}`, emptyOutDir: true, sourcemap: true },
+  };
+});

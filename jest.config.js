@@ -1,0 +1,51 @@
+const reactNativePreset = require('@react-native/jest-preset');
+
+/** Packages that are published as ES modules, JSX or Flow, by name prefix. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@sayem314',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(name, config) {
+  return {
+    displayName: name,
+    testMatch: [`<rootDir>/__tests__/${name}/**/*.test.{ts,tsx}`],
+    modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/.dev/'],
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    ...config,
+  };
+}
+
+const nodeConfig = {
+  testEnvironment: 'node',
+  transform: { '\\.(js|ts|tsx)$': 'babel-jest' },
+  setupFiles: ['<rootDir>/__tests__/support/setupEnvironment.ts'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupTeardown.ts'],
+};
+
+const reactNativeConfig = {
+  preset: '@react-native/jest-preset',
+  resolver: '<rootDir>/__tests__/support/resolver.js',
+  transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
+  setupFiles: [...nodeConfig.setupFiles, 'react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: [
+    ...nodeConfig.setupFilesAfterEnv,
+    '<rootDir>/__tests__/support/setupReactNative.ts',
+  ],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  // Most tests wait on the emulators, so even two cores keep two workers busy.
+  maxWorkers: 2,
+  projects: [
+    ...['domain', 'rules', 'functions', 'e2e'].map(name => createProject(name, nodeConfig)),
+    ...['client', 'acceptance'].map(name => createProject(name, reactNativeConfig)),
+  ],
+};
