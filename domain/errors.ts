@@ -45,8 +45,8 @@ export type ErrorCode =
 export class AppError extends Error {
   readonly code: ErrorCode;
 
-  constructor(code: ErrorCode, message: string = code, options?: ErrorOptions) {
-    super(message, options);
+  constructor(code: ErrorCode, message: string = code) {
+    super(message);
     this.name = 'AppError';
     this.code = code;
   }
