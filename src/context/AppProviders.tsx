@@ -1,0 +1,38 @@
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import type { Services } from '../platform/services';
+import { ConfirmProvider } from './ConfirmContext';
+import { LanguageProvider } from './LanguageContext';
+import { PreferencesProvider } from './PreferencesContext';
+import { ServicesContext } from './ServicesContext';
+import { ThemeProvider } from './ThemeProvider';
+import { ToastProvider } from './ToastContext';
+
+/** The nesting sets the stacking order: screens, then sheets, the confirm dialog and the toast. */
+export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <PreferencesProvider>
+            <LanguageProvider>
+              <ThemeProvider>
+                <ToastProvider>
+                  <ConfirmProvider>
+                    <ErrorBoundary>
+                      <Portal.Host>{children}</Portal.Host>
+                    </ErrorBoundary>
+                  </ConfirmProvider>
+                </ToastProvider>
+              </ThemeProvider>
+            </LanguageProvider>
+          </PreferencesProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,46 @@
+export const common = {
+  appName: 'Cupmark',
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  create: 'Create',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  save: 'Save',
+  retry: 'Try again',
+  loading: 'Loading',
+  moreActions: 'More actions',
+  needsConnection: 'Needs connection',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  today: 'Today',
+  gramUnit: 'g',
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  fallback: {
+    unavailable: {
+      title: 'No connection',
+      message: 'This is not saved on your phone yet. It will load when you are back online.',
+    },
+    denied: {
+      title: 'No access',
+      message: 'This was deleted or is not shared with you. Ask a chief or the owner.',
+    },
+    error: {
+      title: 'Could not load',
+      message: 'Something went wrong while loading. Try again.',
+    },
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Everything you saved is still there.',
+    action: 'Back to start',
+  },
+};

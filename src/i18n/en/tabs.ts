@@ -1,0 +1,6 @@
+export const tabs = {
+  cuppings: 'Cuppings',
+  beans: 'Beans',
+  team: 'Team',
+  settings: 'Settings',
+};

@@ -1,0 +1,18 @@
+export const validation = {
+  required: 'Fill in this field',
+  tooShort: 'Use at least {{min}} characters',
+  tooLong: 'Use at most {{max}} characters',
+  outOfRange: 'Enter a number from {{min}} to {{max}}',
+  notNumber: 'Enter a number',
+  notInteger: 'Enter a whole number, without a comma or point',
+  invalidEmail: 'Enter an e-mail like name@example.com',
+  invalidDate: 'Choose a date',
+  futureDate: 'The date cannot be in the future',
+  exceedsWeight: 'Cannot be more than the pack weight',
+  packCodeTaken: 'This bean already has a pack with this ID',
+  invalidInviteCode: 'Enter the 8-character code or paste the invite link',
+  missingRequiredAttributes: 'Aroma, acidity and body are always included',
+  noSamples: 'Add at least one pack',
+  tooManySamples: 'A cupping can have up to {{max}} samples',
+  tooManyParticipants: 'A cupping can have up to {{max}} cuppers',
+};

@@ -1,0 +1,72 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
+import { getNames, registerLocale } from 'i18n-iso-countries';
+
+import { LANGUAGES, type Language } from './languages';
+
+export interface Country {
+  code: string;
+  name: string;
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;
+
+const MISSING_SCORE = '–';
+
+/** `toFixed` first removes the binary error that puts a value such as 80.025 below the half. */
+function roundToHundredths(value: number): number {
+  return Math.round(Number((Math.abs(value) * 100).toFixed(6))) / 100;
+}
+
+/** Every date parameter is a calendar date, `YYYY-MM-DD`. */
+export function createFormatters(language: Language) {
+  const { resources, dateLocale, countries } = LANGUAGES[language];
+  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
+  const decimalSeparator = numberFormat.format(0.5).charAt(1);
+  const dateOptions = { locale: dateLocale };
+  registerLocale(countries);
+  const countryNames = getNames(language);
+  let sortedCountries: Country[] | undefined;
+
+  function formatMagnitude(value: number): string {
+    return roundToHundredths(value).toFixed(2).replace('.', decimalSeparator);
+  }
+
+  function formatShortDate(calendarDate: string): string {
+    const date = parseISO(calendarDate);
+    return format(date, isThisYear(date) ? 'd MMM' : 'd MMM y', dateOptions);
+  }
+
+  return {
+    language,
+    /** Two decimals, rounded half up; a dash when there is no score. */
+    formatScore: (score: number | null | undefined) =>
+      typeof score === 'number' ? formatMagnitude(score) : MISSING_SCORE,
+    formatSignedScore(difference: number): string {
+      const sign = difference < 0 ? '−' : '+';
+      return (roundToHundredths(difference) === 0 ? '' : sign) + formatMagnitude(difference);
+    },
+    formatNumber: (value: number) => numberFormat.format(value),
+    /** Omits digit grouping, which a number field would refuse. */
+    formatInputNumber: (value: number) => String(value).replace('.', decimalSeparator),
+    formatGrams: (grams: number) =>
+      `${numberFormat.format(grams)}\u00A0${resources.common.gramUnit}`,
+    formatShortDate,
+    formatLongDate: (calendarDate: string) =>
+      format(parseISO(calendarDate), 'd MMMM y', dateOptions),
+    formatRelativeDate: (calendarDate: string) =>
+      isToday(parseISO(calendarDate)) ? resources.common.today : formatShortDate(calendarDate),
+    getCountryName: (countryCode: string) => countryNames[countryCode] ?? countryCode,
+    listCountries(): Country[] {
+      if (!sortedCountries) {
+        const collator = new Intl.Collator(language);
+        sortedCountries = Object.entries(countryNames)
+          .map(([code, name]) => ({ code, name }))
+          .sort((first, second) => collator.compare(first.name, second.name));
+      }
+      return sortedCountries;
+    },
+  };
+}

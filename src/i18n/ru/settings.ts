@@ -1,0 +1,3 @@
+import type { RussianSection } from '../translation';
+
+export const settings: RussianSection<'settings'> = {};
