@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
 import '@shopify/flash-list/jestSetup';
 
 jest.mock('react-native-safe-area-context', () => {
@@ -7,3 +8,11 @@ jest.mock('react-native-safe-area-context', () => {
 
 // `findBy*` and `waitFor` wait for the emulators, where a function's first call starts a process.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Firestore logs an error for each connection that a test cuts.
+setLogLevel('silent');
+
+// Snapshots arrive from the emulators at any time, so updates outside `act` are expected.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

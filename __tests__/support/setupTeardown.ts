@@ -1,3 +1,5 @@
+import { closePhones } from '../../dev/openPhones';
 import { runTeardowns } from '../../dev/teardown';
 
+afterEach(closePhones);
 afterAll(runTeardowns);

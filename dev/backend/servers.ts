@@ -112,7 +112,7 @@ export function startMetro(): Promise<void> {
  */
 export async function startEnvironment(environment: Environment): Promise<void> {
   requireExecutable('firebase', 'Install the Firebase CLI: npm install -g firebase-tools');
-  requireExecutable('java', 'Install Java 21 or later, which the Firestore emulator needs.');
+  requireExecutable('java', 'Install a Java runtime, which the Firestore emulator needs.');
   await requireFreePorts(getPorts(environment));
   console.log('Starting the emulators, the inbox and the preview...');
   await Promise.all([

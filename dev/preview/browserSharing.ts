@@ -1,8 +1,8 @@
 import type { Sharing } from '../../src/platform/services';
 
-function downloadFile(fileName: string, content: string, mimeType: string) {
+function downloadFile(fileName: string, chunks: BlobPart[], mimeType: string) {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);
@@ -20,6 +20,14 @@ function printHtml(html: string) {
 }
 
 export const browserSharing: Sharing = {
-  shareText: async text => downloadFile('cupmark.txt', text, 'text/plain'),
+  shareText: async text => downloadFile('cupmark.txt', [text], 'text/plain'),
   sharePdf: async ({ html }) => printHtml(html),
+  async createFile({ fileName, mimeType }) {
+    const chunks: BlobPart[] = [];
+    return {
+      append: async bytes => void chunks.push(bytes.slice()),
+      share: async () => downloadFile(fileName, chunks, mimeType),
+      discard: async () => void chunks.splice(0),
+    };
+  },
 };

@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import { createStore } from 'zustand/vanilla';
+import { getCurrentPorts } from '../../dev/backend/currentEnvironment';
+import { createNetworkControls, startNetworkProxy } from '../../dev/backend/networkProxy';
+import { connectEmulators, EMULATOR_OPTIONS } from '../../dev/emulatorConnection';
+import type { Credentials } from '../../dev/fixtures/accounts';
+import { registerPhone } from '../../dev/openPhones';
+import { createFirebaseServices } from '../../src/platform/firebaseServices';
+import type { Services } from '../../src/platform/services';
+import { closeFirebase } from './firebaseClient';
+import { createMemoryDatabase } from './memoryStorage';
+
+import {
+  createEmitter,
+  createRecordingServices,
+  DATE_PICKER_TEST_ID,
+  TestDatePicker,
+} from './standIns';
+
+export interface TestPhoneOptions {
+  /** Signs this account in before the first launch. */
+  user?: Credentials;
+  languageCode?: string;
+  /** The link that the first launch opens. */
+  initialUrl?: string;
+}
+
+/** Returns a phone with its own storage, Firebase app and network. It closes after the test. */
+export async function createTestPhone({ user, languageCode, initialUrl }: TestPhoneOptions = {}) {
+  const id = randomUUID();
+  const proxy = await startNetworkProxy(getCurrentPorts());
+  const databases = {
+    auth: createMemoryDatabase(),
+    settings: createMemoryDatabase(),
+    cache: createMemoryDatabase(),
+    outbox: createMemoryDatabase(),
+  };
+  const recording = createRecordingServices();
+  const connectionChanges = createEmitter<boolean>();
+  const foregroundChanges = createEmitter<boolean>();
+  const openedLinks = createEmitter<string>();
+  /** `services` is null while the app's process is not running. */
+  const processStore = createStore(() => ({ services: null as Services | null }));
+  let processController = new AbortController();
+  let isConnected = true;
+
+  function createServices(launchUrl?: string): Services {
+    processController = new AbortController();
+    const { signal } = processController;
+    const firebase = createFirebaseServices({
+      configuration: EMULATOR_OPTIONS,
+      authStorage: databases.auth.open(),
+      appName: id,
+    });
+    return {
+      ...recording.services,
+      firebase: connectEmulators(firebase, proxy.ports),
+      storage: {
+        settings: databases.settings.open(signal),
+        cache: databases.cache.open(signal),
+        outbox: databases.outbox.open(signal),
+      },
+      network: {
+        subscribe(listener) {
+          listener(isConnected);
+          return connectionChanges.subscribe(listener);
+        },
+      },
+      appState: foregroundChanges,
+      links: { getInitialUrl: async () => launchUrl ?? null, subscribe: openedLinks.subscribe },
+      DatePicker: TestDatePicker,
+      deviceLanguageCode: languageCode ?? 'en',
+    };
+  }
+
+  const phone = {
+    id,
+    databases,
+    processStore,
+    recorded: recording.recorded,
+    network: createNetworkControls(proxy, async nextIsConnected => {
+      if (nextIsConnected === isConnected) return;
+      isConnected = nextIsConnected;
+      act(() => connectionChanges.emit(isConnected));
+    }),
+    get services() {
+      return processStore.getState().services;
+    },
+    /** Queries limited to this phone's app. */
+    get screen() {
+      return within(screen.getByTestId(id));
+    },
+    setForeground: (isForeground: boolean) => act(() => foregroundChanges.emit(isForeground)),
+    openLink: (url: string) => act(() => openedLinks.emit(url)),
+    pickDate: (date: Date) =>
+      fireEvent(phone.screen.getByTestId(DATE_PICKER_TEST_ID), 'confirm', date),
+    launch: (launchUrl?: string) =>
+      act(() => processStore.setState({ services: createServices(launchUrl) })),
+    /** Ends the process without warning: only what is already in storage remains. */
+    async kill() {
+      const { services } = phone;
+      if (!services) return;
+      processController.abort();
+      proxy.closeConnections();
+      act(() => processStore.setState({ services: null }));
+      await closeFirebase(services.firebase);
+    },
+    async restart() {
+      await phone.kill();
+      phone.launch();
+    },
+    async close() {
+      proxy.close();
+      await phone.kill();
+    },
+  };
+
+  registerPhone(phone);
+  phone.launch(initialUrl);
+  if (user) {
+    await signInWithEmailAndPassword(phone.services.firebase.auth, user.email, user.password);
+  }
+  return phone;
+}
+
+export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;

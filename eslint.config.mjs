@@ -1,0 +1,57 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const BARREL_IMPORTS = [
+  { name: 'zod', message: "Import 'zod/mini'." },
+  { name: 'date-fns', message: "Import 'date-fns/<function>'." },
+  { name: 'date-fns/locale', message: "Import 'date-fns/locale/<code>'." },
+  { name: 'lucide-react-native', message: "Import 'lucide-react-native/icons/<name>'." },
+  { name: 'lucide-react-native/icons', message: "Import 'lucide-react-native/icons/<name>'." },
+].map(restriction => ({ ...restriction, allowTypeImports: true }));
+
+/** Forbids the barrels, and imports from `directories`, dev/ and __tests__/, in `files`. */
+function restrictImports(files, directories, extraPatterns = []) {
+  const directoryNames = [...directories, 'dev', '__tests__'];
+  const directionPattern = {
+    regex: `^(\\.\\.?/)+(src/)?(${directoryNames.join('|')})(/|$)`,
+    message:
+      'Imports run one way: screens → components and hooks → data → domain; functions → domain. Nothing shipped imports dev/.',
+  };
+  const options = { paths: BARREL_IMPORTS, patterns: [directionPattern, ...extraPatterns] };
+  return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', options] } };
+}
+
+export default defineConfig(
+  globalIgnores(['android/', 'ios/', 'build/', '.dev/', 'coverage/', 'functions/lib/']),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  reactHooks.configs.flat.recommended,
+  {
+    languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
+    rules: {
+      eqeqeq: 'error',
+      'max-lines': ['error', 300],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['*.config.js', '__tests__/**/*.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['__tests__/**'], languageOptions: { globals: globals.jest } },
+  restrictImports(['index.js', 'App.tsx', 'src/**'], ['functions']),
+  restrictImports(['src/components/**', 'src/hooks/**'], ['functions', 'screens']),
+  restrictImports(
+    ['src/data/**', 'src/platform/**'],
+    ['functions', 'screens', 'components', 'hooks', 'navigation'],
+  ),
+  restrictImports(['functions/**'], ['\\.\\./src']),
+  restrictImports(
+    ['domain/**'],
+    ['src', 'functions'],
+    [{ regex: '^@?(react|firebase)', message: 'domain/ imports neither React nor Firebase.' }],
+  ),
+);
