@@ -1,0 +1,52 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { resolveProjectPath } from '../backend/paths';
+import { isPortListening } from '../backend/prerequisites';
+import { runCommand } from '../backend/processes';
+import { startEnvironment } from '../backend/servers';
+import { findChromium } from '../chromium/browser';
+import { getPorts } from '../environments';
+import { runScenario, VARIANTS } from '../screenshots/runScenario';
+import type { Scenario } from '../screenshots/scenario';
+import { runTeardowns } from '../teardown';
+
+const SCENARIO_DIRECTORY = resolveProjectPath('dev/screenshots/scenarios');
+
+/** `selector` is `<file>` or `<file>:<export>`. */
+async function loadScenarios(selector: string) {
+  const [fileName = '', exportName] = selector.split(':');
+  const exports: Record<string, unknown> = await import(
+    path.join(SCENARIO_DIRECTORY, `${fileName}.ts`)
+  );
+  const scenarios = Object.entries(exports)
+    .filter(([name, value]) => typeof value === 'function' && (exportName ?? name) === name)
+    .map(([name, scenario]) => ({ fileName, name, scenario: scenario as Scenario }));
+  if (scenarios.length === 0) throw new Error(`No scenario matches "${selector}".`);
+  return scenarios;
+}
+
+function getSelectors() {
+  const args = process.argv.slice(2);
+  if (args.length > 0) return args;
+  return readdirSync(SCENARIO_DIRECTORY).map(fileName => path.basename(fileName, '.ts'));
+}
+
+runCommand(async () => {
+  findChromium();
+  const scenarios = (await Promise.all(getSelectors().map(loadScenarios))).flat();
+  if (!(await isPortListening(getPorts('test-backend').firestore))) {
+    await startEnvironment('test-backend');
+  }
+
+  const failures: string[] = [];
+  for (const { fileName, name, scenario } of scenarios) {
+    for (const variant of VARIANTS) {
+      await runScenario(fileName, scenario, variant).catch(error => {
+        console.error(error);
+        failures.push(`${fileName}:${name} (${variant.language})`);
+      });
+    }
+  }
+  await runTeardowns();
+  if (failures.length > 0) throw new Error(`Failed scenarios: ${failures.join(', ')}`);
+});

@@ -1,0 +1,49 @@
+import type { ParseKeys } from 'i18next';
+import { createI18n } from '../../src/i18n/createI18n';
+import { resolveProjectPath } from '../backend/paths';
+import { signIn } from '../chromium/actions';
+import { openBrowserPhone } from '../chromium/browserPhone';
+import type { Scenario } from './scenario';
+
+export const VARIANTS = [
+  { theme: 'light', language: 'en', width: 390, height: 844 },
+  { theme: 'dark', language: 'ru', width: 320, height: 640 },
+] as const;
+
+/** React Native's animations run in JavaScript, where Playwright cannot wait for them. */
+const ANIMATION_DURATION_MS = 500;
+
+/** Rejects if `scenario` throws or the app logs an error. A failure is captured as `failed`. */
+export async function runScenario(
+  fileName: string,
+  scenario: Scenario,
+  variant: (typeof VARIANTS)[number],
+): Promise<void> {
+  const phone = await openBrowserPhone(variant);
+  const { page, consoleErrors } = phone;
+  const t = createI18n(variant.language).getFixedT(variant.language);
+  const signInLabels = {
+    email: t('auth.email' as ParseKeys),
+    password: t('auth.password' as ParseKeys),
+    submit: t('auth.signIn' as ParseKeys),
+  };
+
+  async function capture(name: string) {
+    const relativePath = `build/screenshots/${fileName}-${name}-${variant.theme}-${variant.language}.png`;
+    await page.mouse.move(0, 0);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({ path: resolveProjectPath(relativePath) });
+    console.log(relativePath);
+  }
+
+  try {
+    await scenario({ page, phone, t, capture, signIn: user => signIn(page, user, signInLabels) });
+  } catch (error) {
+    await capture(`${scenario.name}-failed`);
+    throw error;
+  } finally {
+    for (const message of consoleErrors) console.error(`Console error: ${message}`);
+    await phone.close();
+  }
+  if (consoleErrors.length > 0) throw new Error(`The app logged ${consoleErrors.length} errors.`);
+}
