@@ -8,14 +8,14 @@ import { generatePDF } from 'react-native-html-to-pdf';
 
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 jest.mock('react-native-file-access', () => {
-  const { appendFile, rename, unlink, writeFile } = require('node:fs/promises');
+  const { appendFile, rename, unlink, writeFile } = jest.requireActual('node:fs/promises');
   return { Dirs: {}, FileSystem: { appendFile, mv: rename, unlink, writeFile } };
 });
 
 // Only the native half of react-native-share is mocked, and it must exist before the import.
 const openNativeShareSheet = jest.fn();
 NativeModules.RNShare = { getConstants: () => ({}), open: openNativeShareSheet };
-const { sharing } = require('../../../src/platform/sharing');
+const { sharing } = jest.requireActual('../../../src/platform/sharing');
 
 const CSV_FILE = { fileName: 'scores.csv', mimeType: 'text/csv' };
 
