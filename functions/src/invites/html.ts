@@ -1,0 +1,17 @@
+import escapeHtml from 'escape-html';
+
+export interface Markup {
+  markup: string;
+}
+
+type TemplateValue = string | Markup | Markup[];
+
+function serializeValue(value: TemplateValue): string {
+  if (Array.isArray(value)) return value.map(serializeValue).join('');
+  return typeof value === 'string' ? escapeHtml(value) : value.markup;
+}
+
+/** A template tag that escapes every interpolated string. */
+export function html(strings: TemplateStringsArray, ...values: TemplateValue[]): Markup {
+  return { markup: String.raw({ raw: strings }, ...values.map(serializeValue)) };
+}
