@@ -1,0 +1,45 @@
+import { httpsCallable } from 'firebase/functions';
+
+import type { CallableName, CallableRequests, CallableResult } from '../../domain/callables';
+import { AppError } from '../../domain/errors';
+import type { FirebaseServices } from '../platform/services';
+import { refreshSignIn } from './account';
+import type { Connection } from './connection';
+import { toAppError } from './firebaseErrors';
+import { REQUEST_TIMEOUT_MS, withTimeout } from './timeout';
+
+/** Rejects with an `AppError`. */
+export type CallFunction = <Name extends CallableName>(
+  name: Name,
+  request: CallableRequests[Name],
+) => Promise<CallableResult<Name>>;
+
+export function createFunctionCaller(
+  firebase: FirebaseServices,
+  connection: Connection,
+): CallFunction {
+  return async <Name extends CallableName>(name: Name, request: CallableRequests[Name]) => {
+    if (!connection.state.getState().isNetworkConnected) {
+      throw new AppError('unreachable', `${name} was called without a network`);
+    }
+    const callable = httpsCallable<CallableRequests[Name], CallableResult<Name>>(
+      firebase.functions,
+      name,
+      {
+        timeout: REQUEST_TIMEOUT_MS,
+      },
+    );
+    try {
+      // The SDK's own timeout starts only after it has an ID token.
+      return (await withTimeout(callable(request))).data;
+    } catch (cause) {
+      const error = toAppError(cause);
+      if (error.code === 'unauthenticated') {
+        void refreshSignIn(firebase.auth);
+      } else if (error.code === 'timeout' || error.code === 'unreachable') {
+        connection.reconnect();
+      }
+      throw error;
+    }
+  };
+}

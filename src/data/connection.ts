@@ -1,0 +1,89 @@
+import { disableNetwork, doc, enableNetwork, onSnapshot, type Firestore } from 'firebase/firestore';
+import { createStore } from 'zustand/vanilla';
+
+import type { NetworkMonitor, Unsubscribe } from '../platform/services';
+import { REQUEST_TIMEOUT_MS } from './timeout';
+
+const MIN_RECONNECT_INTERVAL_MS = 5000;
+
+export interface ConnectionState {
+  /** What the phone reports. A connected network may still pass no traffic. */
+  isNetworkConnected: boolean;
+  /** True until shown otherwise, so that a launch does not begin with an offline notice. */
+  isServerReachable: boolean;
+}
+
+export function isOnline(state: ConnectionState): boolean {
+  return state.isNetworkConnected && state.isServerReachable;
+}
+
+/** Tracks whether Firestore answers, by the metadata of a listener on the user's member document. */
+export class Connection {
+  readonly state = createStore<ConnectionState>(() => ({
+    isNetworkConnected: true,
+    isServerReachable: true,
+  }));
+
+  private readonly firestore: Firestore;
+  private readonly network: NetworkMonitor;
+  private readonly userId: string;
+  private subscriptions: Unsubscribe[] = [];
+  private lastReconnectAt = 0;
+
+  constructor(firestore: Firestore, network: NetworkMonitor, userId: string) {
+    this.firestore = firestore;
+    this.network = network;
+    this.userId = userId;
+  }
+
+  get isOnline(): boolean {
+    return isOnline(this.state.getState());
+  }
+
+  start(): void {
+    void enableNetwork(this.firestore);
+    // The SDK reports nothing while Auth waits for a stalled network at launch.
+    const timer = setTimeout(
+      () => this.state.setState({ isServerReachable: false }),
+      REQUEST_TIMEOUT_MS,
+    );
+    this.subscriptions = [
+      () => clearTimeout(timer),
+      this.network.subscribe(isConnected => this.handleNetworkChange(isConnected)),
+      onSnapshot(
+        doc(this.firestore, 'members', this.userId),
+        { includeMetadataChanges: true },
+        ({ metadata }) => {
+          clearTimeout(timer);
+          this.state.setState({ isServerReachable: !metadata.fromCache });
+        },
+        // Only an ended sign-in is denied here, and that stops this connection.
+        () => clearTimeout(timer),
+      ),
+    ];
+  }
+
+  stop(): void {
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.subscriptions = [];
+  }
+
+  /** Reopens the SDK's streams, which detects a stalled network and skips the SDK's own backoff. */
+  reconnect(): void {
+    const isRecent = Math.abs(Date.now() - this.lastReconnectAt) < MIN_RECONNECT_INTERVAL_MS;
+    if (this.subscriptions.length > 0 && this.state.getState().isNetworkConnected && !isRecent) {
+      this.lastReconnectAt = Date.now();
+      void disableNetwork(this.firestore);
+      void enableNetwork(this.firestore);
+    }
+  }
+
+  private handleNetworkChange(isNetworkConnected: boolean): void {
+    if (isNetworkConnected && this.state.getState().isNetworkConnected) {
+      return;
+    }
+    this.lastReconnectAt = Date.now();
+    void (isNetworkConnected ? enableNetwork : disableNetwork)(this.firestore);
+    this.state.setState({ isNetworkConnected });
+  }
+}

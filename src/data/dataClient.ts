@@ -1,0 +1,94 @@
+import type { Services, Unsubscribe } from '../platform/services';
+import { startAccessPurge } from './accessPurge';
+import { refreshSignIn } from './account';
+import { createFunctionCaller, type CallFunction } from './callables';
+import { Connection, isOnline } from './connection';
+import { Outbox } from './outbox/outbox';
+import { OutboxSender } from './outbox/outboxSender';
+import { OutboxStorage } from './outbox/outboxStorage';
+import { startReopenRetry } from './outbox/reopenRetry';
+import { ServerClock } from './serverClock';
+import { DocumentCache } from './store/documentCache';
+import { QueryStore } from './store/queryStore';
+
+/** One signed-in user's path to the backend: reads, writes and callables. */
+export interface DataClient {
+  userId: string;
+  connection: Connection;
+  cache: DocumentCache;
+  queries: QueryStore;
+  outbox: Outbox;
+  sender: OutboxSender;
+  clock: ServerClock;
+  callFunction: CallFunction;
+  /** Reconnects, resends and resubscribes now instead of after a backoff. */
+  retry(): void;
+  /** Starts listening and sending. It can be called again after the returned function stops it. */
+  start(): Unsubscribe;
+}
+
+type DataServices = Pick<Services, 'firebase' | 'storage' | 'network' | 'appState'>;
+
+export function createDataClient(
+  { firebase, storage, network, appState }: DataServices,
+  userId: string,
+): DataClient {
+  const connection = new Connection(firebase.firestore, network, userId);
+  const callFunction = createFunctionCaller(firebase, connection);
+  const clock = new ServerClock(storage.settings, callFunction);
+  const cache = new DocumentCache(storage.cache, userId);
+  const outbox = new Outbox(new OutboxStorage(storage.outbox, userId));
+  const queries = new QueryStore({ firebase, userId, cache, outbox, connection });
+  const sender = new OutboxSender({
+    firebase,
+    userId,
+    outbox,
+    cache,
+    connection,
+    // A query under a session is denied until the server has that session.
+    onCreated: () => queries.retryFailedQueries(),
+  });
+
+  function retry(): void {
+    if (!connection.isOnline) {
+      connection.reconnect();
+    }
+    sender.replay();
+    queries.retryFailedQueries();
+  }
+
+  function handleAppStateChange(isForeground: boolean): void {
+    if (isForeground) {
+      retry();
+      void refreshSignIn(firebase.auth);
+      void clock.measureOffset();
+    } else {
+      void cache.persist();
+    }
+  }
+
+  function start(): Unsubscribe {
+    const components = [cache, connection, queries, sender];
+    components.forEach(component => component.start());
+    void clock.restoreOffset().then(() => clock.measureOffset());
+    const subscriptions = [
+      startAccessPurge(cache, queries, userId),
+      startReopenRetry(outbox, queries),
+      appState.subscribe(handleAppStateChange),
+      connection.state.subscribe((state, previous) => {
+        if (state.isNetworkConnected && !previous.isNetworkConnected) {
+          sender.replay();
+          void clock.measureOffset();
+        } else if (isOnline(state) && !isOnline(previous)) {
+          sender.replay();
+        }
+      }),
+    ];
+    return () => {
+      components.forEach(component => component.stop());
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    };
+  }
+
+  return { userId, connection, cache, queries, outbox, sender, clock, callFunction, retry, start };
+}

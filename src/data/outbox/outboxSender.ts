@@ -1,0 +1,214 @@
+import { createStore } from 'zustand/vanilla';
+
+import { AppError, type ErrorCode } from '../../../domain/errors';
+import type { FirebaseServices } from '../../platform/services';
+import { refreshSignIn } from '../account';
+import { getBackoffDelayMs } from '../backoff';
+import type { Connection } from '../connection';
+import { toAppError } from '../firebaseErrors';
+import type { DocumentCache } from '../store/documentCache';
+import { withTimeout } from '../timeout';
+import {
+  getMutationPath,
+  getPrerequisitePaths,
+  type DocumentWrite,
+  type Mutation,
+} from './mutations';
+import type { Outbox } from './outbox';
+import type { OutboxEntry } from './outboxStorage';
+import { applyWrite } from './pendingWrites';
+import { sendMutation } from './sendMutation';
+
+const MAX_CONCURRENT_SEND_COUNT = 8;
+
+/** Failures that say nothing about the mutation, which is sent again after a backoff. */
+const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = [
+  'unreachable',
+  'timeout',
+  'unauthenticated',
+  'too-many-requests',
+  'unknown',
+];
+
+interface OutboxSenderOptions {
+  firebase: FirebaseServices;
+  userId: string;
+  outbox: Outbox;
+  cache: DocumentCache;
+  connection: Connection;
+  /** Called after the server accepts a mutation that created a document. */
+  onCreated(): void;
+}
+
+/** Sends the outbox in order, each entry after its prerequisites, and backs off on failure. */
+export class OutboxSender {
+  readonly state = createStore(() => ({ isStarted: false, isBackingOff: false }));
+
+  private readonly options: OutboxSenderOptions;
+  private readonly sendingPaths = new Set<string>();
+  private backoffTimer?: ReturnType<typeof setTimeout>;
+  private failureCount = 0;
+
+  constructor(options: OutboxSenderOptions) {
+    this.options = options;
+    options.outbox.state.subscribe(() => this.sendReadyEntries());
+  }
+
+  start(): void {
+    this.state.setState({ isStarted: true });
+    this.replay();
+  }
+
+  stop(): void {
+    clearTimeout(this.backoffTimer);
+    this.state.setState({ isStarted: false, isBackingOff: false });
+  }
+
+  /** Ends any backoff and sends now. */
+  replay(): void {
+    this.failureCount = 0;
+    this.endBackoff();
+  }
+
+  /**
+   * Saves a form. Online, it waits for the server, and on a refusal undoes the write and rejects, so
+   * that the form stays open. Otherwise it resolves with the write queued.
+   */
+  async submit(mutation: Mutation): Promise<void> {
+    const { outbox } = this.options;
+    const path = getMutationPath(mutation);
+    await outbox.loaded;
+    const previous = outbox.entries.get(path);
+    try {
+      await outbox.enqueue(mutation);
+      const [remaining] = await this.flush(other => getMutationPath(other) === path);
+      if (remaining?.refusal) {
+        throw new AppError(remaining.refusal, `The server refused ${path}`);
+      }
+    } catch (error) {
+      await (previous ? outbox.putEntry(previous) : outbox.removeEntry(path));
+      throw error;
+    }
+  }
+
+  /** Waits until no entry that `isIncluded` accepts can progress, and returns those that remain. */
+  flush(isIncluded: (mutation: Mutation) => boolean): Promise<OutboxEntry[]> {
+    const { outbox, connection } = this.options;
+    if (connection.isOnline) {
+      this.replay();
+    }
+    return new Promise(resolve => {
+      const resolveWhenIdle = () => {
+        const { isStarted, isBackingOff } = this.state.getState();
+        const remaining = [...outbox.entries.values()].filter(entry => isIncluded(entry.mutation));
+        const canSend = isStarted && !isBackingOff && connection.isOnline;
+        if (!canSend || remaining.every(entry => outbox.getRefusal(entry) !== null)) {
+          subscriptions.forEach(unsubscribe => unsubscribe());
+          resolve(remaining);
+        }
+      };
+      const subscriptions = [outbox, connection, this].map(({ state }) =>
+        state.subscribe(resolveWhenIdle),
+      );
+      resolveWhenIdle();
+    });
+  }
+
+  private sendReadyEntries(): void {
+    const { outbox, connection } = this.options;
+    const { isStarted, isBackingOff } = this.state.getState();
+    if (!isStarted || isBackingOff || !connection.state.getState().isNetworkConnected) {
+      return;
+    }
+    for (const [path, entry] of outbox.entries) {
+      if (this.sendingPaths.size >= MAX_CONCURRENT_SEND_COUNT) {
+        return;
+      }
+      const isReady =
+        entry.refusal === null &&
+        !this.sendingPaths.has(path) &&
+        !getPrerequisitePaths(entry.mutation).some(prerequisite =>
+          outbox.entries.has(prerequisite),
+        );
+      if (isReady) {
+        this.sendingPaths.add(path);
+        void this.sendEntry(path, entry.mutation).finally(() => {
+          this.sendingPaths.delete(path);
+          this.sendReadyEntries();
+        });
+      }
+    }
+  }
+
+  private async sendEntry(path: string, mutation: Mutation): Promise<void> {
+    const { outbox, cache, connection, onCreated } = this.options;
+    // An entry that was edited while it was being sent stays, and is sent again.
+    const isCurrent = () =>
+      this.state.getState().isStarted && outbox.entries.get(path)?.mutation === mutation;
+    try {
+      await this.cacheWrites(await withTimeout(this.sendAsUser(mutation)));
+      this.failureCount = 0;
+      if (isCurrent()) {
+        // The entry stays on disk until the cache holds its result.
+        void outbox.removeEntry(path, cache.persist());
+      }
+      if ('isNew' in mutation && mutation.isNew) {
+        onCreated();
+      }
+      if (!connection.isOnline) {
+        connection.reconnect();
+      }
+    } catch (error) {
+      const { code } = toAppError(error);
+      if (TRANSIENT_ERROR_CODES.includes(code) || !this.isSignedIn()) {
+        this.handleTransientFailure(code);
+      } else if (isCurrent()) {
+        // Progress is derived from the scores, so a refused one holds nothing to recover.
+        void (mutation.collection === 'participants'
+          ? outbox.removeEntry(path)
+          : outbox.setRefusal(path, code));
+      }
+    }
+  }
+
+  private isSignedIn(): boolean {
+    return this.options.firebase.auth.currentUser?.uid === this.options.userId;
+  }
+
+  private async sendAsUser(mutation: Mutation): Promise<DocumentWrite[]> {
+    const { firebase, userId } = this.options;
+    await firebase.auth.authStateReady();
+    if (!this.isSignedIn()) {
+      throw new AppError('unauthenticated', `User ${userId} is not signed in`);
+    }
+    return sendMutation(firebase.firestore, userId, mutation);
+  }
+
+  private async cacheWrites(writes: DocumentWrite[]): Promise<void> {
+    for (const { collection, document } of writes) {
+      const cache = await this.options.cache.loadCollection(collection);
+      const merged = applyWrite(cache.documents.get(document.id), document);
+      cache.putDocuments(merged ? [merged] : []);
+    }
+  }
+
+  private handleTransientFailure(code: ErrorCode): void {
+    const { isStarted, isBackingOff } = this.state.getState();
+    if (!isStarted || isBackingOff) {
+      return;
+    }
+    this.backoffTimer = setTimeout(() => this.endBackoff(), getBackoffDelayMs(++this.failureCount));
+    this.state.setState({ isBackingOff: true });
+    if (code === 'unauthenticated') {
+      void refreshSignIn(this.options.firebase.auth);
+    } else if (code === 'timeout' || code === 'unreachable') {
+      this.options.connection.reconnect();
+    }
+  }
+
+  private endBackoff(): void {
+    clearTimeout(this.backoffTimer);
+    this.state.setState({ isBackingOff: false });
+    this.sendReadyEntries();
+  }
+}

@@ -1,0 +1,142 @@
+import type { FirestoreError } from 'firebase/firestore';
+
+import type { AnyDocument } from '../../../domain/documents';
+import type { FirebaseServices, Unsubscribe } from '../../platform/services';
+import { getBackoffDelayMs } from '../backoff';
+import { REQUEST_TIMEOUT_MS } from '../timeout';
+import type { CollectionCache } from './collectionCache';
+import { compareDocuments, matchesQuery } from './localQuery';
+import type { QuerySpec } from './querySpec';
+import { listenToServer, type ServerSnapshot } from './snapshotSource';
+
+export type ListenerState = 'connecting' | 'live' | 'timedOut' | 'denied' | 'failed';
+
+interface ServerListenerOptions {
+  firebase: FirebaseServices;
+  userId: string;
+  spec: QuerySpec;
+  cache: CollectionCache;
+  /** Whether any listener's latest result has the document. */
+  isInLiveResult(documentId: string): boolean;
+  onChange(): void;
+}
+
+/** Keeps the cache equal to the server for one query, and resubscribes after an error. */
+export class ServerListener {
+  state: ListenerState = 'connecting';
+  resultIds = new Set<string>();
+
+  private readonly options: ServerListenerOptions;
+  /** The cached matches when the connection began. The first snapshot may show that they are gone. */
+  private unconfirmedDocuments: AnyDocument[] = [];
+  private unsubscribe?: Unsubscribe;
+  private timer?: ReturnType<typeof setTimeout>;
+  private failureCount = 0;
+
+  constructor(options: ServerListenerOptions) {
+    this.options = options;
+  }
+
+  get isRunning(): boolean {
+    return this.unsubscribe !== undefined;
+  }
+
+  get hasFailed(): boolean {
+    return this.state === 'denied' || this.state === 'failed';
+  }
+
+  /** Restarts a running listener. The cache must be loaded. */
+  start(): void {
+    this.stop();
+    this.awaitFirstSnapshot();
+    this.unsubscribe = listenToServer(this.options.firebase.firestore, this.options.spec, {
+      onServerSnapshot: snapshot => this.applySnapshot(snapshot),
+      onDisconnect: () => this.handleDisconnect(),
+      onError: error => this.handleError(error),
+    });
+  }
+
+  stop(): void {
+    clearTimeout(this.timer);
+    this.unsubscribe?.();
+    this.unsubscribe = undefined;
+    this.resultIds = new Set();
+    if (this.state === 'live') {
+      this.state = 'connecting';
+    }
+  }
+
+  private awaitFirstSnapshot(): void {
+    const { cache, spec } = this.options;
+    this.unconfirmedDocuments = [...cache.documents.values()].filter(document =>
+      matchesQuery(spec, document),
+    );
+    this.timer = setTimeout(() => this.setState('timedOut'), REQUEST_TIMEOUT_MS);
+    if (!this.hasFailed) {
+      this.setState('connecting');
+    }
+  }
+
+  private applySnapshot({ documentIds, changedDocuments }: ServerSnapshot): void {
+    const { cache, spec } = this.options;
+    clearTimeout(this.timer);
+    this.failureCount = 0;
+    cache.putDocuments(changedDocuments);
+    this.replaceResult(documentIds);
+    if (this.state !== 'live') {
+      cache.markComplete(spec);
+    }
+    this.setState('live');
+  }
+
+  /** Removes the cached documents that `documentIds` should have included and did not. */
+  private replaceResult(documentIds: string[]): void {
+    const { cache, spec, isInLiveResult } = this.options;
+    // A document that the outbox wrote since the connection began can be newer than the snapshot.
+    const unchangedIds = this.unconfirmedDocuments
+      .filter(document => cache.documents.get(document.id) === document)
+      .map(({ id }) => id);
+    const candidateIds = [...unchangedIds, ...this.resultIds];
+    this.unconfirmedDocuments = [];
+    this.resultIds = new Set(documentIds);
+
+    const lastId = documentIds.length === spec.limit ? documentIds.at(-1) : undefined;
+    const lastDocument = lastId === undefined ? undefined : cache.documents.get(lastId);
+    cache.removeDocuments(
+      candidateIds.filter(id => {
+        const document = this.resultIds.has(id) ? undefined : cache.documents.get(id);
+        return (
+          document !== undefined &&
+          matchesQuery(spec, document) &&
+          (!lastDocument || compareDocuments(spec, document, lastDocument) < 0) &&
+          !isInLiveResult(id)
+        );
+      }),
+    );
+  }
+
+  private handleDisconnect(): void {
+    if (this.state === 'live') {
+      this.awaitFirstSnapshot();
+    }
+  }
+
+  private handleError(error: FirestoreError): void {
+    const { firebase, userId, cache, spec } = this.options;
+    // An expired sign-in also denies every read, and must not erase the cache.
+    const isDenied =
+      error.code === 'permission-denied' && firebase.auth.currentUser?.uid === userId;
+    if (isDenied) {
+      this.replaceResult([]);
+      cache.markIncomplete(spec);
+    }
+    this.stop();
+    this.timer = setTimeout(() => this.start(), getBackoffDelayMs(++this.failureCount));
+    this.setState(isDenied ? 'denied' : 'failed');
+  }
+
+  private setState(state: ListenerState): void {
+    this.state = state;
+    this.options.onChange();
+  }
+}
