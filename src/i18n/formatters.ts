@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
-import { parseISO } from 'date-fns/parseISO';
 import { getNames, registerLocale } from 'i18n-iso-countries';
 
+import { parseCalendarDate, type CalendarDate } from '../../domain/calendarDate';
 import { LANGUAGES, type Language } from './languages';
 
 export interface Country {
@@ -15,27 +15,39 @@ export type Formatters = ReturnType<typeof createFormatters>;
 
 const MISSING_SCORE = '–';
 
+/** Their default name is the formal one, such as "United Republic of Tanzania". */
+const SHORT_NAME_COUNTRY_CODES = ['CN', 'IR', 'MK', 'RU', 'TW', 'TZ'];
+
 /** `toFixed` first removes the binary error that puts a value such as 80.025 below the half. */
 function roundToHundredths(value: number): number {
   return Math.round(Number((Math.abs(value) * 100).toFixed(6))) / 100;
 }
 
-/** Every date parameter is a calendar date, `YYYY-MM-DD`. */
+function getCountryNames(language: Language): Record<string, string> {
+  const names = getNames(language);
+  const allNames = getNames(language, { select: 'all' });
+  for (const code of SHORT_NAME_COUNTRY_CODES) {
+    const candidates = [...(allNames[code] ?? [])];
+    names[code] = candidates.sort((first, second) => first.length - second.length)[0] ?? code;
+  }
+  return names;
+}
+
 export function createFormatters(language: Language) {
   const { resources, dateLocale, countries } = LANGUAGES[language];
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
   const decimalSeparator = numberFormat.format(0.5).charAt(1);
   const dateOptions = { locale: dateLocale };
   registerLocale(countries);
-  const countryNames = getNames(language);
+  const countryNames = getCountryNames(language);
   let sortedCountries: Country[] | undefined;
 
   function formatMagnitude(value: number): string {
     return roundToHundredths(value).toFixed(2).replace('.', decimalSeparator);
   }
 
-  function formatShortDate(calendarDate: string): string {
-    const date = parseISO(calendarDate);
+  function formatShortDate(calendarDate: CalendarDate): string {
+    const date = parseCalendarDate(calendarDate);
     return format(date, isThisYear(date) ? 'd MMM' : 'd MMM y', dateOptions);
   }
 
@@ -54,10 +66,12 @@ export function createFormatters(language: Language) {
     formatGrams: (grams: number) =>
       `${numberFormat.format(grams)}\u00A0${resources.common.gramUnit}`,
     formatShortDate,
-    formatLongDate: (calendarDate: string) =>
-      format(parseISO(calendarDate), 'd MMMM y', dateOptions),
-    formatRelativeDate: (calendarDate: string) =>
-      isToday(parseISO(calendarDate)) ? resources.common.today : formatShortDate(calendarDate),
+    formatLongDate: (calendarDate: CalendarDate) =>
+      format(parseCalendarDate(calendarDate), 'd MMMM y', dateOptions),
+    formatRelativeDate: (calendarDate: CalendarDate) =>
+      isToday(parseCalendarDate(calendarDate))
+        ? resources.common.today
+        : formatShortDate(calendarDate),
     getCountryName: (countryCode: string) => countryNames[countryCode] ?? countryCode,
     listCountries(): Country[] {
       if (!sortedCountries) {

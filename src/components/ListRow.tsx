@@ -1,0 +1,99 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { opacity, spacing } from '../theme/tokens';
+import { useAppTheme } from '../theme/useAppTheme';
+import { AppText } from './AppText';
+import { Icon, type IconSource } from './Icon';
+
+export interface ListRowProps extends Pick<
+  ViewProps,
+  'role' | 'aria-label' | 'aria-checked' | 'style' | 'testID'
+> {
+  title: string;
+  subtitle?: string;
+  icon?: IconSource;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  hasChevron,
+  isDestructive,
+  disabled,
+  onPress,
+  style,
+  ...viewProps
+}: ListRowProps) {
+  const { colors } = useAppTheme();
+  const content = (
+    <>
+      {icon && (
+        <Icon
+          source={icon}
+          color={disabled ? colors.onSurfaceDisabled : colors[isDestructive ? 'error' : 'primary']}
+        />
+      )}
+      {leading}
+      <View style={styles.texts}>
+        <AppText
+          variant="titleMedium"
+          color={isDestructive ? 'error' : 'onSurface'}
+          style={disabled && styles.disabled}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+      {hasChevron && <Icon source={ChevronRight} color={colors.onSurfaceVariant} />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View {...viewProps} style={[styles.row, style]}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <TouchableRipple
+      role="button"
+      {...viewProps}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.row, style]}
+    >
+      {content}
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  texts: { flex: 1, paddingVertical: spacing.xs },
+  disabled: { opacity: opacity.disabled },
+});

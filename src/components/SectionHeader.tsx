@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Button, type Action } from './Button';
+import { Row } from './Row';
+
+interface SectionHeaderProps {
+  title: string;
+  hint?: string;
+  action?: Action;
+  variant?: 'titleLarge' | 'titleMedium';
+}
+
+export function SectionHeader({ title, hint, action, variant = 'titleLarge' }: SectionHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <Row wraps align="baseline" gap="xs" style={styles.titles}>
+        <AppText role="heading" variant={variant}>
+          {title}
+        </AppText>
+        {hint ? (
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {hint}
+          </AppText>
+        ) : null}
+      </Row>
+      {action && <Button {...action} variant="text" style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: spacing.xs,
+  },
+  titles: { flexShrink: 1, columnGap: spacing.sm },
+  // The margins cancel the button's padding, so its label aligns with the screen margin.
+  action: { marginHorizontal: -spacing.md, marginVertical: -spacing.sm },
+});
