@@ -1,0 +1,14 @@
+import { AccountProvider } from './src/context/AccountContext';
+import { AppProviders } from './src/context/AppProviders';
+import { AuthGate } from './src/navigation/AuthGate';
+import type { Services } from './src/platform/services';
+
+export function App({ services }: { services: Services }) {
+  return (
+    <AppProviders services={services}>
+      <AccountProvider>
+        <AuthGate />
+      </AccountProvider>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAccountState } from '../context/AccountContext';
+import { DataClientProvider } from '../context/DataClientContext';
+import { SignInScreen } from '../screens/SignInScreen';
+import { MembershipGate } from './MembershipGate';
+
+/**
+ * When a sign-in expires, Sign-in covers the user's screens instead of replacing them, so the form
+ * or score in progress is still there after they sign in again.
+ */
+export function AuthGate() {
+  const { status, user } = useAccountState();
+  const isExpired = status === 'expired';
+  return (
+    <>
+      {user && (
+        <View aria-hidden={isExpired} style={[styles.layer, isExpired && styles.covered]}>
+          <DataClientProvider key={user.userId} userId={user.userId} isActive={!isExpired}>
+            <MembershipGate />
+          </DataClientProvider>
+        </View>
+      )}
+      {(isExpired || status === 'signedOut') && (
+        <View style={styles.layer}>
+          <SignInScreen />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: StyleSheet.absoluteFill,
+  covered: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { BeansScreen } from '../screens/BeansScreen';
+import { CuppingsScreen } from '../screens/CuppingsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { TeamScreen } from '../screens/TeamScreen';
+import { TabBar } from './TabBar';
+import type { HomeTabParamList } from './types';
+
+const Tab = createBottomTabNavigator<HomeTabParamList>();
+
+export function HomeTabs() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tab.Screen name="Cuppings" component={CuppingsScreen} />
+      <Tab.Screen name="Beans" component={BeansScreen} />
+      <Tab.Screen name="Team" component={TeamScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,38 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { BeanDetailScreen } from '../screens/BeanDetailScreen';
+import { BeanFormScreen } from '../screens/BeanFormScreen';
+import { ComparisonScreen } from '../screens/ComparisonScreen';
+import { CuppingFormScreen } from '../screens/CuppingFormScreen';
+import { DefaultsScreen } from '../screens/DefaultsScreen';
+import { PackFormScreen } from '../screens/PackFormScreen';
+import { SessionScreen } from '../screens/SessionScreen';
+import { useAppTheme } from '../theme/useAppTheme';
+import { HomeTabs } from './HomeTabs';
+import type { MemberStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<MemberStackParamList>();
+
+export function MemberNavigator() {
+  const { navigation } = useAppTheme();
+  return (
+    <NavigationContainer theme={navigation}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="BeanDetail" component={BeanDetailScreen} />
+        <Stack.Screen name="BeanForm" component={BeanFormScreen} />
+        <Stack.Screen name="PackForm" component={PackFormScreen} />
+        <Stack.Screen name="CuppingForm" component={CuppingFormScreen} />
+        <Stack.Screen
+          name="Session"
+          component={SessionScreen}
+          // On iOS, a back swipe that can start anywhere would take over slider drags.
+          options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="Defaults" component={DefaultsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
