@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+
+import { createBeanFilter } from '../../../domain/beanSearch';
+import type { Bean } from '../../../domain/documents';
+import { useFormatters } from '../../context/LanguageContext';
+
+/** The `beans` whose name, localized country, region and lot contain every word of `text`. */
+export function useBeanSearch(beans: readonly Bean[], text: string): readonly Bean[] {
+  const { getCountryName } = useFormatters();
+  const filterBeans = useMemo(() => createBeanFilter(getCountryName), [getCountryName]);
+  return useMemo(() => filterBeans(beans, text), [filterBeans, beans, text]);
+}
