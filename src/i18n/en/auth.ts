@@ -1,1 +1,1 @@
-export const auth = {};
+export const auth = { email: 'E-mail', password: 'Password', signIn: 'Sign in' };

@@ -1,3 +1,7 @@
 import type { RussianSection } from '../translation';
 
-export const auth: RussianSection<'auth'> = {};
+export const auth: RussianSection<'auth'> = {
+  email: 'Эл. почта',
+  password: 'Пароль',
+  signIn: 'Войти',
+};

@@ -1,0 +1,44 @@
+import {
+  createUserWithEmailAndPassword,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  type Auth,
+} from 'firebase/auth';
+
+import { getErrorCode } from '../../domain/errors';
+import { toAppError } from './firebaseErrors';
+import { withTimeout } from './timeout';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+/** Applies the request timeout, and rejects with an `AppError`. */
+async function awaitAuthRequest(request: Promise<unknown>): Promise<void> {
+  try {
+    await withTimeout(request);
+  } catch (error) {
+    throw toAppError(error);
+  }
+}
+
+export function signIn(auth: Auth, { email, password }: Credentials): Promise<void> {
+  return awaitAuthRequest(signInWithEmailAndPassword(auth, email, password));
+}
+
+export function registerAccount(auth: Auth, { email, password }: Credentials): Promise<void> {
+  return awaitAuthRequest(createUserWithEmailAndPassword(auth, email, password));
+}
+
+/** Also resolves for an unknown `email`, so the result does not reveal who has an account. */
+export async function sendPasswordReset(auth: Auth, email: string, language: string) {
+  auth.languageCode = language;
+  try {
+    await awaitAuthRequest(sendPasswordResetEmail(auth, email));
+  } catch (error) {
+    if (getErrorCode(error) !== 'wrong-credentials') {
+      throw error;
+    }
+  }
+}
