@@ -1,1 +1,4 @@
-export const cuppings = {};
+export const cuppings = {
+  list: { myTotal: 'my total' },
+  memberPicker: { search: 'Search by name', noResults: 'Nobody found' },
+};

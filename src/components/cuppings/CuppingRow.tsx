@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Session } from '../../../domain/documents';
+import { getMaximumTotal } from '../../../domain/scoring';
+import { useFormatters } from '../../context/LanguageContext';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { StatusBadge } from '../Badge';
+import { Card } from '../Card';
+import { Row } from '../Row';
+
+interface CuppingRowProps {
+  session: Session;
+  /** Follows the session's date: a bean count, or a pack code. */
+  detail: string;
+  /** The user's own total; null when they have submitted nothing. */
+  total: number | null;
+  onPress(): void;
+}
+
+export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps) {
+  const { t } = useTranslation();
+  const { formatScore, formatShortDate } = useFormatters();
+  const summary = `${formatShortDate(session.date)} · ${detail}`;
+  const scale =
+    session.form === 'standard'
+      ? t('forms.outOf', { max: getMaximumTotal(session) })
+      : t(`forms.${session.form}`);
+  const labelParts = [session.title, t(`statuses.${session.status}`), summary];
+  if (total !== null) {
+    labelParts.push(`${t('cuppings.list.myTotal')} ${formatScore(total)} ${scale}`);
+  }
+
+  return (
+    <Card onPress={onPress} aria-label={labelParts.join(', ')} testID="cupping-row">
+      <Row gap="md">
+        <View style={styles.description}>
+          <AppText variant="titleMedium" numberOfLines={2}>
+            {session.title}
+          </AppText>
+          <Row wraps style={styles.summary}>
+            <StatusBadge status={session.status} />
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {summary}
+            </AppText>
+          </Row>
+        </View>
+        <View style={styles.total}>
+          <AppText
+            variant="titleLarge"
+            color={total === null ? 'onSurfaceVariant' : 'onSurface'}
+            isTabular
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {formatScore(total)}
+          </AppText>
+          <AppText
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {total === null ? t('cuppings.list.myTotal') : scale}
+          </AppText>
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { flex: 1, gap: spacing.xs },
+  summary: { rowGap: spacing.xs },
+  total: { alignItems: 'flex-end' },
+});
