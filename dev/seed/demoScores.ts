@@ -1,3 +1,4 @@
+import type { DescriptorId } from '../../domain/descriptors';
 import { FORM_DEFINITIONS, type ScoreForm } from '../../domain/scoring';
 import type { ScoreOptions } from '../fixtures/sessions';
 import type { DemoBeanKey } from './demoInventory';
@@ -5,7 +6,7 @@ import type { DemoBeanKey } from './demoInventory';
 interface CupProfile {
   /** The mean attribute value on the ten-point scale. */
   quality: number;
-  descriptors: string[];
+  descriptors: DescriptorId[];
   notes: string;
 }
 
@@ -36,5 +37,5 @@ export function createDemoScore(
     const value = quality + VALUE_OFFSETS[(index + variation * 3) % VALUE_OFFSETS.length]!;
     return [attribute, form === 'cva' ? Math.round(value - 1) : value];
   });
-  return { values: Object.fromEntries(values), customDescriptors: descriptors, notes };
+  return { values: Object.fromEntries(values), descriptors, notes };
 }
