@@ -1,21 +1,20 @@
 import { useEffect, useRef } from 'react';
-import {
-  Keyboard,
-  TextInput,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  type ScrollView,
-} from 'react-native';
+import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 
-/** Returns ScrollView props that scroll the focused input into view when the keyboard opens. */
+/** Returns ScrollView props that scroll its focused input into view when the keyboard opens. */
 export function useFocusedInputScroll() {
   const ref = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
+  // Keyboard events also reach the scroll views beneath the top screen or sheet.
+  const containsFocusRef = useRef(false);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!containsFocusRef.current) {
+        return;
+      }
       const input = TextInput.State.currentlyFocusedInput();
       ref.current?.getNativeScrollRef()?.measureInWindow((_x, viewTop, _width, viewHeight) => {
         input?.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
@@ -29,9 +28,17 @@ export function useFocusedInputScroll() {
     return () => subscription.remove();
   }, []);
 
-  function onScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
-    scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-  }
+  const handlers: Pick<ScrollViewProps, 'onScroll' | 'onFocus' | 'onBlur'> = {
+    onScroll: event => {
+      scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+    },
+    onFocus: () => {
+      containsFocusRef.current = true;
+    },
+    onBlur: () => {
+      containsFocusRef.current = false;
+    },
+  };
 
-  return { ref, onScroll, scrollEventThrottle: 32 };
+  return { ref, scrollEventThrottle: 32, ...handlers };
 }
