@@ -29,7 +29,8 @@ export function createTextSchema(length: Range) {
 }
 
 function parseNumberText(text: string): number {
-  return NUMBER_PATTERN.test(text) ? Number(text.replace(/\s/g, '').replace(',', '.')) : NaN;
+  // Adding 0 turns -0, which Firestore stores as a double, into 0.
+  return NUMBER_PATTERN.test(text) ? Number(text.replace(/\s/g, '').replace(',', '.')) + 0 : NaN;
 }
 
 const numberTextSchema = z.coerce.string<string>().check(
@@ -66,7 +67,7 @@ export const calendarDateSchema = z
 export const emailSchema = createTextSchema({ min: 1, max: MAX_EMAIL_LENGTH }).check(
   z.toLowerCase(),
   z.regex(
-    /^[^\s@,;:<>()"]+@[^\s@,;:<>()"]+\.[^\s@,;:<>()".]+$/,
+    /^[^\s@,;:<>()"]+@([^\s@,;:<>()".]+\.)+[^\s@,;:<>()".]+$/,
     encodeIssue({ code: 'invalidEmail' }),
   ),
 );

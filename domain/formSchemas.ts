@@ -59,6 +59,9 @@ export function createPackSchema(getLatestRoastDate: () => CalendarDate) {
       z.refine(pack => pack.remainingG <= pack.weightG, {
         path: ['remainingG'],
         error: encodeIssue({ code: 'exceedsWeight' }),
+        // An invalid `weightG` or `remainingG` has an issue of its own and cannot be compared.
+        when: ({ issues }) =>
+          issues.every(({ path }) => path?.[0] === 'packCode' || path?.[0] === 'roastDate'),
       }),
     );
 }
