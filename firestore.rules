@@ -73,8 +73,10 @@ service cloud.firestore {
       return value.matches('[A-Za-z0-9-]{1,64}');
     }
 
+    // Counts code points, as the form schemas do: `size()` alone counts an emoji twice.
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      let length = value.replace('[^\\x{0}-\\x{FFFF}]', '_').size();
+      return length >= minLength && length <= maxLength;
     }
 
     function isInteger(value, min, max) {

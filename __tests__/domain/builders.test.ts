@@ -1,0 +1,88 @@
+import { buildOwnership, getNextUpdatedAt, INITIAL_DEFAULTS } from '../../domain/documentBuilders';
+import { FORM_DEFINITIONS } from '../../domain/scoring';
+import { buildDraftSession } from '../../domain/sessionBuilder';
+
+const ownership = buildOwnership('session', { userId: 'chief', companyId: 'roastery' }, 1000);
+
+/** Each character of `beanIds` is one sample of that bean. */
+function buildDraft(fields, beanIds = 'aab') {
+  const sources = [...beanIds].map(id => ({ bean: { id }, pack: { id: `pack-${id}` } }));
+  const sharing = { blind: false, shared: true, participantIds: ['barista', 'chief'] };
+  return buildDraftSession(ownership, { ...INITIAL_DEFAULTS, ...sharing, ...fields }, sources);
+}
+
+const getBeanOrder = ({ samples }) => samples.map(sample => sample.beanId).join('');
+
+test.each([
+  [2000, undefined, 2000],
+  [2000, { updatedAt: 1000 }, 2000],
+  [500, { updatedAt: 1000 }, 1001],
+])('getNextUpdatedAt at %i after %j is %i', (now, previous, expected) => {
+  expect(getNextUpdatedAt(now, previous)).toBe(expected);
+});
+
+test("another user's edit changes only updatedAt of the ownership", () => {
+  const editor = { userId: 'owner', companyId: 'roastery' };
+  expect(buildOwnership('session', editor, 2000, ownership)).toEqual({
+    ...ownership,
+    updatedAt: 2000,
+  });
+});
+
+describe('buildDraftSession', () => {
+  test('keeps the table order and counts distinct beans', () => {
+    const draft = buildDraft({}, 'baab');
+    expect(getBeanOrder(draft)).toBe('baab');
+    expect(draft.session).toMatchObject({ beanCount: 2, sampleCodes: [], concealed: false });
+  });
+
+  test.each([
+    [true, ['chief', 'barista']],
+    [false, ['chief']],
+  ])('with shared %s has the participants and viewers %j', (shared, expected) => {
+    const { session, samples } = buildDraft({ shared });
+    expect(session.participantIds).toEqual(expected);
+    expect(samples[0].viewerIds).toEqual(expected);
+  });
+
+  test("puts standard attributes in the form's order", () => {
+    const { session } = buildDraft({ attributes: ['body', 'aroma', 'acidity'] });
+    expect(session.attributes).toEqual(['aroma', 'acidity', 'body']);
+  });
+
+  test.each(['sca2004', 'cva'])('fixes the attributes and five cups on %s', form => {
+    const { attributes } = FORM_DEFINITIONS[form];
+    const { session } = buildDraft({ form, cupsPerSample: 3 });
+    expect(session).toMatchObject({ attributes, cupsPerSample: 5 });
+  });
+});
+
+describe('a blind draft', () => {
+  test('can have its samples in every order, and loses none', () => {
+    // 200 draws miss one of the six orders with a probability below 1e-15.
+    const orders = Array.from({ length: 200 }, () =>
+      getBeanOrder(buildDraft({ blind: true }, 'abc')),
+    );
+    expect(new Set(orders)).toEqual(new Set(['abc', 'acb', 'bac', 'bca', 'cab', 'cba']));
+  });
+
+  test('gives 40 samples 40 distinct three-digit codes', () => {
+    const { sampleCodes } = buildDraft({ blind: true }, 'a'.repeat(40)).session;
+    expect(new Set(sampleCodes.filter(code => /^[1-9]\d\d$/.test(code))).size).toBe(40);
+  });
+
+  test('shows its samples to the creator alone', () => {
+    for (const sample of buildDraft({ blind: true }).samples) {
+      expect(sample).toMatchObject({ concealed: true, viewerIds: ['chief'] });
+    }
+  });
+
+  test('does not expose a repeated pack through beanCount', () => {
+    expect(buildDraft({ blind: true }).session.beanCount).toBe(3);
+  });
+
+  test('shares no sample id with an earlier version', () => {
+    const sampleIds = [false, true].flatMap(blind => buildDraft({ blind }).session.sampleIds);
+    expect(new Set(sampleIds).size).toBe(6);
+  });
+});

@@ -1,0 +1,39 @@
+import * as queries from '../../../src/data/queries';
+
+const FILTER_NAMES = Object.keys(queries.NO_SESSION_FILTERS);
+
+const SESSION_FILTER_COMBINATIONS = Array.from({ length: 2 ** FILTER_NAMES.length }, (_, mask) =>
+  Object.fromEntries(FILTER_NAMES.map((name, index) => [name, Boolean(mask & (1 << index))])),
+);
+
+/**
+ * Every spec that each query builder produces for `actor`, by builder name. `session` is a
+ * revealed session that `actor` created.
+ */
+export function createQueryCases(actor, session, beanId) {
+  const comparedUserIds = actor.role === 'barista' ? [actor.userId] : session.participantIds;
+  const unusedSampleIds = Array.from({ length: 29 }, (_, index) => `unused-${index}`);
+  const argumentLists = {
+    queryMembers: [[]],
+    queryPendingInvites: [[]],
+    queryInviteCodes: actor.role === 'owner' ? [[]] : [],
+    queryBeans: [[false], [true]],
+    queryPacksInStock: [[]],
+    queryBeanPacks: [[beanId]],
+    querySessions: SESSION_FILTER_COMBINATIONS.map(filters => [filters, queries.SESSION_PAGE_SIZE]),
+    queryRevealedSharedSessions: comparedUserIds.map(userId => [userId, 20]),
+    querySessionSamples: [[session]],
+    queryCreatorSamples: [[session]],
+    queryBeanSamples: [[beanId, 20]],
+    queryParticipants: [[session.id]],
+    queryOwnSessionScores: [[session.id]],
+    queryOwnSampleScores: [[[session.sampleIds[0], ...unusedSampleIds]]],
+    querySubmittedScores: [[session.id]],
+  };
+  return Object.fromEntries(
+    Object.entries(argumentLists).map(([name, lists]) => [
+      name,
+      lists.map(argumentList => queries[name](actor, ...argumentList)),
+    ]),
+  );
+}
