@@ -1,0 +1,127 @@
+import { createAccount } from '../../dev/fixtures/accounts';
+import { findDocuments, getAdminAuth, readDocument } from '../../dev/fixtures/admin';
+import { createCompany, createTeam } from '../../dev/fixtures/companies';
+import { writeDocuments } from '../../dev/fixtures/documents';
+import { createBeanWithPack } from '../../dev/fixtures/inventory';
+import { buildSessionDocuments, createSession } from '../../dev/fixtures/sessions';
+import { buildDefaults, INITIAL_DEFAULTS } from '../../domain/documentBuilders';
+import { callAs, createInvite, getCallOutcome, getOutcome } from './support/calls';
+import { runInProcess } from './support/inProcess';
+import { findInAllCollections } from './support/storedData';
+
+async function hasAuthUser({ uid }) {
+  return (await getAdminAuth().getUsers([{ uid }])).users.length === 1;
+}
+
+function createScoredSession(creator, participant) {
+  return createSession(creator, {
+    status: 'revealed',
+    participants: [participant],
+    scores: { [creator.uid]: [{}], [participant.uid]: [{}] },
+  });
+}
+
+describe('deleting an account that has been in two companies', () => {
+  let user, teams, cuppings, ownSource;
+
+  beforeAll(async () => {
+    teams = await Promise.all([createTeam(), createTeam(), createTeam()]);
+    const [former, current, inviting] = teams;
+    user = former.barista;
+    const formerCupping = await createScoredSession(former.owner, user);
+    await callAs(user, 'removeMember', { userId: user.uid });
+    await getCallOutcome(user, 'acceptInvite', { code: '22222222', displayName: 'Cupper' });
+    await createInvite(inviting.owner, { email: user.email });
+    const { code } = await createInvite(current.owner, { email: user.email });
+    await callAs(user, 'acceptInvite', { code, displayName: 'Cupper' });
+    const member = { ...user, companyId: current.company.id };
+    cuppings = [formerCupping, await createScoredSession(current.owner, member)];
+    ownSource = await createBeanWithPack(member);
+    await writeDocuments({ defaults: [buildDefaults(user.uid, INITIAL_DEFAULTS, Date.now())] });
+
+    await callAs(user, 'deleteAccount');
+  });
+
+  test('deletes the sign-in', async () => {
+    expect(await hasAuthUser(user)).toBe(false);
+  });
+
+  test('leaves no document of the user', async () => {
+    expect(await findInAllCollections({ userId: user.uid })).toEqual([]);
+  });
+
+  test('leaves the e-mail address nowhere, and the user id only in createdBy', async () => {
+    const documents = await Promise.all(
+      teams.map(({ company }) => findInAllCollections({ companyId: company.id })),
+    );
+    const text = JSON.stringify(documents, (key, value) => (key === 'createdBy' ? '' : value));
+    expect(text).not.toContain(user.email);
+    expect(text).not.toContain(user.uid);
+  });
+
+  test('deletes the code of a pending invite', async () => {
+    expect(await findDocuments('inviteCodes', { companyId: teams[2].company.id })).toEqual([]);
+  });
+
+  test("keeps the team's cuppings and scores", async () => {
+    for (const { session, samples, scores } of cuppings) {
+      const { createdBy } = session;
+      const storedSession = await readDocument('sessions', session.id);
+      expect(storedSession).toMatchObject({ participantIds: [createdBy], status: 'revealed' });
+      expect(storedSession.meanTotals).toEqual({ [createdBy]: 48 });
+      expect(storedSession.updatedAt).toBeGreaterThan(session.updatedAt);
+      expect(await readDocument('samples', samples[0].id)).toMatchObject({
+        viewerIds: [createdBy],
+      });
+      expect(await findDocuments('scores', { sessionId: session.id })).toEqual([scores[0]]);
+    }
+  });
+
+  test('keeps the beans and packs that the user added', async () => {
+    expect(await readDocument('beans', ownSource.bean.id)).toEqual(ownSource.bean);
+    expect(await readDocument('packs', ownSource.pack.id)).toEqual(ownSource.pack);
+  });
+
+  test('succeeds when repeated', async () => {
+    expect(await getCallOutcome(user, 'deleteAccount')).toBe('ok');
+  });
+});
+
+test('removes the user from more sessions than one page holds', async () => {
+  const { owner, barista } = await createTeam();
+  const options = { sources: [await createBeanWithPack(owner)], participants: [barista] };
+  const cuppings = Array.from({ length: 301 }, () => buildSessionDocuments(owner, options));
+  await writeDocuments({
+    sessions: cuppings.map(({ session }) => session),
+    samples: cuppings.flatMap(({ samples }) => samples),
+  });
+
+  await callAs(barista, 'deleteAccount');
+  const documents = await findInAllCollections({ companyId: owner.companyId });
+  expect(documents.length).toBeGreaterThan(602);
+  expect(JSON.stringify(documents)).not.toContain(barista.uid);
+});
+
+test('deletes the company with its only member', async () => {
+  const { company, owner } = await createCompany();
+  await createSession(owner, { scores: { [owner.uid]: [{}] } });
+  await createInvite(owner);
+
+  await callAs(owner, 'deleteAccount');
+  expect(await readDocument('companies', company.id)).toBeUndefined();
+  expect(await findInAllCollections({ companyId: company.id })).toEqual([]);
+});
+
+test('deletes an account that has no company', async () => {
+  const account = await createAccount();
+  await callAs(account, 'deleteAccount');
+  expect(await hasAuthUser(account)).toBe(false);
+});
+
+test('refuses a sign-in older than five minutes', async () => {
+  const { barista } = await createTeam();
+  const call = runInProcess(barista, 'deleteAccount', null, { auth_time: Date.now() / 1000 - 301 });
+
+  expect(await getOutcome(call)).toBe('recent-sign-in-required');
+  expect(await readDocument('members', barista.uid)).toBeDefined();
+});
