@@ -31,6 +31,7 @@ const nodeConfig = {
 
 const reactNativeConfig = {
   preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/__tests__/support/reactNativeEnvironment.js',
   resolver: '<rootDir>/__tests__/support/resolver.js',
   transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
   setupFiles: [...nodeConfig.setupFiles, 'react-native-gesture-handler/jestSetup'],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
@@ -18,6 +19,9 @@ import {
   DATE_PICKER_TEST_ID,
   TestDatePicker,
 } from './standIns';
+
+/** `fetch` reuses a closed keep-alive socket until the event loop has delivered the close. */
+const SOCKET_CLOSE_DELAY_MS = 20;
 
 export interface TestPhoneOptions {
   /** Signs this account in before the first launch. */
@@ -106,6 +110,7 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
       proxy.closeConnections();
       act(() => processStore.setState({ services: null }));
       await closeFirebase(services.firebase);
+      await sleep(SOCKET_CLOSE_DELAY_MS);
     },
     async restart() {
       await phone.kill();

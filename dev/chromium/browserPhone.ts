@@ -56,6 +56,8 @@ export async function openBrowserPhone(options: BrowserPhoneOptions = {}) {
     colorScheme: theme,
     locale: language,
     timezoneId: options.timezoneId,
+    // A page that `route.fulfill` served while offline needs this to reach the emulators.
+    permissions: ['local-network-access'],
   });
   const close = async () => {
     proxy.close();

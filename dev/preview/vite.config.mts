@@ -5,6 +5,19 @@ import { type Environment, getPorts, HOST } from '../environments.ts';
 const BASE_EXTENSIONS = ['.mjs', '.js', '.tsx', '.ts', '.jsx', '.json'];
 const extensions = [...BASE_EXTENSIONS.map(extension => `.web${extension}`), ...BASE_EXTENSIONS];
 
+/** Bundled at start-up, because a dependency that Vite discovers later reloads every page. */
+const PREBUNDLED_DEPENDENCIES = [
+  '@hookform/resolvers/zod',
+  '@react-native-community/slider',
+  '@react-navigation/bottom-tabs',
+  '@react-navigation/native',
+  '@react-navigation/native-stack',
+  '@shopify/flash-list',
+  'papaparse',
+  'react-native-svg',
+  'zod/mini',
+];
+
 // `mode` names the environment whose emulators the preview connects to.
 export default defineConfig(({ command, mode }) => {
   const define = { global: 'globalThis', __DEV__: JSON.stringify(command === 'serve') };
@@ -19,6 +32,7 @@ export default defineConfig(({ command, mode }) => {
     optimizeDeps: {
       // These have a module per icon or function, and each new import would rebundle the rest.
       exclude: ['lucide-react-native', 'date-fns'],
+      include: PREBUNDLED_DEPENDENCIES,
       rolldownOptions: { resolve: { extensions }, transform: { define } },
     },
     // A test must not be reloaded halfway by an edit to the source.
