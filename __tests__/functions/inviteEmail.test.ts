@@ -13,7 +13,7 @@ async function receiveInvite({ language = 'en', name = 'Harbour', displayName = 
 describe('the e-mail', () => {
   test.each([
     ['en', 'A. K. invited you to Harbour on Cupmark', 'as a barista'],
-    ['ru', 'A. K. приглашает вас в команду Harbour в Cupmark', 'ваша роль — бариста'],
+    ['ru', 'A. K. приглашает вас в команду «Harbour» в Cupmark', 'ваша роль — бариста'],
     ['de', 'A. K. invited you to Harbour on Cupmark', 'as a barista'],
   ])('for the language %s has the subject "%s"', async (language, subject, roleText) => {
     const { invite, email } = await receiveInvite({ language });

@@ -2,7 +2,7 @@ import { findDocuments, readDocument } from '../../dev/fixtures/admin';
 import { createCompany, createTeam } from '../../dev/fixtures/companies';
 import { createBeanWithPack } from '../../dev/fixtures/inventory';
 import { createSession } from '../../dev/fixtures/sessions';
-import { callAs, getCallOutcome } from './support/calls';
+import { getCallOutcome } from './support/calls';
 import {
   buildCuppers,
   createLargestSession,

@@ -80,7 +80,7 @@ export function renderDocument(messages: Messages, heading: string, content: Mar
               class="card"
               style="padding:28px 24px;border-radius:28px;overflow-wrap:break-word;background:${LIGHT.card};color:${LIGHT.text}"
             >
-              <h1 style="margin:0 0 12px;font-size:26px;line-height:32px">${heading}</h1>
+              <h1 style="margin:0 0 12px;font-size:24px;line-height:30px">${heading}</h1>
               ${content}
             </td>
           </tr>

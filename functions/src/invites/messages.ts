@@ -10,7 +10,7 @@ const en = {
     `${inviter} invited you to the team as a ${role}. In Cupmark you score coffees together and compare the results.`,
   formatInstructions: (email: string) =>
     `Open Cupmark on your phone, sign in or register with ${email}, and enter the code.`,
-  formatExpiry: (date: string) => `The invite is valid until ${date}.`,
+  formatExpiry: (date: string) => `The invite expires on ${date}.`,
   codeLabel: 'Your invite code',
   acceptButton: 'Accept the invite',
   footer: 'If you weren’t expecting this invite, you can ignore this e-mail.',
@@ -33,17 +33,17 @@ const RUSSIAN_ROLES: Record<InviteRole, string> = { chief: 'шеф', barista: '�
 const ru: Messages = {
   language: 'ru',
   locale: 'ru-RU',
-  formatSubject: (inviter, company) => `${inviter} приглашает вас в команду ${company} в Cupmark`,
-  formatHeading: company => `Приглашение в команду ${company}`,
+  formatSubject: (inviter, company) => `${inviter} приглашает вас в команду «${company}» в Cupmark`,
+  formatHeading: company => `Вас ждут в команде «${company}»`,
   formatIntroduction: (inviter, role) =>
     `${inviter} приглашает вас в команду, ваша роль — ${RUSSIAN_ROLES[role]}. В Cupmark можно вместе проводить каппинги и сравнивать оценки.`,
   formatInstructions: email =>
     `Откройте Cupmark на телефоне, войдите или зарегистрируйтесь с адресом ${email} и введите код.`,
-  formatExpiry: date => `Приглашение действует до ${date}.`,
+  formatExpiry: date => `Приглашение истекает ${date}.`,
   codeLabel: 'Код приглашения',
   acceptButton: 'Принять приглашение',
   footer: 'Если вы не ждали приглашения, просто не обращайте внимания на это письмо.',
-  pageHeading: 'Вас приглашают в команду капперов',
+  pageHeading: 'Приглашение в команду',
   openButton: 'Открыть Cupmark',
   stepsHeading: 'Если приложение не открылось',
   steps: [
