@@ -8,6 +8,7 @@ import { CuppingFormScreen } from '../screens/CuppingFormScreen';
 import { DefaultsScreen } from '../screens/DefaultsScreen';
 import { PackFormScreen } from '../screens/PackFormScreen';
 import { SessionScreen } from '../screens/SessionScreen';
+import { UnsyncedChangesScreen } from '../screens/UnsyncedChangesScreen';
 import { useAppTheme } from '../theme/useAppTheme';
 import { HomeTabs } from './HomeTabs';
 import type { MemberStackParamList } from './types';
@@ -32,6 +33,7 @@ export function MemberNavigator() {
         />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="Defaults" component={DefaultsScreen} />
+        <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -20,6 +20,7 @@ export type MemberStackParamList = {
   Session: { sessionId: string; sampleId?: string };
   Comparison: { sessionId: string };
   Defaults: undefined;
+  UnsyncedChanges: undefined;
 };
 
 export type ScreenProps<Name extends keyof MemberStackParamList> = NativeStackScreenProps<
