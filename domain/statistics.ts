@@ -10,3 +10,8 @@ export function calculateMeanTotal(
 ): number | null {
   return calculateMean(scores.filter(score => score.submitted).map(score => score.total));
 }
+
+/** The maximum minus the minimum; null for fewer than two `values`. */
+export function calculateSpread(values: readonly number[]): number | null {
+  return values.length < 2 ? null : Math.max(...values) - Math.min(...values);
+}

@@ -36,3 +36,11 @@ export function getCompleteStatus(
   }
   return listenerState === 'failed' ? 'error' : 'loading';
 }
+
+const STATUS_PRECEDENCE: readonly QueryStatus[] = ['denied', 'error', 'unavailable', 'loading'];
+
+/** `ready` once every one of `results` is complete; otherwise the most severe status. */
+export function combineCompleteStatuses(results: readonly QueryResult<unknown>[]): QueryStatus {
+  const statuses = results.map(result => result.completeStatus);
+  return STATUS_PRECEDENCE.find(status => statuses.includes(status)) ?? 'ready';
+}

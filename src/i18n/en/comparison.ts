@@ -1,1 +1,1 @@
-export const comparison = {};
+export const comparison = { formerMember: 'Former member' };

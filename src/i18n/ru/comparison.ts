@@ -1,3 +1,3 @@
 import type { RussianSection } from '../translation';
 
-export const comparison: RussianSection<'comparison'> = {};
+export const comparison: RussianSection<'comparison'> = { formerMember: 'Бывший участник' };
