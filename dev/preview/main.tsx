@@ -3,6 +3,15 @@ import { App } from '../../App';
 import { type Environment, getPorts } from '../environments';
 import { createBrowserServices } from './browserServices';
 
-const services = createBrowserServices(getPorts(import.meta.env.MODE as Environment));
+/** The same query draws the phone frame in preview.css. */
+const isDesktopWindow = matchMedia('(min-width: 600px) and (min-height: 500px)').matches;
+const ports = getPorts(import.meta.env.MODE as Environment);
 
-createRoot(document.getElementById('root')!).render(<App services={services} />);
+// Inside an iframe, React Native's `Dimensions` reports the size of the frame.
+createRoot(document.getElementById('root')!).render(
+  isDesktopWindow ? (
+    <iframe className="phone" title="Cupmark" src={location.href} />
+  ) : (
+    <App services={createBrowserServices(ports)} />
+  ),
+);

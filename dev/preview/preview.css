@@ -5,12 +5,15 @@ body {
   overflow: hidden;
 }
 
-/* The transform makes #root the containing block of fixed-position descendants. */
 #root {
   display: flex;
   height: 100%;
   overflow: hidden;
-  transform: translateZ(0);
+}
+
+.phone {
+  width: 100%;
+  border: 0;
 }
 
 /* A phone draws no focus ring around a text field. */

@@ -1,4 +1,3 @@
-import type { ParseKeys } from 'i18next';
 import { createI18n } from '../../src/i18n/createI18n';
 import { resolveProjectPath } from '../backend/paths';
 import { signIn } from '../chromium/actions';
@@ -23,9 +22,9 @@ export async function runScenario(
   const { page, consoleErrors } = phone;
   const t = createI18n(variant.language).getFixedT(variant.language);
   const signInLabels = {
-    email: t('auth.email' as ParseKeys),
-    password: t('auth.password' as ParseKeys),
-    submit: t('auth.signIn' as ParseKeys),
+    email: t('auth.email'),
+    password: t('auth.password'),
+    submit: t('auth.signIn'),
   };
 
   async function capture(name: string) {
