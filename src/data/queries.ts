@@ -5,6 +5,7 @@ import { defineQuery, type Filter, type QuerySpec } from './store/querySpec';
 // Security rules are not filters, so each query carries the filters that its rule tests.
 
 export const SESSION_PAGE_SIZE = 20;
+export const BEAN_SAMPLE_PAGE_SIZE = 20;
 
 export interface SessionFilters {
   mine: boolean;
@@ -107,6 +108,20 @@ export function querySessions(actor: Actor, selected: SessionFilters, limit: num
   return defineQuery({ collection: 'sessions', filters, orderBy: ['date', 'createdAt'], limit });
 }
 
+/** The open sessions in which `actor` is a participant, whatever their role. */
+export function queryOwnOpenSessions(actor: Actor, limit: number) {
+  return defineQuery({
+    collection: 'sessions',
+    filters: [
+      filterByCompany(actor),
+      ['participantIds', 'array-contains', actor.userId],
+      ['status', 'in', ['open']],
+    ],
+    orderBy: ['date', 'createdAt'],
+    limit,
+  });
+}
+
 /** The shared sessions of `userId` whose scores are revealed. A barista can ask only for their own. */
 export function queryRevealedSharedSessions(actor: Actor, userId: string, limit: number) {
   return defineQuery({
@@ -144,13 +159,16 @@ export function queryCreatorSamples(actor: Actor, session: Session) {
   });
 }
 
-/** Never includes a concealed sample, not even for its creator. */
-export function queryBeanSamples(actor: Actor, beanId: string, limit: number) {
+/**
+ * Returns one sample more than `sampleCount` when a next page exists. Never includes a concealed
+ * sample, not even for its creator.
+ */
+export function queryBeanSamples(actor: Actor, beanId: string, sampleCount: number) {
   return defineQuery({
     collection: 'samples',
     filters: [...filterUnconcealedSamples(actor), ['beanId', '==', beanId]],
     orderBy: ['sessionDate'],
-    limit,
+    limit: sampleCount + 1,
   });
 }
 

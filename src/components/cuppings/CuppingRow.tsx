@@ -19,16 +19,21 @@ interface CuppingRowProps {
   onPress(): void;
 }
 
+const CAPTION_PROPS = {
+  variant: 'bodySmall',
+  color: 'onSurfaceVariant',
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+} as const;
+
 export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps) {
   const { t } = useTranslation();
   const { formatScore, formatShortDate } = useFormatters();
-  const summary = `${formatShortDate(session.date)} · ${detail}`;
-  const scale =
-    session.form === 'standard'
-      ? t('forms.outOf', { max: getMaximumTotal(session) })
-      : t(`forms.${session.form}`);
+  const maximumTotal = getMaximumTotal(session);
+  const formNames = session.form === 'standard' ? [] : [t(`forms.${session.form}`)];
+  const summary = [formatShortDate(session.date), detail, ...formNames].join(' · ');
   const labelParts = [session.title, t(`statuses.${session.status}`), summary];
   if (total !== null) {
+    const scale = t('forms.outOf', { max: maximumTotal });
     labelParts.push(`${t('cuppings.list.myTotal')} ${formatScore(total)} ${scale}`);
   }
 
@@ -47,21 +52,19 @@ export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps)
           </Row>
         </View>
         <View style={styles.total}>
-          <AppText
-            variant="titleLarge"
-            color={total === null ? 'onSurfaceVariant' : 'onSurface'}
-            isTabular
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {formatScore(total)}
-          </AppText>
-          <AppText
-            variant="bodySmall"
-            color="onSurfaceVariant"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {total === null ? t('cuppings.list.myTotal') : scale}
-          </AppText>
+          <Row gap="xs" align="baseline">
+            {' '}
+            <AppText
+              variant="titleLarge"
+              color={total === null ? 'onSurfaceVariant' : 'onSurface'}
+              isTabular
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {formatScore(total)}
+            </AppText>
+            {total !== null && <AppText {...CAPTION_PROPS}>/{maximumTotal}</AppText>}
+          </Row>
+          <AppText {...CAPTION_PROPS}>{t('cuppings.list.myTotal')}</AppText>
         </View>
       </Row>
     </Card>

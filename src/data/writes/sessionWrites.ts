@@ -3,33 +3,29 @@ import type { Session } from '../../../domain/documents';
 import { AppError } from '../../../domain/errors';
 import type { SessionFields } from '../../../domain/formSchemas';
 import type { Actor } from '../../../domain/permissions';
-import { buildDraftSession, type SampleSource } from '../../../domain/sessionBuilder';
+import { buildDraftSession } from '../../../domain/sessionBuilder';
 import type { SessionAction } from '../../../domain/sessionTransitions';
 import type { DataClient } from '../dataClient';
 import { getSessionId } from '../outbox/mutations';
 import { queryOwnSessionScores } from '../queries';
+import { readSampleSource } from '../sampleSources';
 
-function getSampleSource(client: DataClient, packId: string): SampleSource {
-  const pack = client.queries.getDocument('packs', packId);
-  const bean = pack && client.queries.getDocument('beans', pack.beanId);
-  if (!pack || !bean) {
-    throw new AppError('not-found', `Pack ${packId} or its bean is not loaded`);
-  }
-  return { pack, bean };
-}
-
-/** Creates or replaces a draft. Each pack in `fields.packIds`, and its bean, must be loaded. */
+/** Creates or replaces a draft. */
 export async function saveDraft(
   client: DataClient,
   actor: Actor,
   sessionId: string,
   fields: SessionFields,
 ): Promise<void> {
+  const sources = await Promise.all(fields.packIds.map(packId => readSampleSource(client, packId)));
   const previous = client.queries.getDocument('sessions', sessionId);
+  if (previous && previous.status !== 'draft') {
+    throw new AppError('session-state-changed', `Session ${sessionId} is ${previous.status}`);
+  }
   const { session, samples } = buildDraftSession(
     buildOwnership(sessionId, actor, client.clock.getTime(), previous),
     fields,
-    fields.packIds.map(packId => getSampleSource(client, packId)),
+    sources,
   );
   await client.sender.submit({
     collection: 'sessions',

@@ -1,0 +1,39 @@
+import type { Bean, Pack } from './documents';
+
+/** A row of the pack picker. `pack` is null for a bean that has none in stock. */
+export interface PackOption {
+  bean: Bean;
+  pack: Pack | null;
+}
+
+function compareByRoastDate(first: Pack, second: Pack): number {
+  if (first.roastDate === second.roastDate) {
+    return second.createdAt - first.createdAt;
+  }
+  return first.roastDate > second.roastDate ? -1 : 1;
+}
+
+/** The packs of `beans`, latest roast first, then the beans without a pack. */
+export function listPackOptions(beans: readonly Bean[], packs: readonly Pack[]): PackOption[] {
+  const beansById = new Map(beans.map(bean => [bean.id, bean]));
+  const stockedBeanIds = new Set(packs.map(pack => pack.beanId));
+  const stockedOptions = [...packs].sort(compareByRoastDate).flatMap(pack => {
+    const bean = beansById.get(pack.beanId);
+    return bean ? [{ bean, pack }] : [];
+  });
+  const unstockedOptions = beans
+    .filter(bean => !stockedBeanIds.has(bean.id))
+    .map(bean => ({ bean, pack: null }));
+  return [...stockedOptions, ...unstockedOptions];
+}
+
+/** The options whose bean is one of `matchingBeans`, or whose pack code contains `searchText`. */
+export function filterPackOptions(
+  options: readonly PackOption[],
+  matchingBeans: readonly Bean[],
+  searchText: string,
+): PackOption[] {
+  const beans = new Set(matchingBeans);
+  const codeText = searchText.trim().toUpperCase();
+  return options.filter(({ bean, pack }) => beans.has(bean) || pack?.packCode.includes(codeText));
+}

@@ -1,0 +1,68 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MAX_SAMPLE_COUNT } from '../../../domain/limits';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { SampleRow, type SampleAction } from './SampleRow';
+
+interface SampleListProps {
+  packIds: readonly string[];
+  /** A blind table is shuffled when it is saved, so it cannot be reordered. */
+  isBlind: boolean;
+  onChange(packIds: string[]): void;
+}
+
+function applySampleAction(packIds: readonly string[], index: number, action: SampleAction) {
+  const nextIds = [...packIds];
+  const removedIds = nextIds.splice(index, 1);
+  if (action === 'repeat') {
+    nextIds.splice(index, 0, ...removedIds, ...removedIds);
+  } else if (action !== 'remove') {
+    nextIds.splice(action === 'moveUp' ? index - 1 : index + 1, 0, ...removedIds);
+  }
+  return nextIds;
+}
+
+export function SampleList({ packIds, isBlind, onChange }: SampleListProps) {
+  const { t } = useTranslation();
+  const [isArranging, setIsArranging] = useState(false);
+  const canReorder = !isBlind && packIds.length > 1;
+  const arrangeActions: SampleAction[] = canReorder
+    ? ['moveUp', 'moveDown', 'repeat']
+    : ['repeat', 'remove'];
+  const arrangeLabel = t(canReorder ? 'cuppings.samples.arrange' : 'cuppings.samples.repeatPack');
+
+  return (
+    <Card variant="list" style={styles.card}>
+      {packIds.map((packId, index) => (
+        <SampleRow
+          // A moved row keeps its key, and with it the screen reader's focus.
+          key={`${packId}-${packIds.slice(0, index).filter(other => other === packId).length}`}
+          packId={packId}
+          actions={isArranging ? arrangeActions : ['remove']}
+          disabledActions={{
+            moveUp: index === 0,
+            moveDown: index === packIds.length - 1,
+            repeat: packIds.length >= MAX_SAMPLE_COUNT,
+          }}
+          onAction={action => onChange(applySampleAction(packIds, index, action))}
+        />
+      ))}
+      <Button
+        variant="text"
+        icon={isArranging ? Check : ArrowUpDown}
+        label={isArranging ? t('common.done') : arrangeLabel}
+        onPress={() => setIsArranging(!isArranging)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.sm, paddingBottom: 0 },
+});

@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import type * as z from 'zod/mini';
+
+import { getToday } from '../../../domain/calendarDate';
+import { sessionSchema, type SessionFields } from '../../../domain/formSchemas';
+import { useDataClient } from '../../context/DataClientContext';
+import { useFormatters } from '../../context/LanguageContext';
+import { useMember } from '../../context/MemberContext';
+import { useToast } from '../../context/ToastContext';
+import type { CuppingPrefill } from '../../data/cuppingPrefill';
+import { saveDraft } from '../../data/writes/sessionWrites';
+import { useAsyncAction } from '../useAsyncAction';
+import { useDiscardGuard } from '../useDiscardGuard';
+import { getSetupValues } from './setupValues';
+
+export type CuppingFormValues = z.input<typeof sessionSchema>;
+
+export interface CuppingFormOptions {
+  prefill: CuppingPrefill;
+  draftId?: string;
+  onSaved(sessionId: string): void;
+}
+
+export function useCuppingForm({ prefill, draftId, onSaved }: CuppingFormOptions) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const client = useDataClient();
+  const member = useMember();
+  const { showMessage } = useToast();
+  const [sessionId] = useState(() => draftId ?? createUuid());
+  const [today] = useState(getToday);
+  const form = useForm({
+    resolver: zodResolver(sessionSchema),
+    defaultValues: {
+      ...getSetupValues(prefill.setup, formatters),
+      title:
+        prefill.title ??
+        t('cuppings.form.defaultTitle', { date: formatters.formatShortDate(today) }),
+      date: prefill.date ?? today,
+      packIds: prefill.packIds,
+      blind: prefill.blind,
+      shared: prefill.shared,
+      participantIds: prefill.participantIds,
+    },
+  });
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+
+  async function saveFields(fields: SessionFields) {
+    await saveDraft(client, member, sessionId, fields);
+    allowLeave();
+    onSaved(sessionId);
+  }
+
+  // The samples have no input to focus, so their error can be scrolled out of view.
+  function reportMissingSamples(errors: FieldErrors<CuppingFormValues>) {
+    if (errors.packIds && form.getValues('packIds').length === 0) {
+      showMessage(t('validation.noSamples'));
+    }
+  }
+
+  return { form, save: useAsyncAction(form.handleSubmit(saveFields, reportMissingSamples)) };
+}

@@ -1,0 +1,38 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { defaultsSchema, type DefaultsFields } from '../../../domain/formSchemas';
+import { useDataClient } from '../../context/DataClientContext';
+import { useFormatters } from '../../context/LanguageContext';
+import { useToast } from '../../context/ToastContext';
+import { saveDefaults } from '../../data/writes/profileWrites';
+import { useAsyncAction } from '../useAsyncAction';
+import { useDiscardGuard } from '../useDiscardGuard';
+import { getSetupValues } from './setupValues';
+
+export function useDefaultsForm(defaults: DefaultsFields) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const client = useDataClient();
+  const navigation = useNavigation();
+  const { showMessage } = useToast();
+  const form = useForm({
+    resolver: zodResolver(defaultsSchema),
+    defaultValues: {
+      ...getSetupValues(defaults, formatters),
+      shareByDefault: defaults.shareByDefault,
+    },
+  });
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+
+  async function saveFields(fields: DefaultsFields) {
+    await saveDefaults(client, fields);
+    allowLeave();
+    showMessage(t('cuppings.defaults.saved'));
+    navigation.goBack();
+  }
+
+  return { form, save: useAsyncAction(form.handleSubmit(saveFields)) };
+}

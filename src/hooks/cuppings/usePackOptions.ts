@@ -1,0 +1,29 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import { filterPackOptions, listPackOptions } from '../../../domain/packOptions';
+import { useMember } from '../../context/MemberContext';
+import { queryBeans, queryPacksInStock } from '../../data/queries';
+import { useBeanSearch } from '../beans/useBeanSearch';
+import { useQuery } from '../useQuery';
+
+/** The pack picker's rows that match `searchText`. */
+export function usePackOptions(searchText: string) {
+  const member = useMember();
+  const beans = useQuery(queryBeans(member, false));
+  const packs = useQuery(queryPacksInStock(member));
+  const deferredText = useDeferredValue(searchText);
+  const matchingBeans = useBeanSearch(beans.documents, deferredText);
+  const allOptions = useMemo(
+    () => listPackOptions(beans.documents, packs.documents),
+    [beans.documents, packs.documents],
+  );
+  const options = useMemo(
+    () => filterPackOptions(allOptions, matchingBeans, deferredText),
+    [allOptions, matchingBeans, deferredText],
+  );
+  return {
+    options,
+    hasBeans: beans.documents.length > 0,
+    status: packs.status === 'loading' ? packs.status : beans.status,
+  };
+}
