@@ -1,9 +1,10 @@
 import { buildBean, buildOwnership, buildPack } from '../../../domain/documentBuilders';
-import type { BeanFields, Pack, PackFields } from '../../../domain/documents';
+import type { Bean, BeanFields, Pack, PackFields } from '../../../domain/documents';
 import { AppError } from '../../../domain/errors';
+import { beanSchema } from '../../../domain/formSchemas';
 import { isCreator, type Actor } from '../../../domain/permissions';
 import type { DataClient } from '../dataClient';
-import { queryBeanPacks } from '../queries';
+import { BEAN_SAMPLE_PAGE_SIZE, queryBeanPacks, queryBeanSamples } from '../queries';
 
 // The user's own documents go through the outbox. Another member's go through a callable.
 
@@ -24,7 +25,17 @@ export async function saveBean(
   await client.sender.submit({ collection: 'beans', document, isNew: !previous });
   if (!previous) {
     await client.queries.markComplete(queryBeanPacks(actor, beanId));
+    await client.queries.markComplete(queryBeanSamples(actor, beanId, BEAN_SAMPLE_PAGE_SIZE));
   }
+}
+
+export function setBeanArchived(
+  client: DataClient,
+  actor: Actor,
+  bean: Bean,
+  archived: boolean,
+): Promise<void> {
+  return saveBean(client, actor, bean.id, beanSchema.parse(bean), archived);
 }
 
 export async function deleteBean(client: DataClient, beanId: string): Promise<void> {

@@ -1,0 +1,98 @@
+import type { CalendarDate } from './calendarDate';
+import type { Pack, Sample, Score } from './documents';
+import { getMaximumTotal, type Attribute, type ScoreForm } from './scoring';
+import { calculateMeanTotal } from './statistics';
+
+/** Totals are comparable only when both fields are equal. */
+export interface TotalScale {
+  form: ScoreForm;
+  maximumTotal: number;
+}
+
+export interface CuppedSample extends Sample {
+  /** The user's own submitted score. */
+  score: Score | undefined;
+}
+
+/** One session in which a bean was on the table. */
+export interface BeanCupping {
+  sessionId: string;
+  date: CalendarDate;
+  samples: CuppedSample[];
+  packCodes: string[];
+  /** The user's submitted scores of `samples`. */
+  scores: Score[];
+  /** The mean total of `scores`. */
+  total: number | null;
+}
+
+export function getTotalScale({ form, values }: Score): TotalScale {
+  const attributes = Object.keys(values) as Attribute[];
+  return { form, maximumTotal: getMaximumTotal({ form, attributes }) };
+}
+
+export function groupItems<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string | number,
+): [Item, ...Item[]][] {
+  const groups = new Map<string | number, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return [...groups.values()];
+}
+
+function getLastScoredAt({ scores }: BeanCupping): number {
+  return Math.max(0, ...scores.map(score => score.updatedAt));
+}
+
+/**
+ * Groups `samples` by session, newest first. A sample holds a copy of its pack's code and roast
+ * date, which `packs` overrides so that a later correction applies to the history.
+ */
+export function buildBeanHistory(
+  samples: readonly Sample[],
+  ownScores: readonly Score[],
+  packs: readonly Pack[],
+): BeanCupping[] {
+  const packsById = new Map(packs.map(pack => [pack.id, pack]));
+  const scoresBySample = new Map(ownScores.map(score => [score.sampleId, score]));
+  const cuppedSamples = samples.map((sample): CuppedSample => {
+    const { packCode, roastDate } = packsById.get(sample.packId) ?? sample;
+    const score = scoresBySample.get(sample.id);
+    return { ...sample, packCode, roastDate, score: score?.submitted ? score : undefined };
+  });
+
+  return groupItems(cuppedSamples, sample => sample.sessionId)
+    .map((sessionSamples): BeanCupping => {
+      const scores = sessionSamples.flatMap(sample => sample.score ?? []);
+      return {
+        sessionId: sessionSamples[0].sessionId,
+        date: sessionSamples[0].sessionDate,
+        samples: sessionSamples,
+        packCodes: [...new Set(sessionSamples.map(sample => sample.packCode))].sort(),
+        scores,
+        total: calculateMeanTotal(scores),
+      };
+    })
+    .sort(
+      (first, second) =>
+        second.date.localeCompare(first.date) || getLastScoredAt(second) - getLastScoredAt(first),
+    );
+}
+
+/** The user's total in the newest of `cuppings` that they scored. */
+export function findLastTotal(cuppings: readonly BeanCupping[]) {
+  for (const { total, scores } of cuppings) {
+    if (total !== null && scores[0]) {
+      return { total, scale: getTotalScale(scores[0]) };
+    }
+  }
+  return null;
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CalendarDate } from '../../../domain/calendarDate';
+import type { Pack } from '../../../domain/documents';
+import { getPackAge } from '../../../domain/packAge';
+import { useFormatters } from '../../context/LanguageContext';
+import { useInventoryAccess } from '../../hooks/beans/useInventoryAccess';
+import { size, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { PackAgeBadge } from '../Badge';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { ProgressBar } from '../ProgressBar';
+import { Row } from '../Row';
+
+export function PackCard({ pack, today }: { pack: Pack; today: CalendarDate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatGrams, formatShortDate } = useFormatters();
+  const { canEdit } = useInventoryAccess(pack);
+  const age = getPackAge(pack.roastDate, today);
+  const openForm = () => navigation.navigate('PackForm', { beanId: pack.beanId, packId: pack.id });
+
+  return (
+    <Card onPress={canEdit ? openForm : undefined} testID="pack-card">
+      <Row wraps style={styles.summary}>
+        <View style={styles.description}>
+          <AppText variant="titleMedium">{pack.packCode}</AppText>
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {t('beans.pack.roasted', { date: formatShortDate(pack.roastDate) })}
+            {' · '}
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {t('counts.days', { count: age.dayCount })}
+            </AppText>
+          </AppText>
+        </View>
+        <Row wraps style={styles.stock}>
+          <PackAgeBadge label={age.label} />
+          <AppText variant="titleSmall" isTabular>
+            {formatGrams(pack.remainingG)}
+          </AppText>
+          {canEdit && <Icon source={ChevronRight} size={size.iconSmall} />}
+        </Row>
+      </Row>
+      <ProgressBar
+        progress={pack.remainingG / pack.weightG}
+        label={t('beans.pack.remainingOfWeight', {
+          remaining: formatGrams(pack.remainingG),
+          weight: formatGrams(pack.weightG),
+        })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { justifyContent: 'flex-end', rowGap: spacing.xs },
+  description: { flexGrow: 1, flexShrink: 1 },
+  stock: { flexShrink: 1, justifyContent: 'flex-end' },
+});

@@ -1,0 +1,17 @@
+import type { TFunction } from 'i18next';
+
+import type { TotalScale } from '../../../domain/beanHistory';
+
+/** Joins the non-empty `parts` into one line of details. */
+export function joinDetails(...parts: string[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getScaleLabel(t: TFunction, { form, maximumTotal }: TotalScale): string {
+  return form === 'standard' ? t('forms.outOf', { max: maximumTotal }) : t(`forms.${form}`);
+}
+
+export function getFormAndScaleLabel(t: TFunction, scale: TotalScale): string {
+  const scaleLabel = getScaleLabel(t, scale);
+  return scale.form === 'standard' ? `${t('forms.standard')}, ${scaleLabel}` : scaleLabel;
+}
