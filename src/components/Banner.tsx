@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/theme';
-import { radius, size, spacing } from '../theme/tokens';
+import { opacity, radius, size, spacing } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
@@ -14,26 +14,49 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconSource;
   action?: Action;
+  /** Makes the icon and the text a button. */
+  onPress?(): void;
   testID?: string;
 }
 
-export function Banner({ title, message, tone = 'tertiary', icon, action, testID }: BannerProps) {
+export function Banner({
+  title,
+  message,
+  tone = 'tertiary',
+  icon,
+  action,
+  onPress,
+  testID,
+}: BannerProps) {
   const { container, content } = useAppTheme().tones[tone];
+  const body = (
+    <Row gap="md">
+      {icon && <Icon source={icon} color={content} />}
+      <View aria-live="polite" style={styles.texts}>
+        <AppText variant="labelLarge" style={{ color: content }}>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant="bodySmall" style={{ color: content }}>
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+    </Row>
+  );
   return (
     <View testID={testID} style={[styles.banner, { backgroundColor: container }]}>
-      <Row gap="md" style={styles.body}>
-        {icon && <Icon source={icon} color={content} />}
-        <View aria-live="polite" style={styles.texts}>
-          <AppText variant="labelLarge" style={{ color: content }}>
-            {title}
-          </AppText>
-          {message ? (
-            <AppText variant="bodySmall" style={{ color: content }}>
-              {message}
-            </AppText>
-          ) : null}
-        </View>
-      </Row>
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+        >
+          {body}
+        </Pressable>
+      ) : (
+        <View style={styles.body}>{body}</View>
+      )}
       {action && <Button {...action} variant="text" color={content} />}
     </View>
   );
@@ -53,9 +76,12 @@ const styles = StyleSheet.create({
   body: {
     flexGrow: 1,
     flexBasis: 170,
+    minHeight: size.touchTarget,
+    justifyContent: 'center',
     padding: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
+  pressed: { opacity: opacity.pressed },
   texts: { flex: 1 },
 });
