@@ -102,3 +102,9 @@ export function buildComparison(
   });
   return { cuppers, rows };
 }
+
+/** False while the session is concealed, because the rows then have no `sample`. */
+export function hasRepeatedPack({ rows }: Comparison): boolean {
+  const packIds = rows.flatMap(row => row.sample?.packId ?? []);
+  return new Set(packIds).size < packIds.length;
+}

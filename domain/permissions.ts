@@ -44,6 +44,11 @@ export function canViewComparison(actor: Actor, session: Session): boolean {
   return isCreator(actor, session) || canViewOtherScores(actor, session);
 }
 
+/** Covers the calibration of `userId` across sessions. */
+export function canViewCalibration(actor: Actor, userId: string): boolean {
+  return actor.userId === userId || isChiefOrOwner(actor);
+}
+
 export function canEditDraft(actor: Actor, session: Session): boolean {
   return session.status === 'draft' && isCreator(actor, session);
 }

@@ -6,6 +6,7 @@ import { BeanFormScreen } from '../screens/BeanFormScreen';
 import { ComparisonScreen } from '../screens/ComparisonScreen';
 import { CuppingFormScreen } from '../screens/CuppingFormScreen';
 import { DefaultsScreen } from '../screens/DefaultsScreen';
+import { MemberDetailScreen } from '../screens/MemberDetailScreen';
 import { PackFormScreen } from '../screens/PackFormScreen';
 import { SessionScreen } from '../screens/SessionScreen';
 import { UnsyncedChangesScreen } from '../screens/UnsyncedChangesScreen';
@@ -32,6 +33,7 @@ export function MemberNavigator() {
           options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
         <Stack.Screen name="Defaults" component={DefaultsScreen} />
         <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
       </Stack.Navigator>

@@ -19,6 +19,7 @@ export type MemberStackParamList = {
   CuppingForm: { draftId?: string; sourceSessionId?: string; packIds?: string[] } | undefined;
   Session: { sessionId: string; sampleId?: string };
   Comparison: { sessionId: string };
+  MemberDetail: { userId: string };
   Defaults: undefined;
   UnsyncedChanges: undefined;
 };

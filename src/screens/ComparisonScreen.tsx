@@ -1,5 +1,47 @@
-import { Screen } from '../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function ComparisonScreen() {
-  return <Screen />;
+import { canViewComparison, canViewSession } from '../../domain/permissions';
+import { ComparisonContent } from '../components/comparison/ComparisonContent';
+import { EmptyState } from '../components/EmptyState';
+import { QueryFallback } from '../components/QueryFallback';
+import { Screen } from '../components/Screen';
+import { StackHeader } from '../components/StackHeader';
+import { useDataClient } from '../context/DataClientContext';
+import { useMember } from '../context/MemberContext';
+import { useDocument } from '../hooks/useDocument';
+import type { ScreenProps } from '../navigation/types';
+
+export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
+  const { t } = useTranslation();
+  const { retry } = useDataClient();
+  const member = useMember();
+  const { document: session, status } = useDocument('sessions', route.params.sessionId);
+
+  if (!session || !canViewSession(member, session)) {
+    return (
+      <Screen
+        isScrollable
+        header={<StackHeader title={t('comparison.title')} />}
+        testID="comparison"
+      >
+        <QueryFallback status={status === 'ready' ? 'denied' : status} onRetry={retry} />
+      </Screen>
+    );
+  }
+  if (!canViewComparison(member, session)) {
+    return (
+      <Screen isScrollable header={<StackHeader title={session.title} />} testID="comparison">
+        <EmptyState
+          illustration="locked"
+          title={t('comparison.hidden.title')}
+          message={t('comparison.hidden.message')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={<StackHeader title={session.title} />} testID="comparison">
+      <ComparisonContent key={session.id} session={session} />
+    </Screen>
+  );
 }

@@ -1,3 +1,43 @@
 import type { RussianSection } from '../translation';
 
-export const comparison: RussianSection<'comparison'> = { formerMember: 'Бывший участник' };
+export const comparison: RussianSection<'comparison'> = {
+  title: 'Сравнение',
+  views: { scores: 'Оценки', calibration: 'Калибровка' },
+  scale: '{{form}}, шкала до {{max}}',
+  sample: 'Образец',
+  mean: 'Среднее',
+  spread: 'Разброс',
+  highSpread: 'капперы расходятся в оценках',
+  highSpreadNote: 'Оценки расходятся на {{threshold}} балла и больше. Стоит попробовать ещё раз.',
+  dashNote: '– нет оценки',
+  formerMember: 'Бывший участник',
+  ownName: '{{name}} (вы)',
+  noScores: 'Оценок пока нет',
+  noScoresMessage: 'Оценка появится здесь, когда каппер завершит её и она синхронизируется.',
+  noSampleScores: 'Этот образец никто не оценил.',
+  stillOpen: {
+    title: 'Результаты ещё не открыты',
+    message: 'Оценки могут измениться. Бариста видят только свои.',
+  },
+  ownOnly: {
+    title: 'Пока только ваши оценки',
+    message: 'Остальные появятся, когда шеф откроет результаты.',
+  },
+  hidden: {
+    title: 'Оценки скрыты',
+    message: 'Сравнение появится здесь, как только шеф или владелец откроет результаты.',
+  },
+  samplePosition: 'Образец {{number}} из {{total}}',
+  previous: 'Назад',
+  next: 'Далее',
+  attributeMeans: 'Среднее по параметрам',
+  teamMean: 'Среднее команды',
+  me: 'Я',
+  radarRange: 'Среднее по параметрам: {{min}} в центре, {{max}} на краю',
+  showTable: 'Показать таблицу',
+  showChart: 'Показать диаграмму',
+  descriptors: 'Дескрипторы',
+  descriptorsHint: 'сколько капперов выбрали каждый',
+  markedCup: '{{mark}}: чашка {{cups}}',
+  markedCups: '{{mark}}: чашки {{cups}}',
+};

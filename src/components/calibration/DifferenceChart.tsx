@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getDifferenceAxisLimit } from '../../../domain/calibration';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Row } from '../Row';
+import { DifferenceRow, type DifferenceItem } from './DifferenceRow';
+
+/** Bars that diverge from the other cuppers' mean, on one symmetric axis. */
+export function DifferenceChart({ items }: { items: DifferenceItem[] }) {
+  const { t } = useTranslation();
+  const axisLimit = getDifferenceAxisLimit(items.map(item => item.difference));
+  return (
+    <Card variant="list">
+      <Row aria-hidden style={styles.axis}>
+        {[`−${axisLimit}`, t('insights.otherCuppers'), `+${axisLimit}`].map(label => (
+          <AppText key={label} variant="labelMedium" color="onSurfaceVariant" style={styles.label}>
+            {label}
+          </AppText>
+        ))}
+      </Row>
+      {items.map(item => (
+        <DifferenceRow key={item.id} item={item} axisLimit={axisLimit} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: {
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+});

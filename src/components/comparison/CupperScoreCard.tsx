@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CupperScore } from '../../../domain/comparison';
+import { listDescriptors } from '../../../domain/descriptors';
+import { FORM_DEFINITIONS, type Attribute } from '../../../domain/scoring';
+import { useFormatters } from '../../context/LanguageContext';
+import { useMember } from '../../context/MemberContext';
+import { getDescriptorLabel } from '../../i18n/labels';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { Row } from '../Row';
+import { getCupperName } from './labels';
+
+interface CupperScoreCardProps extends CupperScore {
+  attributes: readonly Attribute[];
+}
+
+export function CupperScoreCard({ cupper, score, attributes }: CupperScoreCardProps) {
+  const { t } = useTranslation();
+  const { formatScore, formatNumber } = useFormatters();
+  const { userId } = useMember();
+  const { marks, scale } = FORM_DEFINITIONS[score.form];
+  const formatValue = (value = 0) => (scale.step < 1 ? formatScore(value) : formatNumber(value));
+  const descriptors = listDescriptors(score).map(item => getDescriptorLabel(t, item));
+  const markLabels = marks.flatMap(mark => {
+    const cupNumbers = (score.cups[mark] ?? []).map(cupIndex => cupIndex + 1).sort();
+    const key = cupNumbers.length > 1 ? 'comparison.markedCups' : 'comparison.markedCup';
+    return cupNumbers.length > 0
+      ? [t(key, { mark: t(`session.marks.${mark}`), cups: cupNumbers.join(', ') })]
+      : [];
+  });
+  const badgeLabels = [
+    ...markLabels,
+    ...score.defectTypes.map(type => t(`session.defectTypes.${type}`)),
+  ];
+
+  return (
+    <Card testID="cupper-score">
+      <Row gap="md">
+        <Avatar name={cupper.name} tone={cupper.userId === userId ? 'tertiary' : 'primary'} />
+        <View style={styles.identity}>
+          <AppText variant="titleSmall">{getCupperName(t, cupper, userId)}</AppText>
+          {descriptors.length > 0 && (
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {descriptors.join(', ')}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="titleMedium" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {formatScore(score.total)}
+        </AppText>
+      </Row>
+      {score.notes !== '' && <AppText selectable>{score.notes}</AppText>}
+      <Row wraps gap="md" style={styles.wrapped}>
+        {attributes.map(attribute => (
+          <AppText
+            key={attribute}
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            style={styles.value}
+          >
+            {t(`attributes.${attribute}`)}{' '}
+            <AppText variant="labelMedium" isTabular>
+              {formatValue(score.values[attribute])}
+            </AppText>
+          </AppText>
+        ))}
+      </Row>
+      {badgeLabels.length > 0 && (
+        <Row wraps gap="xs">
+          {badgeLabels.map(label => (
+            <Badge key={label} label={label} tone="error" />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flex: 1 },
+  wrapped: { rowGap: spacing.xs },
+  value: { maxWidth: '100%' },
+});

@@ -1,0 +1,59 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Session } from '../../../domain/documents';
+import { canViewOtherScores } from '../../../domain/permissions';
+import { getMaximumTotal } from '../../../domain/scoring';
+import { useFormatters } from '../../context/LanguageContext';
+import { useMember } from '../../context/MemberContext';
+import { AppText } from '../AppText';
+import { StatusBadge } from '../Badge';
+import { Banner } from '../Banner';
+import { Row } from '../Row';
+import { SyncBanner } from '../sync/SyncBanner';
+import { getScaleLabel } from './labels';
+
+export function SessionSummary({
+  session,
+  cupperCount,
+}: {
+  session: Session;
+  cupperCount: number;
+}) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const member = useMember();
+  const facts = [
+    formatShortDate(session.date),
+    t('counts.samples', { count: session.sampleIds.length }),
+    t('counts.cuppers', { count: cupperCount }),
+  ];
+  const noticeKey = canViewOtherScores(member, session) ? 'stillOpen' : 'ownOnly';
+
+  return (
+    <>
+      <Row wraps>
+        <StatusBadge status={session.status} />
+        <View style={styles.facts}>
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {facts.join(' · ')}
+          </AppText>
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {getScaleLabel(t, session.form, getMaximumTotal(session))}
+          </AppText>
+        </View>
+      </Row>
+      <SyncBanner />
+      {session.status === 'open' && session.shared && (
+        <Banner
+          icon={EyeOff}
+          title={t(`comparison.${noticeKey}.title`)}
+          message={t(`comparison.${noticeKey}.message`)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { flexGrow: 1, flexBasis: 160 } });

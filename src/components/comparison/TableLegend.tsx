@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HIGH_SPREAD_THRESHOLD, type Comparison } from '../../../domain/comparison';
+import { useFormatters } from '../../context/LanguageContext';
+import { useMember } from '../../context/MemberContext';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Row } from '../Row';
+import { getCupperName, HIGH_SPREAD_MARK, listColumnLabels } from './labels';
+
+export function TableLegend({ comparison: { cuppers, rows } }: { comparison: Comparison }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { userId } = useMember();
+  const labels = listColumnLabels(cuppers);
+
+  return (
+    <View style={styles.legend} testID="comparison-legend">
+      {rows.some(row => row.isHighlighted) && (
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {HIGH_SPREAD_MARK}{' '}
+          {t('comparison.highSpreadNote', { threshold: formatNumber(HIGH_SPREAD_THRESHOLD) })}
+        </AppText>
+      )}
+      <Row wraps gap="md" style={styles.cuppers}>
+        {cuppers.map((cupper, index) => (
+          <AppText
+            key={cupper.userId}
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            style={styles.entry}
+          >
+            <AppText
+              variant="labelMedium"
+              color={cupper.userId === userId ? 'tertiary' : 'onSurface'}
+            >
+              {labels[index]}
+            </AppText>{' '}
+            {getCupperName(t, cupper, userId)}
+          </AppText>
+        ))}
+        {rows.some(row => row.totals.includes(null)) && (
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {t('comparison.dashNote')}
+          </AppText>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { gap: spacing.sm },
+  cuppers: { rowGap: spacing.xs },
+  entry: { maxWidth: '100%' },
+});

@@ -1,0 +1,25 @@
+import type { TFunction } from 'i18next';
+
+import type { Cupper } from '../../../domain/comparison';
+import type { ScoreForm } from '../../../domain/scoring';
+import { getInitials } from '../Avatar';
+
+export const HIGH_SPREAD_MARK = '▲';
+
+/** The initials of each of `cuppers`, numbered where several have the same ones. */
+export function listColumnLabels(cuppers: readonly Cupper[]): string[] {
+  const initials = cuppers.map(({ name }) => getInitials(name));
+  return initials.map((text, index) => {
+    const isShared = initials.indexOf(text) !== initials.lastIndexOf(text);
+    const ordinal = initials.slice(0, index + 1).filter(other => other === text).length;
+    return isShared ? `${text}${ordinal}` : text;
+  });
+}
+
+export function getCupperName(t: TFunction, cupper: Cupper, ownUserId: string): string {
+  return cupper.userId === ownUserId ? t('comparison.ownName', { name: cupper.name }) : cupper.name;
+}
+
+export function getScaleLabel(t: TFunction, form: ScoreForm, maximumTotal: number): string {
+  return t('comparison.scale', { form: t(`forms.${form}`), max: maximumTotal });
+}

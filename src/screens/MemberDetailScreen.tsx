@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { canViewCalibration } from '../../domain/permissions';
+import { AppText } from '../components/AppText';
+import { MemberCalibration } from '../components/calibration/MemberCalibration';
+import { EmptyState } from '../components/EmptyState';
+import { HeroCard } from '../components/HeroCard';
+import { QueryFallback } from '../components/QueryFallback';
+import { Screen } from '../components/Screen';
+import { StackHeader } from '../components/StackHeader';
+import { useDataClient } from '../context/DataClientContext';
+import { useMember } from '../context/MemberContext';
+import { queryMembers } from '../data/queries';
+import { useQuery } from '../hooks/useQuery';
+import type { ScreenProps } from '../navigation/types';
+
+export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
+  const { userId } = route.params;
+  const { t } = useTranslation();
+  const { retry } = useDataClient();
+  const viewer = useMember();
+  const { documents: members, completeStatus } = useQuery(queryMembers(viewer));
+  const member = members.find(item => item.userId === userId);
+
+  function renderContent() {
+    if (!member) {
+      return completeStatus === 'ready' ? (
+        <EmptyState
+          illustration="team"
+          title={t('insights.memberLeft.title')}
+          message={t('insights.memberLeft.message')}
+        />
+      ) : (
+        <QueryFallback status={completeStatus} onRetry={retry} />
+      );
+    }
+    return (
+      <>
+        <HeroCard
+          overline={t(`roles.${member.role}`)}
+          title={member.displayName}
+          titleVariant="headlineMedium"
+        >
+          <AppText selectable color="onPrimaryContainer">
+            {member.email}
+          </AppText>
+        </HeroCard>
+        {canViewCalibration(viewer, userId) ? (
+          <MemberCalibration userId={userId} />
+        ) : (
+          <EmptyState
+            illustration="locked"
+            title={t('insights.private.title')}
+            message={t('insights.private.message')}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen isScrollable header={<StackHeader />} testID="member-detail">
+      {renderContent()}
+    </Screen>
+  );
+}
