@@ -28,7 +28,7 @@ function collectConsoleErrors(page: Page): string[] {
     if (!REQUEST_FAILURE_PATTERN.test(text)) errors.push(text);
   };
   page.on('console', message => message.type() === 'error' && recordError(message.text()));
-  page.on('pageerror', error => recordError(error.stack ?? error.message));
+  page.on('pageerror', error => recordError(error.stack || error.message));
   return errors;
 }
 
