@@ -1,6 +1,6 @@
 import type { Invite } from '../../../domain/documents';
+import { html } from '../../../domain/html';
 import { formatInviteCode } from '../../../domain/inviteCode';
-import { html } from './html';
 import { renderButton, renderCode, renderDocument, renderNote } from './layout';
 import { getMessages } from './messages';
 

@@ -1,7 +1,7 @@
 import { onRequest } from 'firebase-functions/https';
 
+import { html } from '../../../domain/html';
 import { getInviteAppLink, parseInviteCode } from '../../../domain/inviteCode';
-import { html } from './html';
 import { renderButton, renderCode, renderDocument, renderNote } from './layout';
 import { getMessages, type Messages } from './messages';
 

@@ -1,6 +1,6 @@
+import { html, type Markup } from '../../../domain/html';
 import { formatInviteCode } from '../../../domain/inviteCode';
 import { CODE_FONT_FAMILY, DARK_COLORS as DARK, FONT_FAMILY, LIGHT_COLORS as LIGHT } from './brand';
-import { html, type Markup } from './html';
 import type { Messages } from './messages';
 
 // The e-mail and the page share this layout. It uses inline styles and a table, because some mail

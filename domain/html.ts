@@ -4,9 +4,11 @@ export interface Markup {
   markup: string;
 }
 
-type TemplateValue = string | Markup | Markup[];
+/** `false` renders nothing. */
+type TemplateValue = string | Markup | Markup[] | false;
 
 function serializeValue(value: TemplateValue): string {
+  if (value === false) return '';
   if (Array.isArray(value)) return value.map(serializeValue).join('');
   return typeof value === 'string' ? escapeHtml(value) : value.markup;
 }
