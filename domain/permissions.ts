@@ -18,6 +18,10 @@ export function canManageTeam(actor: Actor): boolean {
   return actor.role === 'owner';
 }
 
+export function canExportCompany(actor: Actor): boolean {
+  return actor.role === 'owner';
+}
+
 /** Covers editing, archiving and deleting a bean or a pack. */
 export function canEditInventory(actor: Actor, document: OwnedDocument): boolean {
   return isCreator(actor, document) || isChiefOrOwner(actor);

@@ -203,3 +203,36 @@ export function querySubmittedScores(actor: Actor, sessionId: string) {
     excludesPending: true,
   });
 }
+
+// The queries below are for an owner's export. Each list holds 1 to 30 ids.
+
+export function queryCompanyDocuments<Name extends 'beans' | 'packs' | 'scores'>(
+  actor: Actor,
+  collection: Name,
+): QuerySpec<Name> {
+  return { collection, filters: [filterByCompany(actor)] };
+}
+
+export function queryPacksOfBeans(actor: Actor, beanIds: readonly string[]) {
+  return defineQuery({
+    collection: 'packs',
+    filters: [filterByCompany(actor), ['beanId', 'in', beanIds]],
+    orderBy: ['roastDate', 'createdAt'],
+  });
+}
+
+/** Never includes a concealed sample, not even for its creator. */
+export function querySamplesOfSessions(actor: Actor, sessionIds: readonly string[]) {
+  return defineQuery({
+    collection: 'samples',
+    filters: [...filterUnconcealedSamples(actor), ['sessionId', 'in', sessionIds]],
+  });
+}
+
+export function queryDocumentsOfSessions<Name extends 'participants' | 'scores'>(
+  actor: Actor,
+  collection: Name,
+  sessionIds: readonly string[],
+): QuerySpec<Name> {
+  return { collection, filters: [filterByCompany(actor), ['sessionId', 'in', sessionIds]] };
+}

@@ -11,3 +11,8 @@ export function getDescriptorLabel(t: TFunction, descriptor: Descriptor): string
 export function getSampleName(t: TFunction, { sample, code, index }: TableSample): string {
   return sample?.beanName ?? code ?? t('session.sampleNumber', { number: index + 1 });
 }
+
+/** Joins the non-empty `parts` into one line of details. */
+export function joinDetails(...parts: string[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { BeanDetailScreen } from '../screens/BeanDetailScreen';
 import { BeanFormScreen } from '../screens/BeanFormScreen';
+import { CompanyExportScreen } from '../screens/CompanyExportScreen';
 import { ComparisonScreen } from '../screens/ComparisonScreen';
 import { CuppingFormScreen } from '../screens/CuppingFormScreen';
 import { DefaultsScreen } from '../screens/DefaultsScreen';
@@ -35,6 +36,7 @@ export function MemberNavigator() {
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
         <Stack.Screen name="Defaults" component={DefaultsScreen} />
+        <Stack.Screen name="CompanyExport" component={CompanyExportScreen} />
         <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
       </Stack.Navigator>
     </NavigationContainer>

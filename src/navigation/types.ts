@@ -21,6 +21,7 @@ export type MemberStackParamList = {
   Comparison: { sessionId: string };
   MemberDetail: { userId: string };
   Defaults: undefined;
+  CompanyExport: undefined;
   UnsyncedChanges: undefined;
 };
 

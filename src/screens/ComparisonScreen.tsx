@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { canViewComparison, canViewSession } from '../../domain/permissions';
 import { ComparisonContent } from '../components/comparison/ComparisonContent';
 import { EmptyState } from '../components/EmptyState';
+import { ShareCuppingButton } from '../components/exports/ShareCuppingButton';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
 import { StackHeader } from '../components/StackHeader';
@@ -40,7 +41,14 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
     );
   }
   return (
-    <Screen header={<StackHeader title={session.title} />} testID="comparison">
+    <Screen
+      header={
+        <StackHeader title={session.title}>
+          <ShareCuppingButton session={session} />
+        </StackHeader>
+      }
+      testID="comparison"
+    >
       <ComparisonContent key={session.id} session={session} />
     </Screen>
   );

@@ -13,14 +13,16 @@ const SESSION_FILTER_COMBINATIONS = Array.from({ length: 2 ** FILTER_NAMES.lengt
 export function createQueryCases(actor, session, beanId) {
   const comparedUserIds = actor.role === 'barista' ? [actor.userId] : session.participantIds;
   const unusedSampleIds = Array.from({ length: 29 }, (_, index) => `unused-${index}`);
+  const restrictToOwner = lists => (actor.role === 'owner' ? lists : []);
   const argumentLists = {
     queryMembers: [[]],
     queryPendingInvites: [[]],
-    queryInviteCodes: actor.role === 'owner' ? [[]] : [],
+    queryInviteCodes: restrictToOwner([[]]),
     queryBeans: [[false], [true]],
     queryPacksInStock: [[]],
     queryBeanPacks: [[beanId]],
     querySessions: SESSION_FILTER_COMBINATIONS.map(filters => [filters, queries.SESSION_PAGE_SIZE]),
+    queryOwnOpenSessions: [[20]],
     queryRevealedSharedSessions: comparedUserIds.map(userId => [userId, 20]),
     querySessionSamples: [[session]],
     queryCreatorSamples: [[session]],
@@ -29,6 +31,13 @@ export function createQueryCases(actor, session, beanId) {
     queryOwnSessionScores: [[session.id]],
     queryOwnSampleScores: [[[session.sampleIds[0], ...unusedSampleIds]]],
     querySubmittedScores: [[session.id]],
+    queryCompanyDocuments: restrictToOwner([['beans'], ['packs'], ['scores']]),
+    queryPacksOfBeans: restrictToOwner([[[beanId]]]),
+    querySamplesOfSessions: restrictToOwner([[[session.id]]]),
+    queryDocumentsOfSessions: restrictToOwner([
+      ['participants', [session.id]],
+      ['scores', [session.id]],
+    ]),
   };
   return Object.fromEntries(
     Object.entries(argumentLists).map(([name, lists]) => [
