@@ -1,4 +1,5 @@
 import type { ScoreFields } from './documents';
+import { MAX_DESCRIPTOR_COUNT } from './limits';
 import { normalizeSearchText } from './searchText';
 
 /** Scores store these ids, so an id is never renamed. */
@@ -29,6 +30,7 @@ export interface DescriptorCount {
   count: number;
 }
 
+const MAX_RECENT_COUNT = 8;
 const DESCRIPTOR_IDS = new Set<string>(Object.values(DESCRIPTORS_BY_GROUP).flat());
 
 function isDescriptorId(id: string): id is DescriptorId {
@@ -43,11 +45,13 @@ export function getDescriptorKey(descriptor: Descriptor): string {
 }
 
 /** An id that a later version of the app added is returned as custom text. */
+function parseDescriptorId(id: string): Descriptor {
+  return isDescriptorId(id) ? { kind: 'listed', id } : { kind: 'custom', text: id };
+}
+
 export function listDescriptors(fields: DescriptorFields): Descriptor[] {
   return [
-    ...fields.descriptors.map((id): Descriptor =>
-      isDescriptorId(id) ? { kind: 'listed', id } : { kind: 'custom', text: id },
-    ),
+    ...fields.descriptors.map(parseDescriptorId),
     ...fields.customDescriptors.map((text): Descriptor => ({ kind: 'custom', text })),
   ];
 }
@@ -63,4 +67,47 @@ export function countDescriptors(scores: readonly DescriptorFields[]): Descripto
     });
   }
   return [...counts.values()].sort((first, second) => second.count - first.count);
+}
+
+export function hasDescriptor(fields: DescriptorFields, descriptor: Descriptor): boolean {
+  const key = getDescriptorKey(descriptor);
+  return listDescriptors(fields).some(other => getDescriptorKey(other) === key);
+}
+
+export function removeDescriptor(
+  fields: DescriptorFields,
+  descriptor: Descriptor,
+): DescriptorFields {
+  const key = getDescriptorKey(descriptor);
+  return {
+    descriptors: fields.descriptors.filter(id => getDescriptorKey(parseDescriptorId(id)) !== key),
+    customDescriptors: fields.customDescriptors.filter(
+      text => getDescriptorKey({ kind: 'custom', text }) !== key,
+    ),
+  };
+}
+
+/** Returns null when `fields` already holds `MAX_DESCRIPTOR_COUNT` descriptors of that kind. */
+export function addDescriptor(
+  fields: DescriptorFields,
+  descriptor: Descriptor,
+): DescriptorFields | null {
+  const others = removeDescriptor(fields, descriptor);
+  const [field, value] =
+    descriptor.kind === 'listed'
+      ? (['descriptors', descriptor.id] as const)
+      : (['customDescriptors', descriptor.text] as const);
+  return others[field].length < MAX_DESCRIPTOR_COUNT
+    ? { ...others, [field]: [...others[field], value] }
+    : null;
+}
+
+/** Moves `descriptor` to the front of `recent`. */
+export function addRecentDescriptor(
+  recent: readonly Descriptor[],
+  descriptor: Descriptor,
+): Descriptor[] {
+  const key = getDescriptorKey(descriptor);
+  const others = recent.filter(other => getDescriptorKey(other) !== key);
+  return [descriptor, ...others].slice(0, MAX_RECENT_COUNT);
 }

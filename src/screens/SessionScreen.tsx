@@ -1,5 +1,52 @@
-import { Screen } from '../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function SessionScreen() {
-  return <Screen />;
+import { canViewSession, isParticipant } from '../../domain/permissions';
+import { EmptyState } from '../components/EmptyState';
+import { QueryFallback } from '../components/QueryFallback';
+import { Screen } from '../components/Screen';
+import { DraftView } from '../components/session/DraftView';
+import { ObserverView } from '../components/session/ObserverView';
+import { ParticipantView } from '../components/session/ParticipantView';
+import { StackHeader } from '../components/StackHeader';
+import { useDataClient } from '../context/DataClientContext';
+import { useMember } from '../context/MemberContext';
+import { useDocument } from '../hooks/useDocument';
+import type { ScreenProps } from '../navigation/types';
+
+export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
+  const { t } = useTranslation();
+  const member = useMember();
+  const { retry } = useDataClient();
+  const { document: session, status } = useDocument('sessions', route.params.sessionId);
+
+  if (!session || !canViewSession(member, session)) {
+    return (
+      <Screen isScrollable header={<StackHeader />}>
+        {status === 'ready' && !session ? (
+          <EmptyState
+            illustration="cups"
+            title={t('session.deleted.title')}
+            message={t('session.deleted.message')}
+            action={{ label: t('session.deleted.action'), onPress: navigation.goBack }}
+          />
+        ) : (
+          <QueryFallback status={status === 'ready' ? 'denied' : status} onRetry={retry} />
+        )}
+      </Screen>
+    );
+  }
+  if (session.status === 'draft') {
+    return <DraftView session={session} />;
+  }
+  if (!isParticipant(member, session)) {
+    return <ObserverView session={session} />;
+  }
+  return (
+    <ParticipantView
+      key={session.id}
+      session={session}
+      sampleId={route.params.sampleId}
+      onSelectSample={sampleId => navigation.setParams({ sampleId })}
+    />
+  );
 }

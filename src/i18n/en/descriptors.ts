@@ -1,4 +1,16 @@
 export const descriptors = {
+  title: 'Flavors',
+  add: 'Add flavors',
+  remove: 'Remove {{name}}',
+  search: 'Search or type your own',
+  recent: 'Recent',
+  custom: 'Your own words',
+  addCustom: 'Add “{{text}}”',
+  noResults: 'Not in the list. Add it as your own word.',
+  limit: {
+    listed: 'A sample can have up to {{max}} flavors from the list.',
+    custom: 'A sample can have up to {{max}} of your own words.',
+  },
   groups: {
     floral: 'Floral',
     berry: 'Berries',

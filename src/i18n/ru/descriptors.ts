@@ -1,6 +1,18 @@
 import type { RussianSection } from '../translation';
 
 export const descriptors: RussianSection<'descriptors'> = {
+  title: 'Дескрипторы',
+  add: 'Дескрипторы',
+  remove: 'Убрать: {{name}}',
+  search: 'Поиск или своё слово',
+  recent: 'Недавние',
+  custom: 'Ваши слова',
+  addCustom: 'Добавить «{{text}}»',
+  noResults: 'В списке такого нет. Добавьте как своё слово.',
+  limit: {
+    listed: 'У образца может быть до {{max}} дескрипторов из списка.',
+    custom: 'У образца может быть до {{max}} ваших слов.',
+  },
   groups: {
     floral: 'Цветы',
     berry: 'Ягоды',

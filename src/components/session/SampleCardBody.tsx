@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import type { Session } from '../../../domain/documents';
+import type { ErrorCode } from '../../../domain/errors';
+import { FORM_DEFINITIONS } from '../../../domain/scoring';
+import type { ScoreEditor } from '../../data/scoreEditor';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, spacing } from '../../theme/tokens';
+import { AttributeRow } from './AttributeRow';
+import { CupMarksSection } from './CupMarksSection';
+import { DescriptorsSection } from './DescriptorsSection';
+import { NotesField } from './NotesField';
+import { ScoreNotice } from './ScoreNotice';
+
+interface SampleCardBodyProps {
+  session: Session;
+  editor: ScoreEditor;
+  isLocked: boolean;
+  isSubmitted: boolean;
+  refusal: ErrorCode | undefined;
+}
+
+export function SampleCardBody({
+  session,
+  editor,
+  isLocked,
+  isSubmitted,
+  refusal,
+}: SampleCardBodyProps) {
+  const styles = useStyles();
+  const { scale, marks } = FORM_DEFINITIONS[session.form];
+  const fieldProps = { editor, disabled: isLocked };
+  return (
+    <View style={styles.body}>
+      {(isLocked || refusal) && (
+        <ScoreNotice status={session.status} isSubmitted={isSubmitted} refusal={refusal} />
+      )}
+      <View style={styles.attributes}>
+        {session.attributes.map(attribute => (
+          <AttributeRow key={attribute} {...fieldProps} attribute={attribute} scale={scale} />
+        ))}
+      </View>
+      {marks.length > 0 && <CupMarksSection {...fieldProps} />}
+      <NotesField {...fieldProps} />
+      <DescriptorsSection {...fieldProps} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  body: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingTop: 0,
+    borderBottomLeftRadius: radius.hero,
+    borderBottomRightRadius: radius.hero,
+    backgroundColor: colors.surfaceContainer,
+  },
+  // Aligns the step buttons' circles, not their touch targets, with the fields.
+  attributes: { marginHorizontal: -spacing.xs },
+}));

@@ -1,0 +1,57 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Session } from '../../../domain/documents';
+import type { ScoreEditor } from '../../data/scoreEditor';
+import { useSubmitScore } from '../../hooks/session/useSubmitScore';
+import { Button } from '../Button';
+import { Row } from '../Row';
+import { CompareButton } from './CompareButton';
+import { SyncIndicator } from './SyncIndicator';
+
+interface ScoringFooterProps {
+  session: Session;
+  editor: ScoreEditor;
+  isLocked: boolean;
+  isSubmitted: boolean;
+  hasNextSample: boolean;
+  /** Moves to the next unsubmitted sample, or to the summary when there is none. */
+  onAdvance(): void;
+}
+
+export function ScoringFooter({
+  session,
+  editor,
+  isLocked,
+  isSubmitted,
+  hasNextSample,
+  onAdvance,
+}: ScoringFooterProps) {
+  const { t } = useTranslation();
+  const submitScore = useSubmitScore(session, editor, onAdvance);
+  const labels = isSubmitted
+    ? { next: t('session.nextSample'), last: t('session.summary.action') }
+    : { next: t('session.submitAndNext'), last: t('session.submit') };
+
+  return (
+    <Row>
+      <SyncIndicator sessionId={session.id} editor={editor} />
+      {isLocked ? (
+        <CompareButton sessionId={session.id} />
+      ) : (
+        <Button
+          variant={isSubmitted ? 'tonal' : 'filled'}
+          label={hasNextSample ? labels.next : labels.last}
+          icon={hasNextSample ? ArrowRight : Check}
+          iconPosition="end"
+          onPress={isSubmitted ? onAdvance : submitScore}
+          style={styles.button}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexShrink: 1 } });

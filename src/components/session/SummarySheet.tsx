@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '../../../domain/documents';
+import type { TableSample } from '../../../domain/tableSamples';
+import { useFormatters } from '../../context/LanguageContext';
+import { useMember } from '../../context/MemberContext';
+import { queryOwnSessionScores } from '../../data/queries';
+import { useSessionTransition } from '../../hooks/session/useSessionTransition';
+import { useQuery } from '../../hooks/useQuery';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { SampleList } from './SampleList';
+
+interface SummarySheetProps {
+  session: Session;
+  tableSamples: TableSample[];
+  onSelect(sampleId: string): void;
+  onDismiss(): void;
+}
+
+/** The user's own totals, once every sample is submitted. Mount it only while it is shown. */
+export function SummarySheet({ session, tableSamples, onSelect, onDismiss }: SummarySheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatScore } = useFormatters();
+  const { documents: scores } = useQuery(queryOwnSessionScores(useMember(), session.id));
+  const reveal = useSessionTransition(session);
+
+  return (
+    <Sheet
+      isVisible
+      title={t('session.summary.title')}
+      onDismiss={onDismiss}
+      footer={
+        <>
+          {reveal && (
+            <Button
+              {...reveal}
+              label={
+                reveal.disabled ? `${reveal.label} · ${t('common.needsConnection')}` : reveal.label
+              }
+            />
+          )}
+          <Button
+            variant={reveal ? 'text' : 'filled'}
+            label={t('common.done')}
+            onPress={() => {
+              onDismiss();
+              navigation.goBack();
+            }}
+          />
+        </>
+      }
+    >
+      <AppText color="onSurfaceVariant">
+        {t(reveal ? 'session.summary.canReveal' : 'session.summary.awaitsReveal')}
+      </AppText>
+      <SampleList
+        tableSamples={tableSamples}
+        renderTrailing={({ id }) => (
+          <AppText variant="titleLarge" isTabular>
+            {formatScore(scores.find(score => score.sampleId === id)?.total)}
+          </AppText>
+        )}
+        onSelect={sampleId => {
+          onDismiss();
+          onSelect(sampleId);
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { AppError } from '../../domain/errors';
+import type { KeyValueStorage } from '../platform/services';
+
+/** A JSON value that belongs to one user and never leaves the phone. */
+export interface StoredValue<Value> {
+  /** Resolves to null when the value is missing or unreadable. */
+  read(): Promise<Value | null>;
+  /** Null removes the value. Rejects with `storage-failed`. */
+  write(value: Value | null): Promise<void>;
+}
+
+export function createStoredValue<Value>(
+  storage: KeyValueStorage,
+  userId: string,
+  name: string,
+): StoredValue<Value> {
+  const key = `v1/${userId}/${name}`;
+  return {
+    read: () =>
+      storage
+        .getItem(key)
+        .then(json => JSON.parse(json ?? 'null') as Value | null)
+        .catch(() => null),
+    async write(value) {
+      try {
+        await (value === null
+          ? storage.removeItem(key)
+          : storage.setItem(key, JSON.stringify(value)));
+      } catch (error) {
+        throw new AppError('storage-failed', `Could not store ${key}: ${String(error)}`);
+      }
+    },
+  };
+}

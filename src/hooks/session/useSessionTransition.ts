@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '../../../domain/documents';
+import { getAvailableAction, type SessionAction } from '../../../domain/sessionTransitions';
+import type { Action } from '../../components/Button';
+import { useConfirm } from '../../context/ConfirmContext';
+import { useDataClient } from '../../context/DataClientContext';
+import { useMember } from '../../context/MemberContext';
+import type { ScoreEditor } from '../../data/scoreEditor';
+import { applySessionAction, flushSession } from '../../data/writes/sessionWrites';
+import { useAsyncAction } from '../useAsyncAction';
+import { useIsOnline } from '../useIsOnline';
+import { useCupperProgress } from './useCupperProgress';
+
+/** The button for the session's next status, or undefined if the user may not change it. */
+export function useSessionTransition(session: Session, editor?: ScoreEditor): Action | undefined {
+  const { t } = useTranslation();
+  const client = useDataClient();
+  const member = useMember();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const cuppers = useCupperProgress(session);
+
+  function getRevealMessage(): string {
+    const unfinishedNames = (cuppers ?? [])
+      .filter(cupper => !cupper.isDone)
+      .map(({ member: { userId, displayName } }) =>
+        userId === member.userId
+          ? t('session.cuppers.ownName', { name: displayName })
+          : displayName,
+      );
+    const consequence = t(session.shared ? 'session.reveal.shared' : 'session.reveal.personal');
+    return unfinishedNames.length > 0
+      ? `${t('session.reveal.unfinished', { names: unfinishedNames.join(', ') })}\n\n${consequence}`
+      : consequence;
+  }
+
+  async function confirmAction(action: SessionAction): Promise<boolean> {
+    const confirmLabel = t(`session.actions.${action}`);
+    if (action === 'reveal') {
+      editor?.saveInput();
+      await flushSession(client, session.id);
+      return confirm({
+        title: t('session.reveal.title'),
+        message: getRevealMessage(),
+        confirmLabel,
+      });
+    }
+    if (action === 'reopen') {
+      return confirm({
+        title: t('session.reopen.title'),
+        message: t('session.reopen.message'),
+        confirmLabel,
+      });
+    }
+    return true;
+  }
+
+  const transition = useAsyncAction(async (action: SessionAction) => {
+    if (await confirmAction(action)) {
+      await applySessionAction(client, session, action);
+    }
+  });
+
+  const action = getAvailableAction(member, session);
+  if (!action) {
+    return undefined;
+  }
+  return {
+    label: t(`session.actions.${action}`),
+    onPress: () => void transition.run(action),
+    disabled: action !== 'start' && !isOnline,
+    isBusy: transition.isBusy,
+  };
+}
