@@ -1,5 +1,6 @@
 import { AccountProvider } from './src/context/AccountContext';
 import { AppProviders } from './src/context/AppProviders';
+import { PendingInviteProvider } from './src/context/PendingInviteContext';
 import { AuthGate } from './src/navigation/AuthGate';
 import type { Services } from './src/platform/services';
 
@@ -7,7 +8,9 @@ export function App({ services }: { services: Services }) {
   return (
     <AppProviders services={services}>
       <AccountProvider>
-        <AuthGate />
+        <PendingInviteProvider>
+          <AuthGate />
+        </PendingInviteProvider>
       </AccountProvider>
     </AppProviders>
   );

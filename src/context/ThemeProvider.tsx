@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { StatusBar, useColorScheme, View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Appearance, StatusBar, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { darkTheme, lightTheme } from '../theme/theme';
@@ -10,6 +10,11 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
+
+  // Native views, such as the date picker and the share sheet, follow this override.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   return (
     <PaperProvider theme={theme}>

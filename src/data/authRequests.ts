@@ -1,11 +1,13 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   type Auth,
 } from 'firebase/auth';
 
-import { getErrorCode } from '../../domain/errors';
+import { AppError, getErrorCode } from '../../domain/errors';
 import { toAppError } from './firebaseErrors';
 import { withTimeout } from './timeout';
 
@@ -40,5 +42,18 @@ export async function sendPasswordReset(auth: Auth, email: string, language: str
     if (getErrorCode(error) !== 'wrong-credentials') {
       throw error;
     }
+  }
+}
+
+export async function reauthenticate(auth: Auth, password: string): Promise<void> {
+  const user = auth.currentUser;
+  if (!user?.email) {
+    throw new AppError('unauthenticated', 'auth.currentUser is null or has no email');
+  }
+  const credential = EmailAuthProvider.credential(user.email, password);
+  try {
+    await awaitAuthRequest(reauthenticateWithCredential(user, credential));
+  } catch (error) {
+    throw getErrorCode(error) === 'wrong-credentials' ? new AppError('wrong-password') : error;
   }
 }

@@ -8,6 +8,7 @@ const ERROR_CODES: Record<string, ErrorCode> = {
   'auth/invalid-credential': 'wrong-credentials',
   'auth/wrong-password': 'wrong-credentials',
   'auth/user-not-found': 'wrong-credentials',
+  'auth/user-mismatch': 'wrong-credentials',
   'auth/email-already-in-use': 'email-in-use',
   'auth/invalid-email': 'invalid-email',
   'auth/weak-password': 'weak-password',
@@ -44,4 +45,9 @@ export function toAppError(error: unknown): AppError {
     return new AppError(code ?? 'unknown', `${error.code}: ${error.message}`);
   }
   return new AppError('unknown', String(error));
+}
+
+/** Whether the server answered and declined, as opposed to a request whose outcome is unknown. */
+export function isRefusal(code: ErrorCode): boolean {
+  return code !== 'unreachable' && code !== 'timeout' && code !== 'unknown';
 }

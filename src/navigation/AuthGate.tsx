@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAccountState } from '../context/AccountContext';
 import { DataClientProvider } from '../context/DataClientContext';
@@ -12,6 +13,14 @@ import { MembershipGate } from './MembershipGate';
 export function AuthGate() {
   const { status, user } = useAccountState();
   const isExpired = status === 'expired';
+
+  // A covered field would otherwise keep the focus and receive the typing.
+  useEffect(() => {
+    if (isExpired) {
+      Keyboard.dismiss();
+    }
+  }, [isExpired]);
+
   return (
     <>
       {user && (
@@ -21,7 +30,7 @@ export function AuthGate() {
           </DataClientProvider>
         </View>
       )}
-      {(isExpired || status === 'signedOut') && (
+      {status !== 'loading' && status !== 'signedIn' && (
         <View style={styles.layer}>
           <SignInScreen />
         </View>

@@ -1,10 +1,16 @@
 import { Portal } from 'react-native-paper';
 
 import type { Member } from '../../domain/documents';
+import { AccountDeletionProgress } from '../components/auth/AccountDeletionProgress';
+import { SignOutButton } from '../components/auth/SignOutButton';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
 import { useDataClient } from '../context/DataClientContext';
+import { DepartureContext } from '../context/DepartureContext';
 import { MemberContext } from '../context/MemberContext';
+import { useDeparture } from '../hooks/auth/useDeparture';
+import { useInviteConflict } from '../hooks/auth/useInviteConflict';
+import { useRoleChangeToast } from '../hooks/team/useRoleChangeToast';
 import { useCompanyPrefetch } from '../hooks/useCompanyPrefetch';
 import { useDocument } from '../hooks/useDocument';
 import { CompanySetupScreen } from '../screens/CompanySetupScreen';
@@ -14,26 +20,37 @@ import { MemberNavigator } from './MemberNavigator';
 export function MembershipGate() {
   const client = useDataClient();
   const { document: member, status } = useDocument('members', client.userId);
+  const { reason, runDeparture } = useDeparture(member?.companyId);
+  useInviteConflict({ isMember: !!member, isInSetup: !member && status === 'ready' });
 
-  if (member) {
-    return <MemberApp key={member.companyId} member={member} />;
-  }
-  if (status === 'ready') {
+  function renderContent() {
+    if (member) {
+      return <MemberApp key={member.companyId} member={member} />;
+    }
+    if (reason === 'accountDeletion') {
+      return <AccountDeletionProgress />;
+    }
+    if (status === 'ready') {
+      return (
+        <Portal.Host>
+          <CompanySetupScreen wasRemoved={reason === 'removal'} />
+        </Portal.Host>
+      );
+    }
     return (
-      <Portal.Host>
-        <CompanySetupScreen />
-      </Portal.Host>
+      <Screen isScrollable>
+        <QueryFallback status={status} onRetry={client.retry} />
+        {status !== 'loading' && <SignOutButton />}
+      </Screen>
     );
   }
-  return (
-    <Screen>
-      <QueryFallback status={status} onRetry={client.retry} />
-    </Screen>
-  );
+
+  return <DepartureContext value={runDeparture}>{renderContent()}</DepartureContext>;
 }
 
 function MemberApp({ member }: { member: Member }) {
   useCompanyPrefetch(member);
+  useRoleChangeToast(member.role);
   return (
     <MemberContext value={member}>
       <Portal.Host>

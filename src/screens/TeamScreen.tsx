@@ -1,5 +1,61 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canManageTeam } from '../../domain/permissions';
+import { FloatingButton } from '../components/FloatingButton';
+import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
+import { TabHeader } from '../components/TabHeader';
+import { InviteSheet } from '../components/team/InviteSheet';
+import { TeamList } from '../components/team/TeamList';
+import { useDataClient } from '../context/DataClientContext';
+import { useMember } from '../context/MemberContext';
+import { useTeam } from '../hooks/team/useTeam';
+import { useDocument } from '../hooks/useDocument';
+import { useIsOnline } from '../hooks/useIsOnline';
 
 export function TeamScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const { retry } = useDataClient();
+  const member = useMember();
+  const isOnline = useIsOnline();
+  const companyName = useDocument('companies', member.companyId).document?.name ?? '';
+  const { status, members, items } = useTeam();
+  const [isInviting, setIsInviting] = useState(false);
+  const canInvite = canManageTeam(member) && status === 'ready';
+  const subtitle = [
+    companyName,
+    status === 'ready' && t('counts.members', { count: members.length }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Screen
+      isScrollable={status !== 'ready'}
+      header={<TabHeader title={t('tabs.team')} subtitle={subtitle} />}
+      floatingButton={
+        canInvite && (
+          <FloatingButton
+            icon={UserPlus}
+            label={t('team.invite.action')}
+            disabled={!isOnline}
+            onPress={() => setIsInviting(true)}
+          />
+        )
+      }
+    >
+      {status === 'ready' ? (
+        <TeamList items={items} members={members} companyName={companyName} />
+      ) : (
+        <QueryFallback status={status} onRetry={retry} />
+      )}
+      <InviteSheet
+        isVisible={isInviting && canInvite}
+        companyName={companyName}
+        onDismiss={() => setIsInviting(false)}
+      />
+    </Screen>
+  );
 }

@@ -8,11 +8,12 @@ import {
   emailSchema,
   newPasswordSchema,
 } from '../../../domain/fieldSchemas';
+import { useFormatters } from '../../context/LanguageContext';
 import { useServices } from '../../context/ServicesContext';
-import { signIn } from '../../data/authRequests';
-import { useAsyncAction } from '../useAsyncAction';
+import { registerAccount, sendPasswordReset, signIn } from '../../data/authRequests';
+import { useFormRequest } from './useFormRequest';
 
-export type SignInMode = 'signIn' | 'register' | 'reset';
+type SignInMode = 'signIn' | 'register' | 'reset';
 
 const SCHEMAS = {
   signIn: z.object({ email: emailSchema, password: currentPasswordSchema }),
@@ -22,11 +23,35 @@ const SCHEMAS = {
 
 export function useSignInForm(initialEmail: string) {
   const { auth } = useServices().firebase;
-  const [mode] = useState<SignInMode>('signIn');
-  const { control, handleSubmit, setFocus } = useForm({
+  const { language } = useFormatters();
+  const [mode, setMode] = useState<SignInMode>('signIn');
+  /** The address that a password reset was just requested for. */
+  const [resetEmail, setResetEmail] = useState<string | null>(null);
+  const { control, handleSubmit, setFocus, reset, getValues } = useForm({
     resolver: zodResolver(SCHEMAS[mode]),
     defaultValues: { email: initialEmail, password: '' },
   });
-  const submit = useAsyncAction(handleSubmit(credentials => signIn(auth, credentials)));
-  return { control, setFocus, submit };
+
+  const request = useFormRequest(
+    handleSubmit(async credentials => {
+      if (mode === 'reset') {
+        await sendPasswordReset(auth, credentials.email, language);
+        reset({ email: credentials.email, password: '' });
+        setMode('signIn');
+        setResetEmail(credentials.email);
+      } else {
+        await (mode === 'register' ? registerAccount : signIn)(auth, credentials);
+      }
+    }),
+  );
+
+  /** Keeps the typed values and clears the errors. */
+  function changeMode(nextMode: SignInMode) {
+    reset(getValues());
+    request.clearRefusal();
+    setResetEmail(null);
+    setMode(nextMode);
+  }
+
+  return { mode, changeMode, resetEmail, control, setFocus, request };
 }

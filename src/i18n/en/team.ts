@@ -1,1 +1,61 @@
-export const team = {};
+export const team = {
+  ownName: '{{name}} (you)',
+  role: 'Role',
+  pendingInvites: 'Pending invites',
+  offline: 'You can invite and change roles once you are back online.',
+  solo: {
+    title: 'Cup with others',
+    message: 'Invite a friend or colleague, score the same coffees and compare.',
+  },
+  roleDescriptions: {
+    owner: 'Does everything a chief does, and manages the team.',
+    chief: 'Shares cuppings, reveals the scores and manages all beans.',
+    barista: 'Adds beans, cups alone and scores what is shared with them.',
+  },
+  memberActions: 'Manage {{name}}',
+  assignRole: { owner: 'Make owner', chief: 'Make chief', barista: 'Make barista' },
+  changeRole: 'Change role',
+  promote: {
+    title: 'Make {{name}} an owner?',
+    message: 'An owner can change any role and remove any member, including you.',
+  },
+  stepDown: {
+    title: 'Step down as owner?',
+    message: 'You will no longer manage the team. Only another owner can give the role back.',
+  },
+  ownRoleChanged: {
+    owner: 'You are now an owner',
+    chief: 'You are now a chief',
+    barista: 'You are now a barista',
+  },
+  remove: {
+    action: 'Remove from company',
+    title: 'Remove {{name}}?',
+    message: 'They lose access at once. Their scores stay, under their name.',
+    confirm: 'Remove',
+    done: '{{name}} was removed',
+  },
+  invite: {
+    action: 'Invite',
+    title: 'Invite to the team',
+    emailHint: 'They get a code that works for 7 days with this address',
+    send: 'Send invite',
+    sent: 'Invite sent to {{email}}',
+    notSentTitle: 'The e-mail was not sent',
+    notSentMessage: 'The invite for {{email}} still works. Send them the code {{code}} yourself.',
+    code: 'Code {{code}}',
+    share: 'Share code',
+    shareText:
+      'Join {{company}} on Cupmark. Sign in or create an account with {{email}} and enter the code {{code}}.\n{{link}}',
+    expiresIn_one: 'expires in {{count}} day',
+    expiresIn_other: 'expires in {{count}} days',
+    expiresToday: 'expires today',
+    expired: 'expired',
+    resend: 'Resend',
+    replace: 'Invite again',
+    removeExpired: 'Remove',
+    revoke: 'Revoke',
+    revokeTitle: 'Revoke this invite?',
+    revokeMessage: 'The code sent to {{email}} will stop working.',
+  },
+};

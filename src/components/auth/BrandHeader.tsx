@@ -1,0 +1,48 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import type { IconSource } from '../Icon';
+import { IconTile } from '../IconTile';
+
+interface BrandHeaderProps {
+  icon: IconSource;
+  title: string;
+  titleVariant?: ComponentProps<typeof AppText>['variant'];
+  subtitle: string;
+}
+
+const TILE_SIZE = 88;
+/** In a shorter window, the tile would push the main button below the fold. */
+const MIN_WINDOW_HEIGHT_FOR_TILE = 700;
+
+export function BrandHeader({
+  icon,
+  title,
+  titleVariant = 'headlineSmall',
+  subtitle,
+}: BrandHeaderProps) {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.header}>
+      {height >= MIN_WINDOW_HEIGHT_FOR_TILE && <IconTile icon={icon} size={TILE_SIZE} />}
+      <AppText
+        role="heading"
+        variant={titleVariant}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.text}
+      >
+        {title}
+      </AppText>
+      <AppText variant="bodyLarge" color="onSurfaceVariant" style={styles.text}>
+        {subtitle}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
+  text: { maxWidth: '100%', textAlign: 'center' },
+});

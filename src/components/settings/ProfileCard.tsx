@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import * as z from 'zod/mini';
+
+import { displayNameSchema } from '../../../domain/fieldSchemas';
+import { useDataClient } from '../../context/DataClientContext';
+import { useMember } from '../../context/MemberContext';
+import { saveDisplayName } from '../../data/writes/profileWrites';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { DisplayNameField } from '../auth/DisplayNameField';
+import { Avatar } from '../Avatar';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Sheet } from '../Sheet';
+
+const AVATAR_SIZE = 48;
+const schema = z.object({ displayName: displayNameSchema });
+
+export function ProfileCard() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { displayName, email, role } = useMember();
+  const [isEditing, setIsEditing] = useState(false);
+  const closeSheet = () => setIsEditing(false);
+
+  return (
+    <Card variant="large" style={styles.card}>
+      <Avatar name={displayName} tone="surface" size={AVATAR_SIZE} />
+      <View style={styles.texts}>
+        <AppText variant="labelMedium" color="onPrimaryContainer" isOverline>
+          {t(`roles.${role}`)}
+        </AppText>
+        <AppText variant="titleLarge" color="onPrimaryContainer" numberOfLines={2}>
+          {displayName}
+        </AppText>
+        <AppText variant="bodySmall" color="onPrimaryContainer">
+          {email}
+        </AppText>
+      </View>
+      <IconButton icon={Pencil} label={t('settings.editName')} onPress={() => setIsEditing(true)} />
+      <Sheet isVisible={isEditing} title={t('settings.editName')} onDismiss={closeSheet}>
+        <DisplayNameForm onSaved={closeSheet} />
+      </Sheet>
+    </Card>
+  );
+}
+
+function DisplayNameForm({ onSaved }: { onSaved(): void }) {
+  const { t } = useTranslation();
+  const client = useDataClient();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { displayName: useMember().displayName },
+  });
+  const save = useAsyncAction(
+    handleSubmit(async ({ displayName }) => {
+      await saveDisplayName(client, displayName);
+      onSaved();
+    }),
+  );
+
+  return (
+    <>
+      <DisplayNameField control={control} name="displayName" autoFocus onSubmit={save.run} />
+      <Button label={t('common.save')} onPress={save.run} isBusy={save.isBusy} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    paddingRight: spacing.xs,
+    backgroundColor: colors.primaryContainer,
+  },
+  texts: { flex: 1, marginLeft: spacing.md },
+}));

@@ -1,0 +1,35 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { currentPasswordSchema } from '../../../domain/fieldSchemas';
+import { useAccount } from '../../context/AccountContext';
+import { useDataClient } from '../../context/DataClientContext';
+import { useRunDeparture } from '../../context/DepartureContext';
+import { useToast } from '../../context/ToastContext';
+import { useFormRequest } from '../auth/useFormRequest';
+
+const schema = z.object({ password: currentPasswordSchema });
+
+export function useDeleteAccountForm() {
+  const account = useAccount();
+  const { userId, callFunction } = useDataClient();
+  const runDeparture = useRunDeparture();
+  const { showError } = useToast();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { password: '' },
+  });
+
+  const request = useFormRequest(
+    handleSubmit(async ({ password }) => {
+      await account.confirmPassword(password);
+      // The form unmounts with the member document, so any later failure is shown as a toast.
+      await runDeparture('accountDeletion', () =>
+        account.deleteAccount(userId, callFunction),
+      ).catch(showError);
+    }),
+  );
+
+  return { control, request };
+}

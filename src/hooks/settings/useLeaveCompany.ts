@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../context/ConfirmContext';
+import { useDataClient } from '../../context/DataClientContext';
+import { useRunDeparture } from '../../context/DepartureContext';
+import { useAsyncAction } from '../useAsyncAction';
+import { useUnsyncedCount } from './useUnsyncedCount';
+
+export function useLeaveCompany(companyName: string) {
+  const { t } = useTranslation();
+  const { callFunction, userId } = useDataClient();
+  const confirm = useConfirm();
+  const runDeparture = useRunDeparture();
+  const unsyncedCount = useUnsyncedCount();
+
+  return useAsyncAction(async () => {
+    const paragraphs = [
+      t('settings.leave.message'),
+      unsyncedCount > 0 && t('settings.leave.unsynced', { count: unsyncedCount }),
+    ];
+    const isConfirmed = await confirm({
+      title: t('settings.leave.title', { company: companyName }),
+      message: paragraphs.filter(Boolean).join('\n\n'),
+      confirmLabel: t('settings.leave.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await runDeparture('voluntary', () => callFunction('removeMember', { userId }));
+    }
+  });
+}
