@@ -14,6 +14,7 @@ import { EmptyState } from '../components/EmptyState';
 import { FloatingButton } from '../components/FloatingButton';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
+import { SyncBanner } from '../components/sync/SyncBanner';
 import { useDataClient } from '../context/DataClientContext';
 import { NO_SESSION_FILTERS } from '../data/queries';
 import { useCuppingList } from '../hooks/cuppings/useCuppingList';
@@ -54,6 +55,7 @@ export function CuppingsScreen() {
         header={<CuppingsHeader />}
         floatingButton={hasFailed && <FloatingButton {...newCuppingAction} />}
       >
+        <SyncBanner />
         {list.status === 'ready' ? (
           <EmptyState
             illustration="cups"
@@ -85,6 +87,7 @@ export function CuppingsScreen() {
         }}
         ListHeaderComponent={
           <View style={styles.listHeader}>
+            <SyncBanner />
             {openSession && <OpenCuppingCard session={openSession} />}
             <CuppingFilters filters={list.filters} onChange={list.setFilters} />
           </View>
