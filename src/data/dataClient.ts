@@ -7,6 +7,7 @@ import { Outbox } from './outbox/outbox';
 import { OutboxSender } from './outbox/outboxSender';
 import { OutboxStorage } from './outbox/outboxStorage';
 import { startReopenRetry } from './outbox/reopenRetry';
+import { findScoreLabel } from './outbox/scoreLabel';
 import { ServerClock } from './serverClock';
 import { DocumentCache } from './store/documentCache';
 import { QueryStore } from './store/queryStore';
@@ -21,7 +22,7 @@ export interface DataClient {
   sender: OutboxSender;
   clock: ServerClock;
   callFunction: CallFunction;
-  /** Reconnects, resends and resubscribes now instead of after a backoff. */
+  /** Stores, reconnects, resends and resubscribes now instead of after a backoff. */
   retry(): void;
   /** Starts listening and sending. It can be called again after the returned function stops it. */
   start(): Unsubscribe;
@@ -37,8 +38,10 @@ export function createDataClient(
   const callFunction = createFunctionCaller(firebase, connection);
   const clock = new ServerClock(storage.settings, callFunction);
   const cache = new DocumentCache(storage.cache, userId);
-  const outbox = new Outbox(new OutboxStorage(storage.outbox, userId));
-  const queries = new QueryStore({ firebase, userId, cache, outbox, connection });
+  const outbox = new Outbox(new OutboxStorage(storage.outbox, userId), score =>
+    findScoreLabel(queries, score),
+  );
+  const queries: QueryStore = new QueryStore({ firebase, userId, cache, outbox, connection });
   const sender = new OutboxSender({
     firebase,
     userId,
@@ -49,7 +52,13 @@ export function createDataClient(
     onCreated: () => queries.retryFailedQueries(),
   });
 
+  function storeChanges(): void {
+    void outbox.storeUnstoredEntries();
+    void cache.persist();
+  }
+
   function retry(): void {
+    storeChanges();
     if (!connection.isOnline) {
       connection.reconnect();
     }
@@ -63,7 +72,7 @@ export function createDataClient(
       void refreshSignIn(firebase.auth);
       void clock.measureOffset();
     } else {
-      void cache.persist();
+      storeChanges();
     }
   }
 
@@ -76,11 +85,12 @@ export function createDataClient(
       startReopenRetry(outbox, queries),
       appState.subscribe(handleAppStateChange),
       connection.state.subscribe((state, previous) => {
-        if (state.isNetworkConnected && !previous.isNetworkConnected) {
+        const isNetworkRestored = state.isNetworkConnected && !previous.isNetworkConnected;
+        if (isNetworkRestored || (isOnline(state) && !isOnline(previous))) {
           sender.replay();
+        }
+        if (isNetworkRestored) {
           void clock.measureOffset();
-        } else if (isOnline(state) && !isOnline(previous)) {
-          sender.replay();
         }
       }),
     ];

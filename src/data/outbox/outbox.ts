@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { CollectionName } from '../../../domain/documents';
+import type { CollectionName, Score } from '../../../domain/documents';
 import { AppError, type ErrorCode } from '../../../domain/errors';
 import {
   getDocumentWrites,
@@ -11,6 +11,7 @@ import {
 } from './mutations';
 import { OUTBOX_FORMAT_VERSION, type OutboxEntry, type OutboxStorage } from './outboxStorage';
 import { collectPendingWrites, type PendingWrites } from './pendingWrites';
+import type { ScoreLabel } from './scoreLabel';
 
 export interface OutboxState {
   isLoaded: boolean;
@@ -33,11 +34,14 @@ export class Outbox {
   readonly loaded: Promise<void>;
 
   private readonly storage: OutboxStorage;
+  private readonly findLabel: (score: Score) => ScoreLabel | null;
   private readonly pendingWrites = new Map<CollectionName, PendingWrites>();
   private nextSequence = 0;
+  private unreadablePaths: string[] = [];
 
-  constructor(storage: OutboxStorage) {
+  constructor(storage: OutboxStorage, findLabel: (score: Score) => ScoreLabel | null = () => null) {
     this.storage = storage;
+    this.findLabel = findLabel;
     this.loaded = this.load();
   }
 
@@ -68,6 +72,19 @@ export class Outbox {
     );
   }
 
+  /** The entries that cannot be sent once `entry` is discarded, in replay order. */
+  getDependents(entry: OutboxEntry): OutboxEntry[] {
+    // The server already has an edited bean or pack, so nothing needs the edit itself.
+    const isRequired = ({ mutation }: OutboxEntry) =>
+      (mutation.collection !== 'beans' && mutation.collection !== 'packs') || mutation.isNew;
+    const path = getMutationPath(entry.mutation);
+    const dependents = [...this.entries.values()].filter(
+      other => isRequired(entry) && getPrerequisitePaths(other.mutation).includes(path),
+    );
+    const all = new Set(dependents.flatMap(other => [other, ...this.getDependents(other)]));
+    return [...all].sort((first, second) => first.sequence - second.sequence);
+  }
+
   /**
    * Makes `mutation` visible to queries at once, and resolves when it is on disk. If that fails, it
    * rejects with `storage-failed`, and the entry is still sent from memory.
@@ -82,13 +99,14 @@ export class Outbox {
       sequence: previous?.sequence ?? this.nextSequence++,
       mutation: previous ? mergeMutations(previous.mutation, mutation) : mutation,
       refusal: null,
+      label: mutation.collection === 'scores' ? this.findLabel(mutation.document) : null,
     });
   }
 
   async putEntry(entry: OutboxEntry): Promise<void> {
     const path = getMutationPath(entry.mutation);
     const write = this.storage.writeEntry(path, entry);
-    this.replaceEntry(path, entry);
+    this.replaceEntries([path], entry);
     try {
       await write;
       this.setUnstored(path, false);
@@ -107,42 +125,64 @@ export class Outbox {
     }
   }
 
-  /** Removes the entry from memory at once, and from storage after `precondition` resolves. */
-  async removeEntry(path: string, precondition?: Promise<void>): Promise<void> {
-    const removal = this.storage.removeEntry(path, precondition);
-    this.replaceEntry(path, null);
-    this.setUnstored(path, false);
+  /** Repeats the storage writes that failed. */
+  async storeUnstoredEntries(): Promise<void> {
+    const { unstoredPaths } = this.state.getState();
+    const entries = [...unstoredPaths].flatMap(path => this.entries.get(path) ?? []);
+    // `unstoredPaths` reports another failure.
+    await Promise.allSettled(entries.map(entry => this.putEntry(entry)));
+  }
+
+  /** Removes them in one update, so that no dependent is sent after its prerequisite is gone. */
+  async removeEntries(paths: readonly string[]): Promise<void> {
+    const removals = paths.map(path => this.storage.removeEntry(path));
+    this.replaceEntries(paths, null);
+    paths.forEach(path => this.setUnstored(path, false));
     // An entry left in storage is replayed on the next launch, which is idempotent.
-    await removal.catch(() => {});
+    await Promise.allSettled(removals);
   }
 
   async discardEntries(shouldDiscard: (mutation: Mutation) => boolean): Promise<void> {
-    const discarded = [...this.entries].filter(([, entry]) => shouldDiscard(entry.mutation));
-    await Promise.all(discarded.map(([path]) => this.removeEntry(path)));
+    const paths = [...this.entries]
+      .filter(([, entry]) => shouldDiscard(entry.mutation))
+      .map(([path]) => path);
+    await this.removeEntries(paths);
+  }
+
+  async discardUnreadableEntries(): Promise<void> {
+    // A later edit of the same document has replaced the unreadable entry in storage.
+    const paths = this.unreadablePaths.filter(path => !this.entries.has(path));
+    this.unreadablePaths = [];
+    this.state.setState({ hasReadError: false });
+    await this.removeEntries(paths);
   }
 
   private async load(): Promise<void> {
     const stored = await this.storage.readEntries().catch(() => null);
     const entries = stored?.entries ?? [];
     this.nextSequence = (entries.at(-1)?.[1].sequence ?? -1) + 1;
+    this.unreadablePaths = stored?.unreadablePaths ?? [];
     this.pendingWrites.clear();
     this.state.setState({
       isLoaded: true,
       entries: new Map(entries),
-      hasReadError: stored?.unreadableCount !== 0,
+      hasReadError: stored === null || this.unreadablePaths.length > 0,
     });
   }
 
-  private replaceEntry(path: string, entry: OutboxEntry | null): void {
+  /** A null `entry` removes the entries at `paths`. */
+  private replaceEntries(paths: readonly string[], entry: OutboxEntry | null): void {
     const entries = new Map(this.entries);
-    for (const changed of [entries.get(path), entry]) {
-      const writes = changed ? getDocumentWrites(changed.mutation) : [];
-      writes.forEach(({ collection }) => this.pendingWrites.delete(collection));
-    }
-    if (entry) {
-      entries.set(path, entry);
-    } else {
-      entries.delete(path);
+    for (const path of paths) {
+      for (const changed of [entries.get(path), entry]) {
+        const writes = changed ? getDocumentWrites(changed.mutation) : [];
+        writes.forEach(({ collection }) => this.pendingWrites.delete(collection));
+      }
+      if (entry) {
+        entries.set(path, entry);
+      } else {
+        entries.delete(path);
+      }
     }
     this.state.setState({ entries });
   }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { AppError, type ErrorCode } from '../../../domain/errors';
+import { AppError, getErrorCode, type ErrorCode } from '../../../domain/errors';
 import type { FirebaseServices } from '../../platform/services';
 import { refreshSignIn } from '../account';
 import { getBackoffDelayMs } from '../backoff';
@@ -71,24 +71,26 @@ export class OutboxSender {
   }
 
   /**
-   * Saves a form. Online, it waits for the server, and on a refusal undoes the write and rejects, so
-   * that the form stays open. Otherwise it resolves with the write queued.
+   * Saves a form. Online, it waits for the server; otherwise it resolves with the write queued. If the
+   * server refuses the write, or neither the server nor storage has it, it undoes the write and
+   * rejects, so that the form stays open.
    */
   async submit(mutation: Mutation): Promise<void> {
     const { outbox } = this.options;
     const path = getMutationPath(mutation);
     await outbox.loaded;
     const previous = outbox.entries.get(path);
-    try {
-      await outbox.enqueue(mutation);
-      const [remaining] = await this.flush(other => getMutationPath(other) === path);
-      if (remaining?.refusal) {
-        throw new AppError(remaining.refusal, `The server refused ${path}`);
-      }
-    } catch (error) {
-      await (previous ? outbox.putEntry(previous) : outbox.removeEntry(path));
-      throw error;
+    const storageErrorCode = await outbox.enqueue(mutation).then(() => null, getErrorCode);
+    const [remaining] = await this.flush(other => getMutationPath(other) === path);
+    const errorCode = remaining && (remaining.refusal ?? storageErrorCode);
+    if (!errorCode) {
+      return;
     }
+    // A later write of the same document is not undone.
+    if (outbox.entries.get(path)?.mutation.document === mutation.document) {
+      await (previous ? outbox.putEntry(previous) : outbox.removeEntries([path]));
+    }
+    throw new AppError(errorCode, `Could not save ${path}`);
   }
 
   /** Waits until no entry that `isIncluded` accepts can progress, and returns those that remain. */
@@ -148,9 +150,10 @@ export class OutboxSender {
     try {
       await this.cacheWrites(await withTimeout(this.sendAsUser(mutation)));
       this.failureCount = 0;
+      // The entry stays on disk until the stored cache holds its result.
+      await cache.persist();
       if (isCurrent()) {
-        // The entry stays on disk until the cache holds its result.
-        void outbox.removeEntry(path, cache.persist());
+        void outbox.removeEntries([path]);
       }
       if ('isNew' in mutation && mutation.isNew) {
         onCreated();
@@ -165,7 +168,7 @@ export class OutboxSender {
       } else if (isCurrent()) {
         // Progress is derived from the scores, so a refused one holds nothing to recover.
         void (mutation.collection === 'participants'
-          ? outbox.removeEntry(path)
+          ? outbox.removeEntries([path])
           : outbox.setRefusal(path, code));
       }
     }

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '../../../domain/errors';
 import type { KeyValueStorage } from '../../platform/services';
 import { getMutationPath, type Mutation } from './mutations';
+import type { ScoreLabel } from './scoreLabel';
 
 export const OUTBOX_FORMAT_VERSION = 1;
 
@@ -11,14 +12,32 @@ export interface OutboxEntry {
   mutation: Mutation;
   /** Why the server refused the mutation. A refused entry is not sent again until it is retried. */
   refusal: ErrorCode | null;
+  /** Null for every mutation but a score. */
+  label: ScoreLabel | null;
 }
 
-function parseEntry(json: string | null): [string, OutboxEntry] | null {
+export interface UserChangeEntry extends OutboxEntry {
+  mutation: Exclude<Mutation, { collection: 'participants' }>;
+}
+
+/** Progress is derived from the scores, so it is not a change that the user made. */
+export function isUserChange(entry: OutboxEntry): entry is UserChangeEntry {
+  return entry.mutation.collection !== 'participants';
+}
+
+interface StoredOutbox {
+  /** By document path, in replay order. */
+  entries: [string, OutboxEntry][];
+  /** Corrupt, or written in another format version. They stay in storage. */
+  unreadablePaths: string[];
+}
+
+function parseEntry(path: string, json: string | null): OutboxEntry | null {
   try {
     const entry = JSON.parse(json ?? '') as OutboxEntry;
-    return entry.version === OUTBOX_FORMAT_VERSION
-      ? [getMutationPath(entry.mutation), entry]
-      : null;
+    const isValid =
+      entry.version === OUTBOX_FORMAT_VERSION && getMutationPath(entry.mutation) === path;
+    return isValid ? entry : null;
   } catch {
     return null;
   }
@@ -35,13 +54,20 @@ export class OutboxStorage {
     this.prefix = `${userId}/`;
   }
 
-  /** An unreadable entry stays in storage and is counted. */
-  async readEntries(): Promise<{ entries: [string, OutboxEntry][]; unreadableCount: number }> {
+  async readEntries(): Promise<StoredOutbox> {
     const keys = (await this.storage.getAllKeys()).filter(key => key.startsWith(this.prefix));
-    const values = Object.values(await this.storage.getMany(keys));
-    const entries = values.map(parseEntry).filter(entry => entry !== null);
-    entries.sort(([, first], [, second]) => first.sequence - second.sequence);
-    return { entries, unreadableCount: values.length - entries.length };
+    const stored: StoredOutbox = { entries: [], unreadablePaths: [] };
+    for (const [key, json] of Object.entries(await this.storage.getMany(keys))) {
+      const path = key.slice(this.prefix.length);
+      const entry = parseEntry(path, json);
+      if (entry) {
+        stored.entries.push([path, entry]);
+      } else {
+        stored.unreadablePaths.push(path);
+      }
+    }
+    stored.entries.sort(([, first], [, second]) => first.sequence - second.sequence);
+    return stored;
   }
 
   writeEntry(path: string, entry: OutboxEntry): Promise<void> {
@@ -50,12 +76,8 @@ export class OutboxStorage {
     );
   }
 
-  /** Removes the entry once `precondition` has resolved. */
-  removeEntry(path: string, precondition?: Promise<void>): Promise<void> {
-    return this.runInOrder(path, async () => {
-      await precondition;
-      await this.storage.removeItem(this.prefix + path);
-    });
+  removeEntry(path: string): Promise<void> {
+    return this.runInOrder(path, () => this.storage.removeItem(this.prefix + path));
   }
 
   private async runInOrder(path: string, runOperation: () => Promise<void>): Promise<void> {

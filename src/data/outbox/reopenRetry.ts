@@ -4,54 +4,52 @@ import type { QueryStore } from '../store/queryStore';
 import { getSessionId } from './mutations';
 import type { Outbox } from './outbox';
 
-function getLateScores(outbox: Outbox): { path: string; sessionId: string }[] {
-  return [...outbox.entries].flatMap(([path, { mutation, refusal }]) => {
-    const sessionId = refusal === 'session-not-open' ? getSessionId(mutation) : null;
-    return sessionId ? [{ path, sessionId }] : [];
-  });
-}
-
-/** Listens to each session that refused a score for not being open, and resends when it reopens. */
+/**
+ * Listens to each session that refused a score for not being open. The score is sent again when the
+ * session reopens, or when it is deleted, which updates the refusal.
+ */
 export function startReopenRetry(outbox: Outbox, queries: QueryStore): Unsubscribe {
   const subscriptions = new Map<string, Unsubscribe>();
+  // A listener can lag behind a refusal, so a score is retried once for each version of its session.
+  const retriedVersions = new Map<string, number | 'deleted'>();
 
-  function watchSession(sessionId: string): Unsubscribe {
+  function retryScore(path: string, sessionId: string): void {
     const spec = queryDocument('sessions', sessionId);
-    // Each version of the session is tried once, because the listener can lag behind a refusal.
-    let retriedUpdatedAt: number | undefined;
-    return queries.subscribe(spec, () => {
-      const {
-        documents: [session],
-        isLive,
-      } = queries.getResult(spec);
-      if (isLive && session?.status === 'open' && session.updatedAt !== retriedUpdatedAt) {
-        retriedUpdatedAt = session.updatedAt;
-        getLateScores(outbox)
-          .filter(score => score.sessionId === sessionId)
-          .forEach(({ path }) => void outbox.setRefusal(path, null));
-      }
-    });
+    if (!subscriptions.has(sessionId)) {
+      subscriptions.set(
+        sessionId,
+        queries.subscribe(spec, () => retryScores()),
+      );
+    }
+    const { documents, isLive } = queries.getResult(spec);
+    const [session] = documents;
+    const version = session?.updatedAt ?? 'deleted';
+    const isRetryable = isLive && (!session || session.status === 'open');
+    if (isRetryable && retriedVersions.get(path) !== version) {
+      retriedVersions.set(path, version);
+      void outbox.setRefusal(path, null);
+    }
   }
 
-  function updateSubscriptions(): void {
-    const pendingSessionIds = new Set(
-      Array.from(outbox.entries.values(), entry => getSessionId(entry.mutation)),
-    );
+  function retryScores(): void {
+    const pendingSessionIds = new Set<string | null>();
+    for (const [path, { mutation, refusal }] of outbox.entries) {
+      const sessionId = getSessionId(mutation);
+      pendingSessionIds.add(sessionId);
+      if (sessionId && refusal === 'session-not-open') {
+        retryScore(path, sessionId);
+      }
+    }
     subscriptions.forEach((unsubscribe, sessionId) => {
       if (!pendingSessionIds.has(sessionId)) {
         subscriptions.delete(sessionId);
         unsubscribe();
       }
     });
-    for (const { sessionId } of getLateScores(outbox)) {
-      if (!subscriptions.has(sessionId)) {
-        subscriptions.set(sessionId, watchSession(sessionId));
-      }
-    }
   }
 
-  updateSubscriptions();
-  const unsubscribeFromOutbox = outbox.state.subscribe(updateSubscriptions);
+  retryScores();
+  const unsubscribeFromOutbox = outbox.state.subscribe(retryScores);
   return () => {
     unsubscribeFromOutbox();
     subscriptions.forEach(unsubscribe => unsubscribe());

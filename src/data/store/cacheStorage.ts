@@ -49,15 +49,16 @@ export class CacheStorage {
   }
 
   /** Skips an unreadable entry, and then reports no query as complete, so that each is refetched. */
-  async read(): Promise<StoredCollection> {
+  async read(): Promise<StoredCollection & { unreadableBucketIndexes: number[] }> {
     const queriesKey = `${this.prefix}queries`;
     const bucketKeys = Array.from({ length: BUCKET_COUNT }, (_, index) => this.prefix + index);
     const entries = await this.storage.getMany([queriesKey, ...bucketKeys]).catch(() => null);
-    const buckets = bucketKeys.map(key => parseEntry<AnyDocument>(entries?.[key], 'id'));
+    const buckets = bucketKeys.map(key => entries && parseEntry<AnyDocument>(entries[key], 'id'));
     const completeQueries = parseEntry<QuerySpec>(entries?.[queriesKey], 'collection');
     return {
       documents: buckets.flatMap(bucket => bucket ?? []),
       completeQueries: completeQueries && !buckets.includes(null) ? completeQueries : [],
+      unreadableBucketIndexes: buckets.flatMap((bucket, index) => (bucket ? [] : [index])),
     };
   }
 

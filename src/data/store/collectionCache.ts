@@ -86,7 +86,9 @@ export class CollectionCache {
   }
 
   private async load(): Promise<void> {
-    const { documents, completeQueries } = await this.storage.read();
+    const { documents, completeQueries, unreadableBucketIndexes } = await this.storage.read();
+    // Rewriting them keeps the next launch from discarding `completeQueries` again.
+    unreadableBucketIndexes.forEach(index => this.dirtyBuckets.add(index));
     documents.forEach(document => this.documents.set(document.id, document));
     completeQueries.forEach(spec => this.completeQueries.set(getQueryKey(spec), spec));
     this.isLoaded = true;
