@@ -1,5 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
 import { Screen } from '../components/Screen';
+import { StackHeader } from '../components/StackHeader';
+import { ChangeList } from '../components/sync/ChangeList';
 
 export function UnsyncedChangesScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  return (
+    <Screen header={<StackHeader title={t('sync.title')} />}>
+      <ChangeList />
+    </Screen>
+  );
 }

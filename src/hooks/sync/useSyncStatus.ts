@@ -3,22 +3,20 @@ import { useStore } from 'zustand';
 
 import { useDataClient } from '../../context/DataClientContext';
 import { useIsOnline } from '../useIsOnline';
+import { useUnsyncedChanges } from './useUnsyncedChanges';
 
 /** An online save that finishes within this delay is never reported as waiting. */
 const SLOW_SYNC_DELAY_MS = 4000;
 
 export function useSyncStatus() {
   const { outbox, cache } = useDataClient();
-  const { entries, unstoredPaths, hasReadError } = useStore(outbox.state);
+  const { unstoredPaths, hasReadError } = useStore(outbox.state);
   const hasCacheError = useStore(cache.state, state => state.hasStorageError);
+  const changes = useUnsyncedChanges();
   const isOnline = useIsOnline();
   const [isSlow, setIsSlow] = useState(false);
 
-  // Progress is derived from the scores, so it does not count as a change of its own.
-  const changes = [...entries.values()].filter(
-    ({ mutation }) => mutation.collection !== 'participants',
-  );
-  const refusedCount = changes.filter(entry => outbox.getRefusal(entry) !== null).length;
+  const refusedCount = changes.filter(({ refusal }) => refusal !== null).length;
   const waitingCount = changes.length - refusedCount;
   const isWaiting = waitingCount > 0;
 

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Score } from '../../../domain/documents';
+import { useFormatters } from '../../context/LanguageContext';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Row } from '../Row';
+import { listScoreRemarks, listScoreValues } from './changeText';
+
+export function ScoreSummary({ score }: { score: Score }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const styles = useStyles();
+  const remarks = listScoreRemarks(t, score);
+
+  return (
+    <View style={styles.panel}>
+      <Row align="baseline">
+        <AppText variant="labelLarge" style={styles.name}>
+          {t('sync.total')}
+        </AppText>
+        <AppText variant="titleLarge" color="primary" isTabular>
+          {formatters.formatScore(score.total)}
+        </AppText>
+      </Row>
+      <View style={styles.values}>
+        {listScoreValues(t, formatters, score).map(({ name, value }) => (
+          <Row key={name} style={styles.value}>
+            <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.name}>
+              {name}
+            </AppText>
+            <AppText variant="labelMedium" isTabular>
+              {value}
+            </AppText>
+          </Row>
+        ))}
+      </View>
+      {remarks.length > 0 && <AppText selectable>{remarks.join('\n')}</AppText>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.surfaceContainerLowest,
+  },
+  values: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, columnGap: spacing.xl },
+  // Two columns, or one where a column would be too narrow for an attribute's name.
+  value: { flexGrow: 1, flexBasis: '40%', minWidth: 120 },
+  name: { flex: 1 },
+}));
