@@ -12,6 +12,7 @@ import { RefusalBanner } from '../components/auth/RefusalBanner';
 import { Banner } from '../components/Banner';
 import { FormTextField } from '../components/form/FormTextField';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { NonMemberSyncBanner } from '../components/sync/NonMemberSyncBanner';
 import { useAccountState } from '../context/AccountContext';
 import { SETUP_MODES, useCompanySetupForm } from '../hooks/auth/useCompanySetupForm';
 
@@ -36,6 +37,7 @@ export function CompanySetupScreen({ wasRemoved }: { wasRemoved: boolean }) {
           message={t('auth.setup.removedMessage')}
         />
       )}
+      <NonMemberSyncBanner />
       <SegmentedControl
         label={t('auth.setup.title')}
         options={SETUP_MODES.map(value => ({ value, label: t(`auth.setup.modes.${value}`) }))}
