@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase/app';
-import { initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
+import { initializeAuth, inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { getCurrentPorts } from '../../dev/backend/currentEnvironment';
@@ -13,7 +13,11 @@ import { closeFirebase } from './firebaseClient';
 export async function createClient(credentials?: Credentials) {
   const app = initializeApp(EMULATOR_OPTIONS, randomUUID());
   const firebase = connectEmulators(
-    { auth: initializeAuth(app), firestore: getFirestore(app), functions: getFunctions(app) },
+    {
+      auth: initializeAuth(app, { persistence: inMemoryPersistence }),
+      firestore: getFirestore(app),
+      functions: getFunctions(app),
+    },
     getCurrentPorts(),
   );
   registerTeardown(() => closeFirebase(firebase));
