@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CompanyExportRow } from '../components/exports/CompanyExportRow';
 import { Screen } from '../components/Screen';
 import { AccountSection } from '../components/settings/AccountSection';
 import { AppearanceSection } from '../components/settings/AppearanceSection';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
       <ProfileCard />
       <AppearanceSection />
       <CuppingSection />
+      <CompanyExportRow />
       <AccountSection company={company} />
     </Screen>
   );

@@ -51,7 +51,7 @@ export function renderAttributeCharts(context: ReportContext, means: AttributeVa
   return html`<div class="charts">
     ${renderRadar(context, means)}
     <div class="grow">
-      <p class="overline">${t('exports.report.attributeMeans')}</p>
+      <p class="overline">${t('comparison.attributeMeans')}</p>
       ${session.attributes.map(attribute => renderBar(context, attribute, means[attribute]))}
     </div>
   </div>`;

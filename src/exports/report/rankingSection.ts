@@ -26,7 +26,7 @@ function renderRankingRow(context: ReportContext, row: RankedRow): Markup {
     <td>
       <b>${getSampleName(t, row)}</b> <span class="muted code">${row.sample?.packCode ?? ''}</span>
     </td>
-    ${!session.concealed && html`<td class="muted">${formatOrigin(context, row)}</td>`}
+    ${!session.concealed && html`<td class="muted origin">${formatOrigin(context, row)}</td>`}
     <td class="number">${String(row.scores.length)}</td>
     <td class="number ${row.isHighlighted && 'high-spread'}">${spread}</td>
     <td class="number mean">${formatters.formatScore(row.mean)}</td>
@@ -43,11 +43,11 @@ export function renderRanking(context: ReportContext, rows: readonly RankedRow[]
       <thead>
         <tr>
           <th></th>
-          <th>${t('exports.report.sample')}</th>
+          <th>${t('comparison.sample')}</th>
           ${!session.concealed && html`<th>${t('exports.report.origin')}</th>`}
           <th class="number">${t('exports.report.cuppers')}</th>
-          <th class="number">${t('exports.report.spread')}</th>
-          <th class="number">${t('exports.report.mean')}</th>
+          <th class="number">${t('comparison.spread')}</th>
+          <th class="number">${t('comparison.mean')}</th>
         </tr>
       </thead>
       <tbody>

@@ -1,6 +1,5 @@
 import { html, type Markup } from '../../../domain/html';
 import { areScoresRevealed } from '../../../domain/permissions';
-import { getMaximumTotal } from '../../../domain/scoring';
 import { joinDetails } from '../../i18n/labels';
 import type { ReportContext } from './reportContext';
 
@@ -19,10 +18,9 @@ export function renderHeader(
     t('counts.cuppers', { count: cupperCount }),
     session.blind ? t('exports.report.blind') : '',
   );
-  const maximumLabel = t('forms.outOf', { max: getMaximumTotal(session) });
   const ratio = formatters.formatNumber(session.ratioGPer100ml);
   const settings: [label: string, value: string][] = [
-    [t('exports.columns.form'), `${t(`forms.${session.form}`)}, ${maximumLabel}`],
+    [t('exports.columns.form'), t(`forms.${session.form}`)],
     [t('exports.columns.cups'), String(session.cupsPerSample)],
     [t('exports.report.ratioLabel'), t('exports.report.ratio', { ratio })],
     [t('exports.report.waterLabel'), `${session.waterTempC} °C`],

@@ -54,12 +54,13 @@ header .heading { align-items: baseline; }
 }
 .ranking { margin-bottom: 3pt; }
 .position { width: 1%; white-space: nowrap; font-weight: 600; color: ${colors.primary}; }
+.origin { width: 32%; }
 .code { display: inline-block; font-size: 8pt; }
 .mean { font-size: 10.5pt; font-weight: 600; }
 .high-spread, .marks { color: ${colors.error}; }`;
 
 const SAMPLE_CSS = `
-.sample { margin-top: 14pt; }
+.sample { margin-top: 16pt; }
 .profile { padding: 12pt 14pt; border-radius: 14pt; background: ${colors.surfaceContainer}; }
 .rank {
   width: 24pt; border-radius: 50%; line-height: 24pt; text-align: center;
@@ -67,7 +68,7 @@ const SAMPLE_CSS = `
 }
 .total { font-size: 22pt; font-weight: 600; line-height: 1; color: ${colors.primary}; }
 .empty { margin: 6pt 0 0 34pt; }
-.charts { display: flex; align-items: center; gap: 6pt; margin-top: 4pt; }
+.charts { display: flex; align-items: center; gap: 6pt; margin: 8pt 0 2pt; }
 .charts .overline { margin-bottom: 3pt; color: ${colors.onSurfaceVariant}; }
 .radar { width: 54%; text-align: center; }
 .radar svg { display: block; width: 100%; height: 128pt; overflow: visible; }
@@ -91,7 +92,7 @@ const SAMPLE_CSS = `
 .scores th { padding-top: 7pt; }
 .scores th:first-child, .scores td:first-child { padding-left: 14pt; }
 .scores td:last-child { padding-right: 14pt; }
-.cupper { width: 20%; color: ${colors.onSurfaceVariant}; }
+.cupper { width: 23%; color: ${colors.onSurfaceVariant}; }
 .notes { white-space: pre-wrap; }
 .marks { font-size: 8.5pt; }`;
 
