@@ -49,7 +49,7 @@ export function BeansScreen() {
         <>
           <TabHeader
             title={t('tabs.beans')}
-            subtitle={status === 'ready' ? t('counts.beans', { count: beanCount }) : undefined}
+            subtitle={beanCount > 0 ? t('counts.beans', { count: beanCount }) : undefined}
             trailing={
               <Chip
                 label={t('beans.list.archived')}

@@ -33,7 +33,8 @@ export function BeanForm({ bean, onSaved }: BeanFormProps) {
         label={t('beans.form.name')}
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="done"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('originCountry')}
       />
       <CountryField control={control} />
       <FormTextField

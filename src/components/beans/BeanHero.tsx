@@ -9,7 +9,7 @@ import { Badge } from '../Badge';
 import { HeroCard } from '../HeroCard';
 import { Row } from '../Row';
 import { StatTile } from '../StatTile';
-import { getScaleLabel, joinDetails } from './beanLabels';
+import { getProcessLabel, getScaleLabel, joinDetails } from './beanLabels';
 
 interface BeanHeroProps {
   bean: Bean;
@@ -37,14 +37,7 @@ export function BeanHero({ bean, remainingG, history }: BeanHeroProps) {
     >
       {bean.lot ? <AppText color="onPrimaryContainer">{bean.lot}</AppText> : null}
       <Row wraps>
-        <Badge
-          tone="surface"
-          label={
-            bean.process === 'other'
-              ? t('beans.detail.otherProcess')
-              : t(`processes.${bean.process}`)
-          }
-        />
+        <Badge tone="surface" label={getProcessLabel(t, bean.process)} />
         <Badge
           tone="surface"
           label={t('beans.detail.roast', { roast: t(`roasts.${bean.roastProfile}`) })}

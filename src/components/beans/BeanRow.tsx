@@ -13,7 +13,7 @@ import { AppText } from '../AppText';
 import { PackAgeBadge } from '../Badge';
 import { Card } from '../Card';
 import { Row } from '../Row';
-import { joinDetails } from './beanLabels';
+import { getProcessLabel, joinDetails } from './beanLabels';
 
 interface BeanRowProps {
   bean: Bean;
@@ -49,7 +49,7 @@ export const BeanRow = memo(function BeanRow({ bean, stock, isStockKnown, today 
         {joinDetails(
           getCountryName(bean.originCountry),
           bean.region,
-          t(`processes.${bean.process}`),
+          getProcessLabel(t, bean.process),
         )}
       </AppText>
       <Row wraps style={styles.stock}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +12,11 @@ import { CountryList } from './CountryList';
 export function CountryField({ control }: { control: Control<BeanFields> }) {
   const { t } = useTranslation();
   const { getCountryName } = useFormatters();
-  const { value, onChange, error } = useBoundField({ control, name: 'originCountry' });
+  const { value, onChange, ref, error } = useBoundField({ control, name: 'originCountry' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = t('beans.form.originCountry');
+  // The form focuses its first invalid field, which may be scrolled out of view.
+  useImperativeHandle(ref, () => ({ focus: () => setIsPickerOpen(true) }), []);
 
   function selectCountry(countryCode: string): void {
     setIsPickerOpen(false);

@@ -7,7 +7,7 @@ export const beans: RussianSection<'beans'> = {
     archived: 'Архив',
     noStock: 'Нет в наличии',
     emptyTitle: 'Добавьте первое зерно',
-    emptyMessage: 'Происхождение, обработка, обжарка, все пачки и оценки будут в одном месте.',
+    emptyMessage: 'Все его пачки и оценки будут в одном месте.',
     emptyArchiveTitle: 'Архив пуст',
     emptyArchiveMessage:
       'Убирайте сюда зерно, с которым больше не работаете. Пачки и оценки сохранятся.',
@@ -20,7 +20,7 @@ export const beans: RussianSection<'beans'> = {
     roast: '{{roast}} обжарка',
     grind: 'Помол: {{grind}}',
     otherProcess: 'Другая обработка',
-    lastScore: 'Последний балл',
+    lastScore: 'Мой балл',
     inStock: 'В наличии',
     cuppingCount: 'Каппинги',
     showMore: 'Показать полностью',

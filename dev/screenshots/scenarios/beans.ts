@@ -1,0 +1,157 @@
+import { STANDARD_ATTRIBUTES } from '../../../domain/scoring';
+import { createCompany, createTeam } from '../../fixtures/companies';
+import { getDateDaysAgo } from '../../fixtures/documents';
+import { createBean, createBeanWithPack, createPack } from '../../fixtures/inventory';
+import { createSession } from '../../fixtures/sessions';
+import { createDemoRoastery } from '../../seed/demoRoastery';
+import type { Scenario, ScenarioContext } from '../scenario';
+
+function createActions({ page, t }: ScenarioContext) {
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
+  return {
+    press,
+    openTab: () => page.getByRole('tab', { name: t('tabs.beans') }).click(),
+    openBean: async (name: string) => {
+      await page.getByTestId('bean-row').filter({ hasText: name }).click();
+      await page.getByTestId('bean-hero').waitFor();
+    },
+    scrollDetail: (offset: number) =>
+      page.getByTestId('bean-detail-list').evaluate((list, top) => list.scrollTo({ top }), offset),
+    goBack: () => press(t('common.back')),
+  };
+}
+
+export const list: Scenario = async context => {
+  const { page, t, signIn, capture } = context;
+  const { openTab, openBean, press, scrollDetail, goBack } = createActions(context);
+  const { owner } = await createDemoRoastery();
+  await signIn(owner);
+  await openTab();
+  await page.getByTestId('bean-row').first().waitFor();
+  await capture('list');
+  const searchField = page.getByRole('searchbox');
+  await searchField.fill('guji');
+  await openBean('Guji Hambela');
+  await page.getByText(t('beans.trend.title')).waitFor({ state: 'attached' });
+  await capture('detail');
+  await scrollDetail(480);
+  await capture('detail-packs');
+  await press(t('common.moreActions'));
+  await capture('menu');
+  await press(t('beans.actions.delete'));
+  await capture('blocked-delete');
+  await press(t('common.cancel'));
+  await goBack();
+  await searchField.fill('robusta');
+  await capture('no-results');
+  await searchField.fill('');
+  await page.getByRole('checkbox', { name: t('beans.list.archived') }).click();
+  await capture('archive');
+  await page.getByTestId('bean-row').first().click();
+  await capture('detail-archived');
+};
+
+export const firstBean: Scenario = async context => {
+  const { page, phone, t, signIn, capture } = context;
+  const { openTab, press } = createActions(context);
+  const { owner } = await createCompany();
+  await signIn(owner);
+  await openTab();
+  await page.getByText(t('beans.list.emptyTitle')).waitFor();
+  await capture('empty');
+  await phone.network.cut();
+  await page.getByRole('checkbox', { name: t('beans.list.archived') }).click();
+  await capture('unavailable');
+  await page.getByRole('checkbox', { name: t('beans.list.archived') }).click();
+  await press(t('beans.list.add'));
+  await press(t('common.save'));
+  await capture('form-errors');
+  await page.getByLabel(t('beans.form.name'), { exact: true }).fill('Kayanza');
+  await press(t('beans.form.originCountry'));
+  await capture('countries');
+  await page.getByTestId('sheet').getByRole('radio').first().click();
+  await press(t('common.save'));
+  await page.getByTestId('bean-hero').waitFor();
+  await capture('detail-new');
+  await press(t('beans.detail.addPack'));
+  await page.getByLabel(t('beans.pack.weight'), { exact: true }).fill('1,000');
+  await press(t('common.save'));
+  await capture('pack-errors');
+};
+
+export const trend: Scenario = async context => {
+  const { page, t, signIn, capture } = context;
+  const { openTab, openBean, press, scrollDetail } = createActions(context);
+  const { owner } = await createCompany();
+  const bean = await createBean(owner);
+  const packHistories = [
+    { packCode: 'GH-027', ageDays: 45, values: { 3: 7.5, 9: 8, 16: 8.25, 30: 7.75 } },
+    { packCode: 'GH-031', ageDays: 14, values: { 2: 7.75, 7: 8.25, 12: 8.5 } },
+  ];
+  for (const { packCode, ageDays, values } of packHistories) {
+    const pack = await createPack(owner, bean, { packCode, roastDate: getDateDaysAgo(ageDays) });
+    for (const [cuppingAgeDays, value] of Object.entries(values)) {
+      const score = {
+        values: Object.fromEntries(STANDARD_ATTRIBUTES.map(attribute => [attribute, value])),
+        descriptors: value > 8 ? ['blueberry', 'jasmine'] : ['blueberry', 'cocoa'],
+      };
+      await createSession(owner, {
+        status: 'closed',
+        date: getDateDaysAgo(ageDays - Number(cuppingAgeDays)),
+        sources: [{ bean, pack }],
+        scores: { [owner.userId]: [score] },
+      });
+    }
+    if (packCode === 'GH-031') {
+      const scores = { [owner.userId]: [{}] };
+      await createSession(owner, { form: 'cva', sources: [{ bean, pack }], scores });
+    }
+  }
+  await signIn(owner);
+  await openTab();
+  await openBean(bean.name);
+  await scrollDetail(500);
+  await page.getByTestId('bean-trend').scrollIntoViewIfNeeded();
+  await capture('trend');
+  await press(t('beans.trend.showList'));
+  await capture('trend-list');
+  await press(t('common.close'));
+  await scrollDetail(1100);
+  await capture('history');
+};
+
+export const longText: Scenario = async context => {
+  const { page, phone, t, signIn, capture } = context;
+  const { openTab, openBean, scrollDetail } = createActions(context);
+  const { owner, barista } = await createTeam();
+  const { bean } = await createBeanWithPack(
+    barista,
+    {
+      name: 'Sidama Bensa Shantawene Double Anaerobic Carbonic Maceration Competition Lot 12',
+      originCountry: 'CD',
+      region: 'South Kivu, the highlands above the western shore of the lake',
+      lot: 'Cooperative washing station, day lots 12 to 19',
+      process: 'anaerobic',
+      roastProfile: 'medium-light',
+      grindProfile: 'Medium-coarse, 24 clicks on the hand grinder, sifted',
+      notes: 'Opens up after a week of rest and keeps its acidity as it cools. '.repeat(8),
+    },
+    {
+      packCode: 'SHANTAWENE-2026/12-BATCH-00419',
+      roastDate: getDateDaysAgo(400),
+      weightG: 100_000,
+    },
+  );
+  await signIn(owner);
+  await openTab();
+  await page.getByTestId('bean-row').waitFor();
+  await capture('long-list');
+  await openBean(bean.name);
+  await capture('long-detail');
+  await scrollDetail(600);
+  await capture('long-packs');
+  await page.getByTestId('pack-card').click();
+  await phone.network.cut();
+  await page.getByText(t('common.needsConnection')).first().waitFor();
+  await capture('pack-offline');
+};
