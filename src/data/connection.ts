@@ -5,6 +5,8 @@ import type { NetworkMonitor, Unsubscribe } from '../platform/services';
 import { REQUEST_TIMEOUT_MS } from './timeout';
 
 const MIN_RECONNECT_INTERVAL_MS = 5000;
+/** A stream that reopens within this delay is not reported as lost. */
+const DISCONNECT_DELAY_MS = 2000;
 
 export interface ConnectionState {
   /** What the phone reports. A connected network may still pass no traffic. */
@@ -28,6 +30,7 @@ export class Connection {
   private readonly network: NetworkMonitor;
   private readonly userId: string;
   private subscriptions: Unsubscribe[] = [];
+  private unreachableTimer?: ReturnType<typeof setTimeout>;
   private lastReconnectAt = 0;
 
   constructor(firestore: Firestore, network: NetworkMonitor, userId: string) {
@@ -43,27 +46,28 @@ export class Connection {
   start(): void {
     void enableNetwork(this.firestore);
     // The SDK reports nothing while Auth waits for a stalled network at launch.
-    const timer = setTimeout(
-      () => this.state.setState({ isServerReachable: false }),
-      REQUEST_TIMEOUT_MS,
-    );
+    this.scheduleUnreachable(REQUEST_TIMEOUT_MS);
     this.subscriptions = [
-      () => clearTimeout(timer),
       this.network.subscribe(isConnected => this.handleNetworkChange(isConnected)),
       onSnapshot(
         doc(this.firestore, 'members', this.userId),
         { includeMetadataChanges: true },
         ({ metadata }) => {
-          clearTimeout(timer);
-          this.state.setState({ isServerReachable: !metadata.fromCache });
+          if (metadata.fromCache) {
+            this.scheduleUnreachable(DISCONNECT_DELAY_MS);
+          } else {
+            clearTimeout(this.unreachableTimer);
+            this.state.setState({ isServerReachable: true });
+          }
         },
         // Only an ended sign-in is denied here, and that stops this connection.
-        () => clearTimeout(timer),
+        () => clearTimeout(this.unreachableTimer),
       ),
     ];
   }
 
   stop(): void {
+    clearTimeout(this.unreachableTimer);
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.subscriptions = [];
   }
@@ -76,6 +80,14 @@ export class Connection {
       void disableNetwork(this.firestore);
       void enableNetwork(this.firestore);
     }
+  }
+
+  private scheduleUnreachable(delayMs: number): void {
+    clearTimeout(this.unreachableTimer);
+    this.unreachableTimer = setTimeout(
+      () => this.state.setState({ isServerReachable: false }),
+      delayMs,
+    );
   }
 
   private handleNetworkChange(isNetworkConnected: boolean): void {
