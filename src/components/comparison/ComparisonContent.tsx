@@ -53,7 +53,7 @@ export function ComparisonContent({ session }: { session: Session }) {
         label={t('comparison.title')}
         options={VIEWS.map(value => ({ value, label: t(`comparison.views.${value}`) }))}
         value={view}
-        onChange={setView}
+        onChange={value => setView(value)}
       />
     </>
   );

@@ -7,12 +7,13 @@ import { FORM_DEFINITIONS, type Attribute } from '../../../domain/scoring';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
 import { getDescriptorLabel } from '../../i18n/labels';
-import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Row } from '../Row';
+import { InlineList } from './InlineList';
 import { getCupperName } from './labels';
 
 interface CupperScoreCardProps extends CupperScore {
@@ -55,7 +56,7 @@ export function CupperScoreCard({ cupper, score, attributes }: CupperScoreCardPr
         </AppText>
       </Row>
       {score.notes !== '' && <AppText selectable>{score.notes}</AppText>}
-      <Row wraps gap="md" style={styles.wrapped}>
+      <InlineList>
         {attributes.map(attribute => (
           <AppText
             key={attribute}
@@ -69,7 +70,7 @@ export function CupperScoreCard({ cupper, score, attributes }: CupperScoreCardPr
             </AppText>
           </AppText>
         ))}
-      </Row>
+      </InlineList>
       {badgeLabels.length > 0 && (
         <Row wraps gap="xs">
           {badgeLabels.map(label => (
@@ -83,6 +84,5 @@ export function CupperScoreCard({ cupper, score, attributes }: CupperScoreCardPr
 
 const styles = StyleSheet.create({
   identity: { flex: 1 },
-  wrapped: { rowGap: spacing.xs },
   value: { maxWidth: '100%' },
 });

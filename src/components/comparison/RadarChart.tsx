@@ -24,7 +24,7 @@ interface RadarChartProps {
 }
 
 const MAX_RADIUS = 104;
-const LABEL_WIDTH = 76;
+const LABEL_WIDTH = 80;
 const LABEL_HEIGHT = 44;
 const LABEL_GAP = 5;
 /** An attribute's name on one line, and its value. */

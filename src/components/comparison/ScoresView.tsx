@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Comparison } from '../../../domain/comparison';
@@ -6,6 +7,7 @@ import type { Session } from '../../../domain/documents';
 import { useTableLayout } from '../../hooks/comparison/useTableLayout';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
 import { ContentScrollView } from './ContentScrollView';
 import { SampleDetail } from './SampleDetail';
 import { SampleSheet } from './SampleSheet';
@@ -25,6 +27,7 @@ const MAX_INLINE_ROW_COUNT = 4;
 const TABLE_HEADER_INDEX = 1;
 
 export function ScoresView({ session, comparison, summary }: ScoresViewProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { cuppers, rows } = comparison;
   const layout = useTableLayout(cuppers.length);
@@ -41,7 +44,14 @@ export function ScoresView({ session, comparison, summary }: ScoresViewProps) {
   return (
     <>
       <ContentScrollView stickyHeaderIndices={isInline ? undefined : [TABLE_HEADER_INDEX]}>
-        <View style={styles.summary}>{summary}</View>
+        <View style={styles.summary}>
+          {summary}
+          {layout.isScrollable && (
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {t('comparison.scrollHint')}
+            </AppText>
+          )}
+        </View>
         <View style={[styles.tableHeader, { marginHorizontal: -layout.overhang }]}>
           <TableHeader cuppers={cuppers} layout={layout} />
         </View>

@@ -6,7 +6,7 @@ import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { Row } from '../Row';
+import { InlineList } from './InlineList';
 import { getCupperName, HIGH_SPREAD_MARK, listColumnLabels } from './labels';
 
 export function TableLegend({ comparison: { cuppers, rows } }: { comparison: Comparison }) {
@@ -23,7 +23,7 @@ export function TableLegend({ comparison: { cuppers, rows } }: { comparison: Com
           {t('comparison.highSpreadNote', { threshold: formatNumber(HIGH_SPREAD_THRESHOLD) })}
         </AppText>
       )}
-      <Row wraps gap="md" style={styles.cuppers}>
+      <InlineList>
         {cuppers.map((cupper, index) => (
           <AppText
             key={cupper.userId}
@@ -45,13 +45,12 @@ export function TableLegend({ comparison: { cuppers, rows } }: { comparison: Com
             {t('comparison.dashNote')}
           </AppText>
         )}
-      </Row>
+      </InlineList>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   legend: { gap: spacing.sm },
-  cuppers: { rowGap: spacing.xs },
   entry: { maxWidth: '100%' },
 });

@@ -12,7 +12,7 @@ export function listColumnLabels(cuppers: readonly Cupper[]): string[] {
   return initials.map((text, index) => {
     const isShared = initials.indexOf(text) !== initials.lastIndexOf(text);
     const ordinal = initials.slice(0, index + 1).filter(other => other === text).length;
-    return isShared ? `${text}${ordinal}` : text;
+    return isShared ? `${text}·${ordinal}` : text;
   });
 }
 

@@ -7,6 +7,7 @@ export const comparison = {
   spread: 'Spread',
   highSpread: 'cuppers disagree',
   highSpreadNote: 'Cuppers are {{threshold}} points or more apart. Worth tasting again.',
+  scrollHint: 'Swipe the scores sideways for more cuppers.',
   dashNote: '– not submitted',
   formerMember: 'Former member',
   ownName: '{{name}} (you)',

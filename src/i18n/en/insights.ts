@@ -1,6 +1,6 @@
 export const insights = {
-  panelAligned: 'The panel scores in line',
-  panelRange: 'Cuppers score up to {{points}} points from the others',
+  panelAligned: 'The cuppers agree closely',
+  panelRange: 'Every cupper is within {{points}} points of the others',
   method: 'Each bar is how far a cupper’s totals are from the other cuppers’ mean, on average.',
   otherCuppers: 'Other cuppers’ mean',
   difference: {

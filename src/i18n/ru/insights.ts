@@ -2,7 +2,7 @@ import type { RussianSection } from '../translation';
 
 export const insights: RussianSection<'insights'> = {
   panelAligned: 'Команда оценивает согласованно',
-  panelRange: 'Отклонение от остальных — до {{points}} балла',
+  panelRange: 'Отклонения не больше {{points}} балла',
   method: 'Полоса показывает, насколько оценки каппера в среднем выше или ниже, чем у остальных.',
   otherCuppers: 'Среднее остальных',
   difference: {

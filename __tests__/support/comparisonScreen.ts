@@ -1,0 +1,24 @@
+import { fireEvent, within } from '@testing-library/react-native';
+
+import { pressButton } from './cuppingActions';
+
+/** Opens the only cupping in the list. */
+export async function openOnlyCupping(phone) {
+  fireEvent.press(await phone.screen.findByTestId('cupping-row'));
+}
+
+/** Presses Compare in the open cupping, and returns the queries of the Comparison screen. */
+export async function pressCompare(phone) {
+  await pressButton(phone.screen, 'Compare');
+  return within(await phone.screen.findByTestId('comparison'));
+}
+
+/** The text of each rendered cupper column's cells. Screen readers skip them. */
+export function getColumnTexts(scope) {
+  const options = { includeHiddenElements: true };
+  return scope.getAllByTestId('cupper-column', options).map(column =>
+    within(column)
+      .getAllByText(/./, options)
+      .map(cell => cell.props.children),
+  );
+}

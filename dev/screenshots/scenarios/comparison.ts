@@ -1,0 +1,178 @@
+import { createCompany, createMember, type User } from '../../fixtures/companies';
+import { getAdminFirestore } from '../../fixtures/admin';
+import { createBeanWithPack } from '../../fixtures/inventory';
+import { buildScoreWithTotal, createPanelSession } from '../../fixtures/panels';
+import { createSession, type SessionOptions } from '../../fixtures/sessions';
+import type { Scenario, ScenarioContext } from '../scenario';
+
+const TITLE = 'Kenya offers';
+
+async function openComparison({ page, t, signIn }: ScenarioContext, user: User) {
+  await signIn(user);
+  await page.getByTestId('cupping-row').filter({ hasText: TITLE }).click();
+  await page
+    .getByRole('button', { name: t('session.compare') })
+    .first()
+    .click();
+}
+
+async function scrollBy({ page }: ScenarioContext, deltaX: number, deltaY: number) {
+  await page.mouse.move(150, 420);
+  await page.mouse.wheel(deltaX, deltaY);
+}
+
+/** Three cuppers and three samples, of which the first and the last are the same pack. */
+async function createOffers(options: SessionOptions = {}) {
+  const { owner } = await createCompany({ owner: { displayName: 'Head Roaster' } });
+  const chief = await createMember(owner.companyId, 'chief', { displayName: 'Quality Lead' });
+  const barista = await createMember(owner.companyId, 'barista', {
+    displayName: 'Morning Barista',
+  });
+  const nyeri = await createBeanWithPack(owner, { name: 'Nyeri AA', originCountry: 'KE' });
+  const kirinyaga = await createBeanWithPack(owner, { name: 'Kirinyaga PB', originCountry: 'KE' });
+  const { session } = await createSession(owner, {
+    title: TITLE,
+    status: 'revealed',
+    form: 'sca2004',
+    sources: [nyeri, kirinyaga, nyeri],
+    participants: [chief, barista],
+    scores: {
+      [owner.userId]: [
+        buildScoreWithTotal(86),
+        {
+          values: {
+            aroma: 8.25,
+            flavor: 8,
+            aftertaste: 7.5,
+            acidity: 9,
+            body: 7,
+            balance: 7.75,
+            overall: 8,
+          },
+          notes: 'Bright, with a long finish',
+          descriptors: ['blackcurrant', 'tomato'],
+        },
+        buildScoreWithTotal(85.5),
+      ],
+      [chief.userId]: [
+        buildScoreWithTotal(85.5),
+        {
+          ...buildScoreWithTotal(86),
+          cups: { nonUniform: [1], tainted: [1] },
+          notes: 'Tomato leaf when cool',
+          descriptors: ['blackcurrant'],
+          customDescriptors: ['rhubarb'],
+        },
+        buildScoreWithTotal(85.5),
+      ],
+      [barista.userId]: [buildScoreWithTotal(86.25), buildScoreWithTotal(84), null],
+    },
+    ...options,
+  });
+  return { owner, chief, barista, session };
+}
+
+export const revealed: Scenario = async context => {
+  const { page, t, capture } = context;
+  await openComparison(context, (await createOffers()).owner);
+  await page.getByTestId('sample-detail').waitFor();
+  await capture('table');
+  await scrollBy(context, 0, 420);
+  await capture('radar');
+  await page.getByRole('button', { name: t('comparison.showTable') }).click();
+  await capture('attributes');
+  await scrollBy(context, 0, 2000);
+  await capture('cuppers');
+  await page.getByRole('radio', { name: t('comparison.views.calibration') }).click();
+  await capture('calibration');
+  await scrollBy(context, 0, 2000);
+  await capture('calibration-end');
+};
+
+export const large: Scenario = async context => {
+  const { page, capture } = context;
+  const { owner } = await createCompany();
+  await createPanelSession(owner, { sampleCount: 40, cupperCount: 30 }, { title: TITLE });
+  await openComparison(context, owner);
+  await page.getByTestId('comparison-table').waitFor();
+  await capture('large');
+  await scrollBy(context, 600, 0);
+  await page.getByTestId('comparison-row').last().scrollIntoViewIfNeeded();
+  await capture('large-scrolled');
+  await page
+    .getByTestId('comparison-row')
+    .last()
+    .click({ position: { x: 20, y: 20 } });
+  await capture('large-sheet');
+};
+
+export const longText: Scenario = async context => {
+  const displayName = 'Старший специалист по контролю качества зелёного зерна';
+  const { owner } = await createCompany({ owner: { displayName } });
+  const name = 'Finca El Paraíso Double Anaerobic Thermal Shock Castillo, competition microlot';
+  await createSession(owner, {
+    title: TITLE,
+    status: 'closed',
+    sources: [await createBeanWithPack(owner, { name })],
+    scores: { [owner.userId]: [{ values: { aroma: 10, body: 8.5 }, notes: name.repeat(3) }] },
+  });
+  await openComparison(context, owner);
+  await context.page.getByTestId('sample-detail').waitFor();
+  await context.capture('single');
+  await scrollBy(context, 0, 2000);
+  await context.capture('single-end');
+};
+
+export const blind: Scenario = async context => {
+  const { owner } = await createCompany();
+  const chief = await createMember(owner.companyId, 'chief');
+  await createSession(owner, {
+    title: TITLE,
+    form: 'cva',
+    blind: true,
+    participants: [chief],
+    scores: {
+      [owner.userId]: [{ values: { acidity: 8, flavor: 7 } }],
+      [chief.userId]: [{ values: { acidity: 6, sweetness: 7 } }],
+    },
+  });
+  await openComparison(context, chief);
+  await context.page.getByTestId('sample-detail').waitFor();
+  await context.capture('blind');
+  await scrollBy(context, 0, 340);
+  await context.capture('blind-radar');
+};
+
+export const empty: Scenario = async context => {
+  await openComparison(context, (await createOffers({ scores: {} })).owner);
+  await context.page.getByText(context.t('comparison.noScores')).waitFor();
+  await context.capture('empty');
+};
+
+export const reopened: Scenario = async context => {
+  const { barista, session } = await createOffers();
+  await openComparison(context, barista);
+  await context.page.getByTestId('sample-detail').waitFor();
+  await getAdminFirestore().doc(`sessions/${session.id}`).update({ status: 'open' });
+  await context.page.getByText(context.t('comparison.hidden.title')).waitFor();
+  await context.capture('hidden');
+};
+
+export const member: Scenario = async context => {
+  const { page, phone, t, signIn, capture } = context;
+  const { owner, chief, barista } = await createOffers();
+  await signIn(owner);
+  await page.getByRole('tab', { name: t('tabs.team') }).click();
+  await page.getByText(chief.displayName).waitFor();
+  await capture('team');
+  await page.getByText(chief.displayName).click();
+  await page.getByTestId('scale-calibration').waitFor();
+  await capture('member');
+  await scrollBy(context, 0, 2000);
+  await capture('member-end');
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await phone.network.cut();
+  await page.getByText(barista.displayName).click();
+  await page.getByText(t('common.fallback.unavailable.title')).last().waitFor();
+  await capture('member-offline');
+};
