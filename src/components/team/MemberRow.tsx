@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Member } from '../../../domain/documents';
-import { canManageTeam } from '../../../domain/permissions';
+import { canManageTeam, canViewCalibration } from '../../../domain/permissions';
 import { useMember } from '../../context/MemberContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, spacing } from '../../theme/tokens';
+import { opacity, radius, size, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { ROLE_TONES, RoleBadge } from '../Badge';
@@ -29,6 +30,8 @@ export function MemberRow({ member, isLastOwner, isFirst, isLast }: MemberRowPro
   const actor = useMember();
   const hasMenu = canManageTeam(actor);
   const name = member.displayName;
+  const navigation = useNavigation();
+  const canOpen = canViewCalibration(actor, member.userId);
 
   return (
     <View
@@ -40,18 +43,26 @@ export function MemberRow({ member, isLastOwner, isFirst, isLast }: MemberRowPro
         isLast && styles.last,
       ]}
     >
-      <Avatar name={name} tone={ROLE_TONES[member.role]} />
-      <Row accessible wraps gap="xs" style={styles.details}>
-        <View style={styles.texts}>
-          <AppText variant="titleMedium" numberOfLines={2}>
-            {member.userId === actor.userId ? t('team.ownName', { name }) : name}
-          </AppText>
-          <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
-            {member.email}
-          </AppText>
-        </View>
-        <RoleBadge role={member.role} />
-      </Row>
+      <Pressable
+        role={canOpen ? 'button' : undefined}
+        accessibilityHint={canOpen ? t('insights.openHint') : undefined}
+        disabled={!canOpen}
+        onPress={() => navigation.navigate('MemberDetail', { userId: member.userId })}
+        style={({ pressed }) => [styles.identity, pressed && styles.pressed]}
+      >
+        <Avatar name={name} tone={ROLE_TONES[member.role]} />
+        <Row wraps gap="xs" style={styles.details}>
+          <View style={styles.texts}>
+            <AppText variant="titleMedium" numberOfLines={2}>
+              {member.userId === actor.userId ? t('team.ownName', { name }) : name}
+            </AppText>
+            <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+              {member.email}
+            </AppText>
+          </View>
+          <RoleBadge role={member.role} />
+        </Row>
+      </Pressable>
       {hasMenu && <MemberMenu key={member.userId} member={member} isLastOwner={isLastOwner} />}
     </View>
   );
@@ -76,6 +87,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
+  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: size.touchTarget },
+  pressed: { opacity: opacity.pressed },
   details: { flex: 1, marginLeft: spacing.md },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
 }));

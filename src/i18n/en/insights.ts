@@ -16,6 +16,7 @@ export const insights = {
     title: 'Too few samples to show a pattern',
     message: 'It takes at least {{minimum}} that another cupper also scored.',
   },
+  openHint: 'Opens calibration',
   noData: 'Not enough scores yet',
   noSessionData: 'Calibration appears once two cuppers have submitted the same sample.',
   noMemberData:

@@ -18,6 +18,7 @@ export const insights: RussianSection<'insights'> = {
     title: 'Для выводов мало образцов',
     message: 'Нужно хотя бы {{minimum}} — из тех, что оценил кто-то ещё.',
   },
+  openHint: 'Открывает калибровку',
   noData: 'Пока мало оценок',
   noSessionData: 'Калибровка появится, когда два каппера оценят один и тот же образец.',
   noMemberData:
