@@ -9,6 +9,7 @@ import { toAppError } from '../firebaseErrors';
 import type { DocumentCache } from '../store/documentCache';
 import { withTimeout } from '../timeout';
 import {
+  getDocumentPath,
   getMutationPath,
   getPrerequisitePaths,
   type DocumentWrite,
@@ -129,6 +130,7 @@ export class OutboxSender {
       const isReady =
         entry.refusal === null &&
         !this.sendingPaths.has(path) &&
+        !(entry.mutation.collection === 'packs' && this.isSendingPack()) &&
         !getPrerequisitePaths(entry.mutation).some(prerequisite =>
           outbox.entries.has(prerequisite),
         );
@@ -140,6 +142,11 @@ export class OutboxSender {
         });
       }
     }
+  }
+
+  /** Packs go one at a time, because one may take the code that an earlier one gives up. */
+  private isSendingPack(): boolean {
+    return [...this.sendingPaths].some(path => path.startsWith(getDocumentPath('packs', '')));
   }
 
   private async sendEntry(path: string, mutation: Mutation): Promise<void> {
