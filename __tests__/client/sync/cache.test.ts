@@ -1,0 +1,199 @@
+import { getAdminFirestore, readDocument } from '../../../dev/fixtures/admin';
+import { createCompany, createTeam } from '../../../dev/fixtures/companies';
+import { createBean } from '../../../dev/fixtures/inventory';
+import { createSession } from '../../../dev/fixtures/sessions';
+import { INITIAL_DEFAULTS } from '../../../domain/documentBuilders';
+import {
+  NO_SESSION_FILTERS,
+  queryBeans,
+  queryDocument,
+  querySessions,
+  querySubmittedScores,
+} from '../../../src/data/queries';
+import { MAX_CACHED_DOCUMENT_COUNTS } from '../../../src/data/store/cacheEviction';
+import { getBucketIndex } from '../../../src/data/store/cacheStorage';
+import { REQUEST_TIMEOUT_MS } from '../../../src/data/timeout';
+import { saveDefaults } from '../../../src/data/writes/profileWrites';
+import { createClient } from '../../support/callableClient';
+import {
+  createScoringOwner,
+  createSyncPhone,
+  enableTimerSkipping,
+  readServerNotes,
+  waitUntil,
+} from './support/syncPhone';
+
+afterEach(() => jest.useRealTimers());
+
+async function createPhoneWithCachedBean() {
+  const { owner } = await createCompany();
+  const bean = await createBean(owner);
+  const phone = await createSyncPhone(owner);
+  const spec = queryBeans(owner, false);
+  await phone.loadQuery(spec);
+  await phone.client.cache.persist();
+  return { owner, bean, phone, spec };
+}
+
+async function readStoredCache(phone) {
+  await phone.client.cache.persist();
+  return [...phone.databases.cache.entries.values()].join();
+}
+
+describe('a cold start', () => {
+  test.each(['cut', 'stall'])('shows the cache and stops loading after a %s', async fault => {
+    const { owner, bean, phone, spec } = await createPhoneWithCachedBean();
+    await phone.network[fault]();
+    await phone.kill();
+    enableTimerSkipping();
+    await phone.restart();
+    const getCached = phone.watchQuery(spec);
+    const getUncached = phone.watchQuery(queryBeans(owner, true));
+    await waitUntil(() => getCached().status === 'ready');
+
+    jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+    expect(phone.client.connection.isOnline).toBe(false);
+    expect(getUncached().status).toBe('unavailable');
+    expect(getCached()).toMatchObject({ documents: [bean], completeStatus: 'ready' });
+
+    await phone.network.restore();
+    await waitUntil(() => getUncached().isLive && phone.client.connection.isOnline);
+  });
+
+  test('does not erase the cache with the empty snapshots that the SDK emits offline', async () => {
+    const { owner, bean, phone, spec } = await createPhoneWithCachedBean();
+    await phone.network.cut();
+    await phone.restart();
+    const getBeans = phone.watchQuery(spec);
+    await waitUntil(() => !phone.client.connection.state.getState().isServerReachable);
+    expect(getBeans().documents).toEqual([bean]);
+    expect(await readStoredCache(phone)).toContain(owner.email);
+  });
+
+  test('drops a document that was deleted while the app was closed', async () => {
+    const { bean, phone, spec } = await createPhoneWithCachedBean();
+    await phone.kill();
+    await getAdminFirestore().doc(`beans/${bean.id}`).delete();
+    await phone.restart();
+    expect((await phone.loadQuery(spec))().documents).toEqual([]);
+  });
+});
+
+describe('a corrupt cache entry', () => {
+  async function corruptBucket(phone, owner, bucketIndex) {
+    await phone.kill();
+    phone.databases.cache.entries.set(`v1/${owner.userId}/beans/${bucketIndex}`, '[{"id":');
+    await phone.restart();
+  }
+
+  test('is not shown as an empty list, and is refetched', async () => {
+    const { owner, bean, phone, spec } = await createPhoneWithCachedBean();
+    await phone.network.cut();
+    await corruptBucket(phone, owner, getBucketIndex(bean.id));
+    const getBeans = phone.watchQuery(spec);
+    await waitUntil(() => getBeans().status === 'unavailable');
+    await phone.network.restore();
+    await waitUntil(() => getBeans().isLive);
+    expect(getBeans().documents).toEqual([bean]);
+  });
+
+  test('is rewritten even if no refetched document belongs in it', async () => {
+    const { owner, bean, phone, spec } = await createPhoneWithCachedBean();
+    await corruptBucket(phone, owner, getBucketIndex(bean.id) === 0 ? 1 : 0);
+    await phone.loadQuery(spec);
+    await phone.client.cache.persist();
+    await phone.network.cut();
+    await phone.restart();
+    await phone.client.cache.loadCollection('beans');
+    expect(phone.watchQuery(spec)().completeStatus).toBe('ready');
+  });
+});
+
+describe('with failing storage', () => {
+  test('a score is reported, and is still sent from memory', async () => {
+    const { owner, session, phone } = await createScoringOwner();
+    await phone.network.cut();
+    phone.databases.outbox.isFailingWrites = true;
+    await expect(phone.saveNotes(session, 'Plum')).rejects.toMatchObject({
+      code: 'storage-failed',
+    });
+    await phone.network.restore();
+    await phone.waitForSync();
+    expect(await readServerNotes(session, owner)).toBe('Plum');
+  });
+
+  test('a score is stored on backgrounding once storage works again', async () => {
+    const { session, phone } = await createScoringOwner();
+    await phone.network.cut();
+    phone.databases.outbox.isFailingWrites = true;
+    await phone.saveNotes(session, 'Plum').catch(() => {});
+    phone.databases.outbox.isFailingWrites = false;
+    phone.device.setForeground(false);
+    await phone.restart();
+    expect(phone.entries).toMatchObject([{ mutation: { document: { notes: 'Plum' } } }]);
+  });
+
+  test('a form fails offline, and succeeds when the server accepts it', async () => {
+    const { owner, phone } = await createScoringOwner();
+    phone.databases.outbox.isFailingWrites = true;
+    await saveDefaults(phone.client, INITIAL_DEFAULTS);
+    expect(await readDocument('defaults', owner.userId)).toMatchObject(INITIAL_DEFAULTS);
+
+    await phone.network.cut();
+    await expect(saveDefaults(phone.client, INITIAL_DEFAULTS)).rejects.toMatchObject({
+      code: 'storage-failed',
+    });
+    expect(phone.entries).toEqual([]);
+  });
+});
+
+test('eviction bounds the cache, and keeps open queries and the outbox', async () => {
+  const { session, phone } = await createScoringOwner();
+  await phone.network.cut();
+  await phone.saveNotes(session, 'Plum');
+  const sessions = phone.client.cache.getCollection('sessions');
+  const maxCount = MAX_CACHED_DOCUMENT_COUNTS.sessions;
+  sessions.putDocuments(
+    Array.from({ length: maxCount }, (_, index) => ({ ...session, id: `${index}` })),
+  );
+  enableTimerSkipping();
+  phone.client.queries.subscribe(queryDocument('sessions', '0'))();
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+  await phone.client.cache.persist();
+
+  await phone.restart();
+  const { documents } = await phone.client.cache.loadCollection('sessions');
+  expect(documents.size).toBeLessThanOrEqual(maxCount);
+  expect(documents.has(session.id)).toBe(true);
+  expect(phone.entries).toHaveLength(1);
+});
+
+describe('what the user may no longer read', () => {
+  /** `viewerRole` has loaded the owner's revealed score in a session shared with the barista. */
+  async function loadComparison(viewerRole) {
+    const team = await createTeam();
+    const viewer = team[viewerRole];
+    const { session } = await createSession(team.owner, {
+      status: 'closed',
+      participants: [team.barista],
+      scores: { [team.owner.userId]: [{ notes: 'Owner notes' }] },
+    });
+    const phone = await createSyncPhone(viewer);
+    await phone.loadQuery(querySessions(viewer, NO_SESSION_FILTERS, 20));
+    await phone.loadQuery(querySubmittedScores(viewer, session.id));
+    expect(await readStoredCache(phone)).toContain('Owner notes');
+    return { viewer, session, phone, ownerClient: await createClient(team.owner) };
+  }
+
+  test.each([
+    { call: 'reopenSession', viewerRole: 'barista', isSessionKept: true },
+    { call: 'changeRole', viewerRole: 'chief', isSessionKept: false },
+    { call: 'removeMember', viewerRole: 'barista', isSessionKept: false },
+  ])('leaves storage after $call', async ({ call, viewerRole, isSessionKept }) => {
+    const { viewer, session, phone, ownerClient } = await loadComparison(viewerRole);
+    const request = { sessionId: session.id, userId: viewer.userId, role: 'barista' };
+    await ownerClient.callFunction(call, request);
+    await waitUntil(async () => !(await readStoredCache(phone)).includes('Owner notes'));
+    expect((await readStoredCache(phone)).includes(session.title)).toBe(isSessionKept);
+  });
+});

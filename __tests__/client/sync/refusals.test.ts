@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import { findDocuments, readDocument } from '../../../dev/fixtures/admin';
+import { createCompany } from '../../../dev/fixtures/companies';
+import { createBeanWithPack } from '../../../dev/fixtures/inventory';
+import { queryBeanPacks, queryDocument } from '../../../src/data/queries';
+import { saveBean, savePack } from '../../../src/data/writes/inventoryWrites';
+import { cupNewPack, cupPackWithTakenCode, PACK_FIELDS, queueScore } from './support/offlineWork';
+import { createSyncPhone, readServerNotes, waitUntil } from './support/syncPhone';
+
+const BEAN_FIELDS = {
+  name: 'Huila',
+  originCountry: 'CO',
+  region: '',
+  lot: '',
+  process: 'washed',
+  roastProfile: 'light',
+  grindProfile: '',
+  notes: '',
+};
+
+describe('a score queued offline', () => {
+  test.each([
+    { event: 'revealed', calls: ['revealSession'], refusal: 'session-not-open' },
+    { event: 'closed', calls: ['revealSession', 'closeSession'], refusal: 'session-not-open' },
+    { event: 'deleted', calls: ['deleteSession'], refusal: 'session-deleted' },
+    { event: 'left by a removal', calls: ['removeMember'], refusal: 'not-member' },
+  ])('stays with its cause and name when the session was $event', async ({ calls, refusal }) => {
+    const { phone, callAsOwner } = await queueScore();
+    for (const name of calls) await callAsOwner(name);
+    await phone.network.restore();
+    await phone.waitForRefusal();
+    await phone.network.cut();
+    await phone.restart();
+    expect(phone.entries).toMatchObject([
+      {
+        refusal,
+        mutation: { document: { notes: 'Plum' } },
+        label: { sessionTitle: 'Morning table', sampleName: 'Guji Hambela' },
+      },
+    ]);
+  });
+
+  test('goes in by itself after Reopen, also across a restart', async () => {
+    const { barista, session, phone, callAsOwner } = await queueScore();
+    await callAsOwner('revealSession');
+    await phone.network.restore();
+    await phone.waitForRefusal();
+    await phone.restart();
+    await callAsOwner('closeSession');
+    await callAsOwner('reopenSession');
+    await phone.waitForSync();
+    expect(await readServerNotes(session, barista)).toBe('Plum');
+  });
+
+  test('goes in when its refusal arrives after the Reopen', async () => {
+    const { barista, session, phone } = await queueScore();
+    phone.client.sender.stop();
+    await phone.network.restore();
+    await phone.loadQuery(queryDocument('sessions', session.id));
+    const [path] = phone.client.outbox.entries.keys();
+    await phone.client.outbox.setRefusal(path, 'session-not-open');
+    expect(phone.refusals).toEqual([null]);
+    phone.client.sender.start();
+    await phone.waitForSync();
+    expect(await readServerNotes(session, barista)).toBe('Plum');
+  });
+
+  test('reports the deletion of a session that it had missed the reveal of', async () => {
+    const { phone, callAsOwner } = await queueScore();
+    await callAsOwner('revealSession');
+    await phone.network.restore();
+    await phone.waitForRefusal();
+    await callAsOwner('deleteSession');
+    await phone.restart();
+    await waitUntil(() => phone.refusals[0] === 'session-deleted');
+    expect(phone.entries).toHaveLength(1);
+  });
+});
+
+describe('a cupping made offline', () => {
+  test('syncs in order from the bean to the submitted score after a restart', async () => {
+    const { owner } = await createCompany();
+    const phone = await createSyncPhone(owner);
+    const beanId = randomUUID();
+    await phone.network.cut();
+    await saveBean(phone.client, owner, beanId, BEAN_FIELDS, false);
+    const { packId, session } = await cupNewPack(phone, owner, beanId);
+    await phone.restart();
+    await phone.network.restore();
+    await phone.waitForRefusal();
+
+    expect(phone.entries).toEqual([]);
+    const filter = { sessionId: session.id };
+    expect(await readDocument('packs', packId)).toMatchObject({ beanId });
+    expect(await readDocument('sessions', session.id)).toMatchObject({ status: 'open' });
+    expect(await findDocuments('samples', filter)).toMatchObject([{ packId, beanName: 'Huila' }]);
+    expect(await findDocuments('scores', filter)).toMatchObject([{ submitted: true }]);
+    expect(await findDocuments('participants', filter)).toMatchObject([{ submittedCount: 1 }]);
+  });
+
+  test('waits behind a taken pack ID, and syncs when the pack is renamed', async () => {
+    const { owner, bean, packId, session, phone } = await cupPackWithTakenCode();
+    expect(phone.refusals).toEqual(Array(4).fill('pack-code-taken'));
+
+    const fields = { ...PACK_FIELDS, packCode: 'LOT-2' };
+    await savePack(phone.client, owner, { beanId: bean.id, packId }, fields);
+    await phone.waitForSync();
+    expect(await readDocument('samples', session.sampleIds[0])).toMatchObject({
+      packCode: 'LOT-2',
+    });
+    expect(await readServerNotes(session, owner)).toBe('Plum');
+  });
+
+  test('depends on its new pack down to the progress', async () => {
+    const { phone } = await cupPackWithTakenCode();
+    const dependents = phone.client.outbox.getDependents(phone.entries[0]);
+    const collections = dependents.map(({ mutation }) => mutation.collection);
+    expect(collections).toEqual(['sessions', 'scores', 'participants']);
+  });
+});
+
+test('a new pack can take the ID that an earlier offline edit gave up', async () => {
+  const { owner } = await createCompany();
+  const { bean, pack } = await createBeanWithPack(owner, {}, PACK_FIELDS);
+  const phone = await createSyncPhone(owner);
+  await phone.loadQuery(queryBeanPacks(owner, bean.id));
+  await phone.network.cut();
+  const renamedFields = { ...PACK_FIELDS, packCode: 'LOT-0' };
+  await savePack(phone.client, owner, { beanId: bean.id, packId: pack.id }, renamedFields);
+  await savePack(phone.client, owner, { beanId: bean.id, packId: randomUUID() }, PACK_FIELDS);
+  await phone.network.restore();
+  await phone.waitForRefusal();
+  expect(phone.refusals).toEqual([]);
+});
+
+test('a form that the server refuses leaves nothing queued or visible', async () => {
+  const { owner } = await createCompany();
+  const { bean, pack } = await createBeanWithPack(owner, {}, PACK_FIELDS);
+  const phone = await createSyncPhone(owner);
+  const getPacks = await phone.loadQuery(queryBeanPacks(owner, bean.id));
+  const key = { beanId: bean.id, packId: randomUUID() };
+  await expect(savePack(phone.client, owner, key, PACK_FIELDS)).rejects.toMatchObject({
+    code: 'pack-code-taken',
+  });
+  expect(phone.databases.outbox.entries.size).toBe(0);
+  expect(getPacks().documents).toEqual([pack]);
+});
