@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Member } from '../../../domain/documents';
 import { canManageTeam, canViewCalibration } from '../../../domain/permissions';
@@ -10,7 +10,6 @@ import { opacity, radius, size, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { ROLE_TONES, RoleBadge } from '../Badge';
-import { Row } from '../Row';
 import { MemberMenu } from './MemberMenu';
 
 interface MemberRowProps {
@@ -21,14 +20,16 @@ interface MemberRowProps {
   isLast: boolean;
 }
 
-/** The badge wraps below the name when it would leave the name less than this. */
-const MIN_TEXT_WIDTH = 140;
+/** In a narrower window, at the default font scale, the badge goes below the name. */
+const MIN_INLINE_BADGE_WIDTH = 375;
 
 export function MemberRow({ member, isLastOwner, isFirst, isLast }: MemberRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const actor = useMember();
   const hasMenu = canManageTeam(actor);
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
   const name = member.displayName;
   const navigation = useNavigation();
   const canOpen = canViewCalibration(actor, member.userId);
@@ -51,8 +52,8 @@ export function MemberRow({ member, isLastOwner, isFirst, isLast }: MemberRowPro
         style={({ pressed }) => [styles.identity, pressed && styles.pressed]}
       >
         <Avatar name={name} tone={ROLE_TONES[member.role]} />
-        <Row wraps gap="xs" style={styles.details}>
-          <View style={styles.texts}>
+        <View style={[styles.details, isInline && styles.inlineDetails]}>
+          <View style={isInline ? styles.inlineTexts : styles.texts}>
             <AppText variant="titleMedium" numberOfLines={2}>
               {member.userId === actor.userId ? t('team.ownName', { name }) : name}
             </AppText>
@@ -61,7 +62,7 @@ export function MemberRow({ member, isLastOwner, isFirst, isLast }: MemberRowPro
             </AppText>
           </View>
           <RoleBadge role={member.role} />
-        </Row>
+        </View>
       </Pressable>
       {hasMenu && <MemberMenu key={member.userId} member={member} isLastOwner={isLastOwner} />}
     </View>
@@ -89,6 +90,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: size.touchTarget },
   pressed: { opacity: opacity.pressed },
-  details: { flex: 1, marginLeft: spacing.md },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, marginLeft: spacing.md },
+  inlineDetails: { flexDirection: 'row', alignItems: 'center' },
+  texts: { alignSelf: 'stretch' },
+  inlineTexts: { flex: 1 },
 }));
