@@ -39,8 +39,8 @@ export interface CuppingPrefill {
   setup: CuppingSetup;
   isSetupFromDefaults: boolean;
   packIds: string[];
-  /** Why the packs of the source session are not in `packIds`. */
-  missingPacksReason?: 'concealed' | 'unavailable';
+  /** The samples of the source session could not be read, so `packIds` is empty. */
+  isTableMissing: boolean;
   blind: boolean;
   shared: boolean;
   participantIds: string[];
@@ -96,6 +96,7 @@ async function readNewPrefill(
     setup: defaults,
     isSetupFromDefaults: isKnown,
     packIds: packIds ?? (await readSuggestedPackIds(client, actor, sessions)),
+    isTableMissing: false,
     blind: false,
     shared: defaults.shareByDefault && isChiefOrOwner(actor),
     participantIds: suggestParticipantIds(actor, members.documents, sharedSession),
@@ -114,13 +115,12 @@ async function readSessionPrefill(
     readTablePackIds(client, session, samplesSpec),
   ]);
   const isTableLoaded = packIds.length === session.sampleIds.length;
-  const missingPacksReason = samplesSpec ? 'unavailable' : 'concealed';
   return {
     title: session.title,
     setup: getSessionSetup(session, defaults),
     isSetupFromDefaults: false,
-    packIds,
-    missingPacksReason: isTableLoaded ? undefined : missingPacksReason,
+    packIds: isTableLoaded ? packIds : [],
+    isTableMissing: !isTableLoaded,
     blind: session.blind,
     shared: session.shared && isChiefOrOwner(actor),
     participantIds: suggestParticipantIds(
@@ -140,8 +140,8 @@ async function readDraftPrefill(
     return { status: 'denied' };
   }
   const prefill = await readSessionPrefill(client, actor, draft, queryCreatorSamples(actor, draft));
-  if (prefill.missingPacksReason) {
-    // Saving a partly loaded table would delete the other samples.
+  if (prefill.isTableMissing) {
+    // Saving would replace samples that the user has not seen.
     return { status: 'unavailable' };
   }
   // A creator who became a barista can save a shared draft only with the same participants.
@@ -170,6 +170,7 @@ export async function readCuppingPrefill(
   if (draftId !== undefined) {
     return readDraftPrefill(client, actor, session);
   }
+  // Null while the session is concealed, even for its creator.
   const samplesSpec = querySessionSamples(actor, session);
   return {
     status: 'ready',

@@ -14,6 +14,10 @@ export function CuppingFormScreen({ navigation, route }: ScreenProps<'CuppingFor
   const header = <StackHeader title={t(draftId ? 'cuppings.editDraft' : 'cuppings.newCupping')} />;
 
   function leaveForm(sessionId: string) {
+    // The user can go back while the save is pending.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (draftId) {
       navigation.goBack();
     } else {

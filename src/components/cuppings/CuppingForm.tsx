@@ -50,7 +50,7 @@ export function CuppingForm({ header, ...options }: CuppingFormOptions & { heade
             style={styles.date}
           />
         </Row>
-        <SamplesField missingPacksReason={prefill.missingPacksReason} />
+        <SamplesField isTableMissing={prefill.isTableMissing} />
         <SetupFields
           hint={prefill.isSetupFromDefaults ? t('cuppings.setup.fromDefaults') : undefined}
         />

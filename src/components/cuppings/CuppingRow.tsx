@@ -53,7 +53,6 @@ export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps)
         </View>
         <View style={styles.total}>
           <Row gap="xs" align="baseline">
-            {' '}
             <AppText
               variant="titleLarge"
               color={total === null ? 'onSurfaceVariant' : 'onSurface'}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_SAMPLE_COUNT } from '../../../domain/limits';
-import type { CuppingPrefill } from '../../data/cuppingPrefill';
 import type { CuppingFormValues } from '../../hooks/cuppings/useCuppingForm';
 import { useNewPack } from '../../hooks/cuppings/useNewPack';
 import { useBoundField } from '../../hooks/useBoundField';
@@ -18,7 +17,7 @@ import { SectionHeader } from '../SectionHeader';
 import { PackPickerSheet } from './PackPickerSheet';
 import { SampleList } from './SampleList';
 
-export function SamplesField({ missingPacksReason }: Pick<CuppingPrefill, 'missingPacksReason'>) {
+export function SamplesField({ isTableMissing }: { isTableMissing: boolean }) {
   const { t } = useTranslation();
   const { control } = useFormContext<CuppingFormValues>();
   const { onChange, error } = useBoundField({ control, name: 'packIds' });
@@ -46,7 +45,9 @@ export function SamplesField({ missingPacksReason }: Pick<CuppingPrefill, 'missi
             <ListRow
               leading={<IconTile icon={BeanIcon} />}
               title={t('cuppings.samples.emptyTitle')}
-              subtitle={t(`cuppings.samples.emptyMessages.${missingPacksReason ?? 'default'}`)}
+              subtitle={t(
+                isTableMissing ? 'cuppings.samples.missingTable' : 'cuppings.samples.emptyMessage',
+              )}
               hasChevron
               onPress={openPicker}
             />

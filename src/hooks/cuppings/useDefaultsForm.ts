@@ -31,7 +31,9 @@ export function useDefaultsForm(defaults: DefaultsFields) {
     await saveDefaults(client, fields);
     allowLeave();
     showMessage(t('cuppings.defaults.saved'));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return { form, save: useAsyncAction(form.handleSubmit(saveFields)) };

@@ -25,11 +25,8 @@ export const cuppings = {
     title: 'Samples · {{sampleCount}}',
     add: 'Add packs',
     emptyTitle: 'The table is empty',
-    emptyMessages: {
-      default: 'Choose the packs to cup.',
-      concealed: 'The packs of a blind cupping stay hidden until it is revealed. Choose your own.',
-      unavailable: 'The packs of that cupping are not on this phone. Choose them yourself.',
-    },
+    emptyMessage: 'Choose the packs to cup.',
+    missingTable: 'The packs of that cupping could not be loaded. Choose them yourself.',
     arrange: 'Reorder or repeat',
     repeatPack: 'Cup a pack twice',
     actions: {

@@ -31,11 +31,8 @@ export const cuppings: RussianSection<'cuppings'> = {
     title: 'Образцы · {{sampleCount}}',
     add: 'Добавить пачки',
     emptyTitle: 'На столе пусто',
-    emptyMessages: {
-      default: 'Выберите пачки для каппинга.',
-      concealed: 'Пачки слепого каппинга скрыты до открытия результатов. Выберите свои.',
-      unavailable: 'Пачек того каппинга нет на этом телефоне. Выберите их сами.',
-    },
+    emptyMessage: 'Выберите пачки для каппинга.',
+    missingTable: 'Не удалось загрузить пачки того каппинга. Выберите их сами.',
     arrange: 'Порядок и повторы',
     repeatPack: 'Повторить пачку',
     actions: {
