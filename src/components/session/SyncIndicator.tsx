@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { countExcessCharacters, type ScoreEditor } from '../../data/scoreEditor';
-import { useSyncStatus } from '../../hooks/session/useSyncStatus';
+import { useSessionSyncStatus } from '../../hooks/session/useSessionSyncStatus';
 import { COMPACT_FONT_SCALE, size } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from '../AppText';
@@ -18,7 +18,7 @@ const ICONS = { saved: CloudCheck, savedLocally: CloudOff, notSynced: CloudAlert
 export function SyncIndicator({ sessionId, editor }: { sessionId: string; editor: ScoreEditor }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const outboxStatus = useSyncStatus(sessionId);
+  const outboxStatus = useSessionSyncStatus(sessionId);
   const hasLocalNotes = useStore(editor.state, ({ notes }) => countExcessCharacters(notes) > 0);
   const status = hasLocalNotes && outboxStatus === 'saved' ? 'savedLocally' : outboxStatus;
   const color = status === 'notSynced' ? 'error' : 'onSurfaceVariant';

@@ -94,7 +94,7 @@ export const session = {
     keyMessage: 'Label the cups with these codes, out of the other cuppers’ sight.',
   },
   setup: {
-    form: '{{form}} form, out of {{max}}',
+    form: '{{form}} · {{max}} points',
     dose: 'Per {{volume}} ml',
     water: 'Water',
     degrees: '{{degrees}}\u00A0°C',

@@ -96,7 +96,7 @@ export const session: RussianSection<'session'> = {
     keyMessage: 'Подпишите чашки этими кодами так, чтобы другие капперы не видели.',
   },
   setup: {
-    form: 'Форма: {{form}}, до {{max}} баллов',
+    form: '{{form}} · {{max}} баллов',
     dose: 'На {{volume}} мл',
     water: 'Вода',
     degrees: '{{degrees}}\u00A0°C',

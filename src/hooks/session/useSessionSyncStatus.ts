@@ -25,7 +25,7 @@ function getSyncStatus(client: DataClient, sessionId: string): SyncStatus | 'sen
 }
 
 /** The state of the user's writes to a session. */
-export function useSyncStatus(sessionId: string): SyncStatus {
+export function useSessionSyncStatus(sessionId: string): SyncStatus {
   const client = useDataClient();
   const store = useMemo(
     () =>

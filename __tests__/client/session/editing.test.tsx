@@ -1,0 +1,187 @@
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { readDocument } from '../../../dev/fixtures/admin';
+import { createCompany } from '../../../dev/fixtures/companies';
+import { writeDocuments } from '../../../dev/fixtures/documents';
+import { createSession } from '../../../dev/fixtures/sessions';
+import { buildScore, createInitialScoreFields } from '../../../domain/documentBuilders';
+import { SCORE_FORMS } from '../../../domain/scoring';
+import { pressButton } from '../../support/cuppingActions';
+import { renderSignedInApp } from '../../support/renderApp';
+import {
+  createSources,
+  getSlider,
+  openSession,
+  openSoloSession,
+  startDrag,
+  tapSlider,
+  waitForScore,
+} from '../../support/sessionScreen';
+
+const readOutbox = phone => [...phone.databases.outbox.entries.values()].join();
+
+function waitForSyncStatus(screen, text) {
+  return waitFor(() => expect(screen.getByTestId('sync-status')).toHaveTextContent(text));
+}
+
+function writeScoreFromOtherPhone(session, user, values, notes) {
+  const fields = createInitialScoreFields(session);
+  const key = { session, sampleId: session.sampleIds[0], userId: user.userId };
+  const changes = { values: { ...fields.values, ...values }, notes };
+  return writeDocuments({ scores: [buildScore(key, { ...fields, ...changes }, Date.now())] });
+}
+
+function findTestIds(element) {
+  return element ? [element.props.testID, ...findTestIds(element.parent)] : [];
+}
+
+test.each([
+  ['the + button', screen => pressButton(screen, 'Increase Aroma'), 6.25],
+  ['the − button', screen => pressButton(screen, 'Decrease Aroma'), 5.75],
+  ['a tap on the track', screen => tapSlider(getSlider(screen, 'Aroma'), 2.5), 2.5],
+  [
+    'a screen reader',
+    screen =>
+      fireEvent(getSlider(screen, 'Aroma'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'increment' },
+      }),
+    6.25,
+  ],
+])('a change by %s is saved with a haptic tick', async (_, changeValue, aroma) => {
+  const { owner, session, phone, screen } = await openSoloSession();
+  await changeValue(screen);
+  await waitForScore(owner, session.sampleIds[0], { values: { aroma }, submitted: false });
+  expect(phone.recorded.haptics).toEqual(['tick']);
+});
+
+test('a drag writes once, on release', async () => {
+  const { phone, screen } = await openSoloSession();
+  await phone.network.cut();
+  await act(async () => {});
+  const drag = startDrag(getSlider(screen, 'Aroma'), 7);
+  [8, 9, 12].forEach(drag.moveTo);
+  await screen.findByText('52.00');
+  expect(screen.getByTestId('sync-status')).toHaveTextContent('Saved');
+  expect(readOutbox(phone)).toBe('');
+
+  drag.release();
+  await waitForSyncStatus(screen, 'Saved on this phone');
+  expect(readOutbox(phone)).toContain('"aroma":10');
+});
+
+test.each(SCORE_FORMS)(
+  'a saved drag on the %s form renders only its row and the total',
+  async form => {
+    const { owner } = await createCompany();
+    const [source] = await createSources(owner, ['Huila']);
+    const { session } = await createSession(owner, { form, sources: Array(40).fill(source) });
+    const phone = await renderSignedInApp(owner);
+    const screen = await openSession(phone, session);
+    await screen.findByText('Open · 0 of 40 submitted');
+    await screen.findByRole('heading', { name: 'Huila' });
+    async function dragAndSync(aroma) {
+      startDrag(getSlider(screen, 'Aroma'), aroma, form).release();
+      await waitForScore(owner, session.sampleIds[0], { values: { aroma } });
+      await waitFor(() => expect(readOutbox(phone)).toBe(''));
+    }
+    // The first round trip lets the screen's listeners connect.
+    await dragAndSync(7);
+
+    // A component that renders gives new props to the elements that it returns.
+    const listElements = () =>
+      phone.screen.getByTestId('session-screen').findAll(({ type }) => type === 'Text');
+    const previousProps = new Set(listElements().map(element => element.props));
+    await dragAndSync(8);
+
+    const renderedRegions = listElements()
+      .filter(element => !previousProps.has(element.props))
+      .map(element => findTestIds(element).find(Boolean));
+    expect(new Set(renderedRegions)).toEqual(new Set(['attribute-aroma', 'live-total']));
+  },
+);
+
+test('a snapshot applies to every field but the dragged slider and the typed notes', async () => {
+  const { owner, session, screen } = await openSoloSession();
+  const drag = startDrag(getSlider(screen, 'Aroma'), 9);
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Plum');
+  await waitForScore(owner, session.sampleIds[0], { notes: 'Plum', values: { aroma: 6 } });
+
+  await writeScoreFromOtherPhone(session, owner, { aroma: 3, body: 4 }, 'Cocoa');
+  await screen.findByText('4.00');
+  expect(getSlider(screen, 'Aroma')).toHaveAccessibilityValue({ text: '9.00' });
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Plum');
+
+  drag.release();
+  fireEvent(screen.getByLabelText('Notes'), 'blur');
+  await waitForScore(owner, session.sampleIds[0], { notes: 'Plum', values: { aroma: 9, body: 4 } });
+});
+
+test.each([
+  ['backgrounding', phone => phone.setForeground(false)],
+  ['a sample change', (_, screen) => fireEvent.press(screen.getByRole('tab', { name: '2 Guji' }))],
+  ['leaving', (_, screen) => fireEvent.press(screen.getByRole('button', { name: 'Back' }))],
+])('notes are saved on %s, without the delay', async (_, interruptTyping) => {
+  const { phone, screen } = await openSoloSession({}, ['Huila', 'Guji']);
+  await screen.findByRole('tab', { name: '2 Guji' });
+  await phone.network.cut();
+  const timeoutSpy = jest.spyOn(globalThis, 'setTimeout').mockReturnValue(0);
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Plum');
+  timeoutSpy.mockRestore();
+
+  await interruptTyping(phone, screen);
+  await waitFor(() => expect(readOutbox(phone)).toContain('Plum'));
+});
+
+test('notes over the limit show a message, survive a restart and sync once shortened', async () => {
+  const { owner, session, phone, screen } = await openSoloSession();
+  const longNotes = 'a'.repeat(2003);
+  fireEvent.changeText(screen.getByLabelText('Notes'), longNotes);
+  expect(screen.getByText(/up to 2,000 characters; remove 3/)).toBeOnTheScreen();
+  await pressButton(screen, 'Submit');
+  await phone.screen.findByText('Shorten the notes before you submit.');
+
+  await phone.restart();
+  const restartedScreen = await openSession(phone, session);
+  fireEvent.changeText(await restartedScreen.findByDisplayValue(longNotes), longNotes.slice(3));
+  await waitForScore(owner, session.sampleIds[0], { notes: longNotes.slice(3), submitted: false });
+  expect([...phone.databases.settings.entries.values()].join()).not.toContain(longNotes);
+});
+
+test('a failed storage write is shown', async () => {
+  const { phone, screen } = await openSoloSession();
+  await phone.network.cut();
+  phone.databases.outbox.isFailingWrites = true;
+  await pressButton(screen, 'Increase Aroma');
+  await waitForSyncStatus(screen, 'Not synced');
+  expect(await phone.screen.findByTestId('toast')).toHaveTextContent(/Could not save/);
+});
+
+test('a score that missed the reveal is not counted until the session reopens', async () => {
+  const { owner, session, phone, screen } = await openSoloSession();
+  await phone.network.cut();
+  await pressButton(screen, 'Submit');
+  await writeDocuments({ sessions: [{ ...session, status: 'revealed', updatedAt: Date.now() }] });
+  await phone.network.restore();
+  await screen.findByText('Not counted');
+  await waitForSyncStatus(screen, 'Not synced');
+
+  await writeDocuments({ sessions: [{ ...session, updatedAt: Date.now() }] });
+  await waitForScore(owner, session.sampleIds[0], { submitted: true });
+  await waitForSyncStatus(screen, 'Saved');
+  expect(screen.queryByText('Not counted')).toBeNull();
+  expect(await readDocument('participants', `${session.id}_${owner.userId}`)).toMatchObject({
+    submittedCount: 1,
+  });
+});
+
+test('a double tap on Submit submits one sample and moves to the next', async () => {
+  const { owner, session, screen } = await openSoloSession({}, ['Huila', 'Guji', 'Nyeri']);
+  const button = await screen.findByRole('button', { name: 'Submit and next' });
+  const clockSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  fireEvent.press(button);
+  fireEvent.press(button);
+  clockSpy.mockRestore();
+
+  await waitForScore(owner, session.sampleIds[0], { submitted: true, total: 48 });
+  expect(await screen.findByRole('tab', { name: '2 Guji' })).toBeSelected();
+  expect(screen.getByText('Open · 1 of 3 submitted')).toBeOnTheScreen();
+});

@@ -1,0 +1,165 @@
+import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { getAdminFirestore, readDocument } from '../../../dev/fixtures/admin';
+import { createTeam } from '../../../dev/fixtures/companies';
+import { writeDocuments } from '../../../dev/fixtures/documents';
+import { createSession } from '../../../dev/fixtures/sessions';
+import { pressButton } from '../../support/cuppingActions';
+import { renderApp, renderSignedInApp } from '../../support/renderApp';
+import {
+  confirmDialog,
+  createSources,
+  getSlider,
+  openSession,
+  openSoloSession,
+  pressMenuAction,
+  waitForScore,
+} from '../../support/sessionScreen';
+import { createTestPhone } from '../../support/testPhone';
+
+test('a draft shows its set-up, and Start opens it and keeps the display on', async () => {
+  const { phone, screen } = await openSoloSession({ status: 'draft' });
+  expect(screen.getByText('8.25 g')).toBeOnTheScreen();
+  expect(phone.recorded.isKeptAwake).toBe(false);
+
+  await pressButton(screen, 'Start');
+  await phone.screen.findByRole('adjustable', { name: 'Aroma' });
+  await waitFor(() => expect(phone.recorded.isKeptAwake).toBe(true));
+  await pressButton(phone.screen, 'Back');
+  await waitFor(() => expect(phone.recorded.isKeptAwake).toBe(false));
+});
+
+test('Edit opens the draft in the form', async () => {
+  const { session, phone, screen } = await openSoloSession({ status: 'draft' });
+  await pressButton(screen, 'Edit');
+  expect(await phone.screen.findByDisplayValue(session.title)).toBeOnTheScreen();
+});
+
+test('Cup again opens the form with the same packs', async () => {
+  const { phone, screen } = await openSoloSession({ status: 'closed' });
+  await pressMenuAction(phone, screen, 'Cup again');
+  const form = within(await phone.screen.findByTestId('cupping-form'));
+  expect(await form.findByText('Huila')).toBeOnTheScreen();
+});
+
+test('the last Submit shows the own totals and offers Reveal', async () => {
+  const { phone, screen } = await openSoloSession();
+  await pressButton(screen, 'Submit');
+  const summary = within(await phone.screen.findByTestId('sheet'));
+  expect(await summary.findByText('48.00')).toBeOnTheScreen();
+
+  await pressButton(summary, 'Reveal');
+  await confirmDialog(phone, 'Reveal');
+  expect(await screen.findByRole('button', { name: 'See results' })).toBeOnTheScreen();
+  expect(phone.screen.queryByText('All samples submitted')).toBeNull();
+});
+
+test('Reveal sends the own edits, names who has not finished and locks every phone', async () => {
+  const { chief, barista } = await createTeam();
+  const { session } = await createSession(chief, {
+    participants: [barista],
+    scores: { [chief.userId]: [{}] },
+  });
+  const chiefPhone = await createTestPhone({ user: chief });
+  const baristaPhone = await createTestPhone({ user: barista });
+  renderApp(chiefPhone, baristaPhone);
+  const chiefScreen = await openSession(chiefPhone, session);
+  const baristaScreen = await openSession(baristaPhone, session);
+  await chiefScreen.findByText('Open · 1 of 2 done');
+
+  fireEvent.changeText(chiefScreen.getByLabelText('Notes'), 'Plum');
+  await pressButton(chiefScreen, 'Reveal');
+  expect(await chiefPhone.screen.findByText(/Not finished/)).toHaveTextContent(
+    `Not finished: ${barista.displayName} Unsubmitted`,
+    { exact: false },
+  );
+  expect(await readDocument('scores', `${session.sampleIds[0]}_${chief.userId}`)).toMatchObject({
+    notes: 'Plum',
+  });
+
+  await confirmDialog(chiefPhone, 'Reveal');
+  await baristaScreen.findByText('Locked: the results are revealed');
+  expect(baristaScreen.getByText(/You did not submit this sample/)).toBeOnTheScreen();
+  expect(getSlider(baristaScreen, 'Aroma')).toBeDisabled();
+  expect(baristaScreen.queryByText('48.00')).toBeNull();
+});
+
+test('Reveal needs a connection', async () => {
+  const { phone, screen } = await openSoloSession();
+  await phone.network.cut();
+  await screen.findByText('Needs connection');
+  expect(screen.getByRole('button', { name: 'Reveal' })).toBeDisabled();
+});
+
+test('a correction closes and reopens in one action', async () => {
+  const { phone, screen } = await openSoloSession({ status: 'revealed' });
+  await pressMenuAction(phone, screen, 'Reopen for a correction');
+  await confirmDialog(phone, 'Reopen');
+  await waitFor(() => expect(getSlider(screen, 'Aroma')).toBeEnabled());
+});
+
+test('progress leaves out a removed member and includes a latecomer', async () => {
+  const { owner, chief, barista } = await createTeam();
+  const { session } = await createSession(chief, {
+    participants: [barista],
+    scores: { [chief.userId]: [{}] },
+  });
+  await getAdminFirestore().doc(`members/${barista.userId}`).delete();
+  const phone = await renderSignedInApp(chief);
+  const screen = await openSession(phone, session);
+
+  fireEvent.press(await screen.findByText('Open · 1 of 1 submitted'));
+  await pressButton(phone.screen, `Add ${owner.displayName}`);
+  expect(await phone.screen.findByText('Open · 1 of 2 done')).toBeOnTheScreen();
+});
+
+test('a wrong participant document is corrected, and the first unsubmitted sample opens', async () => {
+  const { chief } = await createTeam();
+  const { session, participants } = await createSession(chief, {
+    sources: await createSources(chief, ['Huila', 'Guji']),
+    scores: { [chief.userId]: [{}] },
+  });
+  await writeDocuments({ participants: [{ ...participants[0], submittedCount: 2 }] });
+  const screen = await openSession(await renderSignedInApp(chief), session);
+
+  expect(await screen.findByRole('tab', { name: '2 Guji' })).toBeSelected();
+  await waitFor(async () =>
+    expect(await readDocument('participants', participants[0].id)).toMatchObject({
+      submittedCount: 1,
+    }),
+  );
+});
+
+test('a chief who is not a participant has no sliders until they join', async () => {
+  const { chief, barista } = await createTeam();
+  const { session } = await createSession(barista);
+  const phone = await renderSignedInApp(chief);
+  const screen = await openSession(phone, session);
+  expect(screen.queryByRole('adjustable')).toBeNull();
+
+  await pressButton(screen, 'Join');
+  await pressButton(phone.screen, 'Increase Aroma');
+  await waitForScore(chief, session.sampleIds[0], { total: 48.25 });
+});
+
+test('a demoted chief loses access to a session that they do not cup', async () => {
+  const { owner, chief } = await createTeam();
+  const { session } = await createSession(owner);
+  const phone = await renderSignedInApp(chief);
+  await openSession(phone, session);
+  await getAdminFirestore().doc(`members/${chief.userId}`).update({ role: 'barista' });
+  expect(await phone.screen.findByText('No access')).toBeOnTheScreen();
+});
+
+test('deleting a session returns to the list', async () => {
+  const { session, phone, screen } = await openSoloSession();
+  await pressMenuAction(phone, screen, 'Delete cupping');
+  await confirmDialog(phone, 'Delete');
+  expect(await phone.screen.findByText('No cuppings yet')).toBeOnTheScreen();
+  expect(await readDocument('sessions', session.id)).toBeUndefined();
+});
+
+test('a session that is deleted elsewhere says so', async () => {
+  const { session, phone } = await openSoloSession();
+  await getAdminFirestore().doc(`sessions/${session.id}`).delete();
+  expect(await phone.screen.findByText('This cupping was deleted')).toBeOnTheScreen();
+});

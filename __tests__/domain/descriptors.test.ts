@@ -1,0 +1,39 @@
+import {
+  addDescriptor,
+  countDescriptors,
+  DESCRIPTORS_BY_GROUP,
+  listDescriptors,
+} from '../../domain/descriptors';
+import { MAX_DESCRIPTOR_COUNT } from '../../domain/limits';
+import { parseDescriptor } from '../../src/i18n/descriptorSearch';
+
+test('counts each descriptor once a score, and folds custom ones', () => {
+  const counts = countDescriptors([
+    { descriptors: ['plum'], customDescriptors: ['Свёкла', 'свекла'] },
+    { descriptors: [], customDescriptors: ['СВЕКЛА'] },
+  ]);
+  expect(counts.map(({ key, count }) => [key, count])).toEqual([
+    ['custom:свекла', 2],
+    ['listed:plum', 1],
+  ]);
+});
+
+test('an unknown id is listed as text', () => {
+  expect(listDescriptors({ descriptors: ['yuzu'], customDescriptors: [] })).toEqual([
+    { kind: 'custom', text: 'yuzu' },
+  ]);
+});
+
+test('the limit applies to each kind separately', () => {
+  const descriptors = Object.values(DESCRIPTORS_BY_GROUP).flat().slice(0, MAX_DESCRIPTOR_COUNT);
+  const fields = { descriptors, customDescriptors: [] };
+  expect(addDescriptor(fields, { kind: 'listed', id: 'ash' })).toBeNull();
+  expect(addDescriptor(fields, { kind: 'custom', text: 'Rye' })).toEqual({
+    descriptors,
+    customDescriptors: ['Rye'],
+  });
+});
+
+test.each(['black TEA', ' черный  чай '])('the typed name %p is the listed descriptor', text => {
+  expect(parseDescriptor(text)).toEqual({ kind: 'listed', id: 'blackTea' });
+});
