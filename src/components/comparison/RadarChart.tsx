@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Line, Polygon } from 'react-native-svg';
+import Svg, { G, Line, Polygon } from 'react-native-svg';
 
 import {
   getRadarAxes,
@@ -81,25 +81,21 @@ export function RadarChart({ attributes, range, means, ownValues }: RadarChartPr
         {axes.map(({ attribute, end }) => (
           <Line key={attribute} x2={end.x} y2={end.y} stroke={colors.outlineVariant} />
         ))}
-        <Polygon
-          points={getRadarPolygon(layout, means)}
-          fill={colors.primary}
-          fillOpacity={0.22}
-          stroke={colors.primary}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-        {ownValues && (
+        <G strokeWidth={2} strokeLinejoin="round" fillOpacity={0.18}>
           <Polygon
-            points={getRadarPolygon(layout, ownValues)}
-            fill={colors.tertiary}
-            fillOpacity={0.1}
-            stroke={colors.tertiary}
-            strokeWidth={2}
-            strokeDasharray="5 3"
-            strokeLinejoin="round"
+            points={getRadarPolygon(layout, means)}
+            fill={colors.primary}
+            stroke={colors.primary}
           />
-        )}
+          {ownValues && (
+            <Polygon
+              points={getRadarPolygon(layout, ownValues)}
+              fill={colors.tertiary}
+              stroke={colors.tertiary}
+              strokeDasharray="5 3"
+            />
+          )}
+        </G>
       </Svg>
       <View style={styles.origin}>
         {axes.map(axis => (
