@@ -3,10 +3,11 @@ import type { Actor } from '../../domain/permissions';
 import type { DataClient } from './dataClient';
 import { getDocumentPath } from './outbox/mutations';
 import { queryOwnSessionScores } from './queries';
+import type { QueryStatus } from './store/queryResult';
 
 /** The state of the user's scores in a session, without the values that change on every edit. */
 export interface OwnScoreSummary {
-  isLoading: boolean;
+  completeStatus: QueryStatus;
   isLive: boolean;
   /** The samples whose score is submitted and not refused. */
   submittedIds: string[];
@@ -35,7 +36,7 @@ export function getOwnScoreSummary(
     }
   }
   return {
-    isLoading: completeStatus === 'loading',
+    completeStatus,
     isLive,
     submittedIds: submittedIds.sort(),
     refusals,

@@ -23,7 +23,7 @@ export function ParticipantView({ session, sampleId, onSelectSample }: Participa
   useKeepAwake(isOpen);
 
   if (initialSampleId === undefined) {
-    if (!scores.isLoading) {
+    if (scores.completeStatus !== 'loading') {
       const unsubmittedId = session.sampleIds.find(id => !scores.submittedIds.includes(id));
       setInitialSampleId((isOpen && unsubmittedId) || session.sampleIds[0]);
     }

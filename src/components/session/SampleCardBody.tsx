@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import type { Session } from '../../../domain/documents';
-import type { ErrorCode } from '../../../domain/errors';
 import { FORM_DEFINITIONS } from '../../../domain/scoring';
+import type { OwnScoreSummary } from '../../data/ownScores';
 import type { ScoreEditor } from '../../data/scoreEditor';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/tokens';
@@ -16,25 +16,23 @@ interface SampleCardBodyProps {
   session: Session;
   editor: ScoreEditor;
   isLocked: boolean;
-  isSubmitted: boolean;
-  refusal: ErrorCode | undefined;
+  scores: OwnScoreSummary;
+  sampleId: string;
 }
 
 export function SampleCardBody({
   session,
   editor,
   isLocked,
-  isSubmitted,
-  refusal,
+  scores,
+  sampleId,
 }: SampleCardBodyProps) {
   const styles = useStyles();
   const { scale, marks } = FORM_DEFINITIONS[session.form];
   const fieldProps = { editor, disabled: isLocked };
   return (
     <View style={styles.body}>
-      {(isLocked || refusal) && (
-        <ScoreNotice status={session.status} isSubmitted={isSubmitted} refusal={refusal} />
-      )}
+      <ScoreNotice status={session.status} scores={scores} sampleId={sampleId} />
       <View style={styles.attributes}>
         {session.attributes.map(attribute => (
           <AttributeRow key={attribute} {...fieldProps} attribute={attribute} scale={scale} />

@@ -3,18 +3,19 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import type { SessionStatus } from '../../../domain/documents';
-import type { ErrorCode } from '../../../domain/errors';
+import type { OwnScoreSummary } from '../../data/ownScores';
 import { Banner } from '../Banner';
 
 interface ScoreNoticeProps {
   status: SessionStatus;
-  isSubmitted: boolean;
-  refusal: ErrorCode | undefined;
+  scores: OwnScoreSummary;
+  sampleId: string;
 }
 
-/** Says why a score was refused or, without a `refusal`, why it is locked. */
-export function ScoreNotice({ status, isSubmitted, refusal }: ScoreNoticeProps) {
+/** Says why a score was refused or else why it is locked, if either applies. */
+export function ScoreNotice({ status, scores, sampleId }: ScoreNoticeProps) {
   const { t } = useTranslation();
+  const refusal = scores.refusals[sampleId];
   if (refusal) {
     const isLate = refusal === 'session-not-open';
     return (
@@ -26,12 +27,17 @@ export function ScoreNotice({ status, isSubmitted, refusal }: ScoreNoticeProps) 
       />
     );
   }
+  if (status === 'open') {
+    return null;
+  }
+  const missingState = scores.completeStatus === 'ready' ? 'unsubmitted' : 'notLoaded';
+  const state = scores.submittedIds.includes(sampleId) ? 'submitted' : missingState;
   return (
     <Banner
       tone="neutral"
       icon={Lock}
       title={t(status === 'closed' ? 'session.locked.closed' : 'session.locked.revealed')}
-      message={t(isSubmitted ? 'session.locked.submitted' : 'session.locked.unsubmitted')}
+      message={t(`session.locked.${state}`)}
     />
   );
 }

@@ -92,12 +92,7 @@ export function ScoringView({ session, scores, sampleId, onSelectSample }: Scori
           </Row>
         </View>
         <View>{tableSample && <SampleCardHeader {...cardProps} tableSample={tableSample} />}</View>
-        <SampleCardBody
-          key={sampleId}
-          {...cardProps}
-          isSubmitted={isSubmitted}
-          refusal={scores.refusals[sampleId]}
-        />
+        <SampleCardBody key={sampleId} {...cardProps} scores={scores} sampleId={sampleId} />
       </ScrollView>
       {isSummaryOpen && (
         <SummarySheet

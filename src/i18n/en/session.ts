@@ -43,6 +43,7 @@ export const session = {
     revealed: 'Locked: the results are revealed',
     closed: 'Locked: this cupping is closed',
     submitted: 'A chief or the owner can reopen it.',
+    notLoaded: 'Your score is not on this phone yet. It will load when you are back online.',
     unsubmitted: 'You did not submit this sample, so it does not count.',
   },
   reveal: {

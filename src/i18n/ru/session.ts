@@ -8,7 +8,7 @@ export const session: RussianSection<'session'> = {
   cupAgain: 'Повторить каппинг',
   correct: 'Вернуть на исправление',
   awaitsStart: 'Оценивать можно будет, когда организатор начнёт каппинг.',
-  submit: 'Засчитать',
+  submit: 'Готово',
   submitAndNext: 'Готово, далее',
   nextSample: 'Следующий',
   decrease: 'Уменьшить: {{name}}',
@@ -45,6 +45,7 @@ export const session: RussianSection<'session'> = {
     revealed: 'Результаты открыты, оценки не изменить',
     closed: 'Каппинг закрыт, оценки не изменить',
     submitted: 'Возобновить его может шеф или владелец.',
+    notLoaded: 'Вашей оценки ещё нет на телефоне. Она загрузится, когда появится связь.',
     unsubmitted: 'Вы не завершили оценку этого образца, поэтому она не учитывается.',
   },
   reveal: {
