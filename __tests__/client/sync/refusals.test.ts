@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { findDocuments, readDocument } from '../../../dev/fixtures/admin';
 import { createCompany } from '../../../dev/fixtures/companies';
 import { createBeanWithPack } from '../../../dev/fixtures/inventory';
+import { LIMITS } from '../../../domain/limits';
 import { queryBeanPacks, queryDocument } from '../../../src/data/queries';
 import { saveBean, savePack } from '../../../src/data/writes/inventoryWrites';
 import { cupNewPack, cupPackWithTakenCode, PACK_FIELDS, queueScore } from './support/offlineWork';
@@ -63,6 +64,14 @@ describe('a score queued offline', () => {
     phone.client.sender.start();
     await phone.waitForSync();
     expect(await readServerNotes(session, barista)).toBe('Plum');
+  });
+
+  test('stays as invalid when the rules refuse its content', async () => {
+    const { session, phone } = await queueScore();
+    await phone.saveNotes(session, 'x'.repeat(LIMITS.notes.max + 1));
+    await phone.network.restore();
+    await phone.waitForRefusal();
+    expect(phone.refusals).toEqual(['invalid-data']);
   });
 
   test('reports the deletion of a session that it had missed the reveal of', async () => {

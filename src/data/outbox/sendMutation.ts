@@ -7,6 +7,9 @@ import { commitMutation } from './commitMutation';
 import { getMutationPath, type DocumentWrite, type Mutation } from './mutations';
 import { runServerTransaction } from './serverTransaction';
 
+/** A denial can seem to have no cause when the server changes between the commit and the reads. */
+const MAX_COMMIT_ATTEMPT_COUNT = 3;
+
 /** Returns 'denied' instead of rejecting when the rules refuse `request`. */
 async function catchDenial<Result>(request: Promise<Result>): Promise<Result | 'denied'> {
   try {
@@ -78,24 +81,22 @@ export async function sendMutation(
   userId: string,
   mutation: Mutation,
 ): Promise<DocumentWrite[]> {
-  const commit = () =>
-    catchDenial(
+  const message = `The rules denied ${getMutationPath(mutation)}`;
+  for (let attempt = 0; attempt < MAX_COMMIT_ATTEMPT_COUNT; attempt++) {
+    const writes = await catchDenial(
       runServerTransaction(firestore, transaction => commitMutation(transaction, mutation)),
     );
-
-  const writes = await commit();
-  if (writes !== 'denied') {
-    return writes;
+    if (writes !== 'denied') {
+      return writes;
+    }
+    const supersedingWrite = await findSupersedingWrite(firestore, mutation);
+    if (supersedingWrite) {
+      return [supersedingWrite];
+    }
+    const cause = await findDenialCause(firestore, userId, mutation);
+    if (cause) {
+      throw new AppError(cause, message);
+    }
   }
-  const supersedingWrite = await findSupersedingWrite(firestore, mutation);
-  if (supersedingWrite) {
-    return [supersedingWrite];
-  }
-  const cause = await findDenialCause(firestore, userId, mutation);
-  // With no cause found, the server's state may have changed between the commit and the reads.
-  const retriedWrites = cause ? 'denied' : await commit();
-  if (retriedWrites === 'denied') {
-    throw new AppError(cause ?? 'invalid-data', `The rules denied ${getMutationPath(mutation)}`);
-  }
-  return retriedWrites;
+  throw new AppError('invalid-data', message);
 }
