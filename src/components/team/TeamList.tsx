@@ -9,8 +9,8 @@ import type { TeamItem } from '../../hooks/team/useTeam';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { spacing } from '../../theme/tokens';
-import { Banner } from '../Banner';
 import { EmptyState } from '../EmptyState';
+import { FieldMessage } from '../form/FieldMessage';
 import { SectionHeader } from '../SectionHeader';
 import { SyncBanner } from '../sync/SyncBanner';
 import { TipCard } from '../TipCard';
@@ -55,13 +55,7 @@ export function TeamList({ items, members, companyName }: TeamListProps) {
       ListHeaderComponent={
         <View style={styles.header}>
           <SyncBanner />
-          {canManage && !isOnline && (
-            <Banner
-              tone="neutral"
-              title={t('common.needsConnection')}
-              message={t('team.offline')}
-            />
-          )}
+          {canManage && !isOnline && <FieldMessage hint={t('team.offline')} />}
           <TipCard tipId="team" />
           {/* Takes the gap only when something is shown above it. */}
           <View />

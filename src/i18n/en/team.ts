@@ -2,7 +2,7 @@ export const team = {
   ownName: '{{name}} (you)',
   role: 'Role',
   pendingInvites: 'Pending invites',
-  offline: 'You can invite and change roles once you are back online.',
+  offline: 'Needs connection: invites, role changes and removals',
   solo: {
     title: 'Cup with others',
     message: 'Invite a friend or colleague, score the same coffees and compare.',
