@@ -1,0 +1,17 @@
+import { readDocument } from '../../dev/fixtures/admin';
+import { createTeam } from '../../dev/fixtures/companies';
+import { openTab } from '../support/accountActions';
+import { pressButton } from '../support/cuppingActions';
+import { renderSignedInApp } from '../support/renderApp';
+
+test('the only owner cannot change their own role to chief', async () => {
+  const { owner } = await createTeam();
+  const phone = await renderSignedInApp(owner);
+
+  await openTab(phone, 'Team');
+  await pressButton(phone.screen, 'Manage Owner');
+  await pressButton(phone.screen, /Make chief/);
+
+  expect(await phone.screen.findByText(/A company needs at least one owner/)).toBeOnTheScreen();
+  expect(await readDocument('members', owner.userId)).toMatchObject({ role: 'owner' });
+});

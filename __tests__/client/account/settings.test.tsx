@@ -1,0 +1,111 @@
+import { waitFor } from '@testing-library/react-native';
+import { createAccount } from '../../../dev/fixtures/accounts';
+import { getAdminAuth, readDocument } from '../../../dev/fixtures/admin';
+import { createCompany, createTeam } from '../../../dev/fixtures/companies';
+import { answerDialog, fillField, openTab, pressEnabledButton } from '../../support/accountActions';
+import { pressButton } from '../../support/cuppingActions';
+import { renderSignedInApp } from '../../support/renderApp';
+
+async function renderSettingsScreen(user) {
+  const phone = await renderSignedInApp(user);
+  await openTab(phone, 'Settings');
+  return phone;
+}
+
+async function confirmAccountDeletion(phone, password) {
+  await fillField(phone.screen, 'Password', password);
+  await pressEnabledButton(phone.screen, 'Delete for good');
+}
+
+async function expectAccountDeleted(phone, user) {
+  expect(await phone.screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+  await expect(getAdminAuth().getUser(user.uid)).rejects.toMatchObject({
+    code: 'auth/user-not-found',
+  });
+}
+
+test('Reset tips shows a dismissed tip again', async () => {
+  const phone = await renderSignedInApp((await createCompany()).owner);
+  await openTab(phone, 'Team');
+  await pressButton(phone.screen, 'Dismiss tip');
+  expect(phone.screen.queryByTestId('tip-team')).toBeNull();
+
+  await openTab(phone, 'Settings');
+  await pressButton(phone.screen, 'Reset tips');
+  await openTab(phone, 'Team');
+
+  expect(await phone.screen.findByTestId('tip-team')).toBeOnTheScreen();
+});
+
+test('a member who leaves lands on Company setup with no removal notice', async () => {
+  const { barista } = await createTeam();
+  const phone = await renderSettingsScreen(barista);
+  await pressEnabledButton(phone.screen, 'Leave company');
+  await answerDialog(phone, 'Leave');
+
+  expect(await phone.screen.findByRole('button', { name: 'Create company' })).toBeOnTheScreen();
+  expect(phone.screen.queryByText(/no longer a member/)).toBeNull();
+  expect(await readDocument('members', barista.userId)).toBeUndefined();
+});
+
+test.each(['Leave company', 'Delete account'])(
+  '%s is blocked for the last owner of a team',
+  async action => {
+    const phone = await renderSettingsScreen((await createTeam()).owner);
+    await pressEnabledButton(phone.screen, action);
+
+    expect(await phone.screen.findByText(/needs at least one owner/)).toBeOnTheScreen();
+    expect(phone.screen.queryByTestId(/^(sheet|confirm-dialog)$/)).toBeNull();
+  },
+);
+
+test("a company's only member deletes it after typing its name", async () => {
+  const { company, owner } = await createCompany();
+  const phone = await renderSettingsScreen(owner);
+  await pressEnabledButton(phone.screen, 'Delete company');
+
+  await fillField(phone.screen, 'Company name', 'Harbour');
+  await pressButton(phone.screen, 'Delete for good');
+  expect(await phone.screen.findByText(/does not match/)).toBeOnTheScreen();
+
+  await fillField(phone.screen, 'Company name', 'harbour roastery ');
+  await pressEnabledButton(phone.screen, 'Delete for good');
+  expect(await phone.screen.findByRole('button', { name: 'Create company' })).toBeOnTheScreen();
+  expect(await readDocument('companies', company.id)).toBeUndefined();
+});
+
+test("deleting an account needs its password and clears only that user's stored data", async () => {
+  const { barista } = await createTeam();
+  const phone = await renderSettingsScreen(barista);
+  const { cache, outbox } = phone.databases;
+  await pressEnabledButton(phone.screen, 'Delete account');
+  outbox.entries.set(`${barista.userId}/beans/queued`, '{}');
+  outbox.entries.set('other-user/beans/queued', '{}');
+
+  await confirmAccountDeletion(phone, 'incorrect');
+  expect(await phone.screen.findByText('Wrong password.')).toBeOnTheScreen();
+  await confirmAccountDeletion(phone, barista.password);
+
+  await expectAccountDeleted(phone, barista);
+  await waitFor(() => expect([...outbox.entries.keys()]).toEqual(['other-user/beans/queued']));
+  expect(cache.entries.size).toBe(0);
+});
+
+test('retrying a deletion whose response was lost completes it, from Company setup', async () => {
+  const account = await createAccount();
+  const phone = await renderSignedInApp(account);
+  const sendRequest = globalThis.fetch;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    const response = await sendRequest(url, options);
+    if (String(url).endsWith('/deleteAccount')) throw new TypeError('The response was lost.');
+    return response;
+  });
+  await pressButton(phone.screen, 'Delete account');
+  await confirmAccountDeletion(phone, account.password);
+  await phone.screen.findByText(/Cannot reach the server/).finally(() => fetchSpy.mockRestore());
+
+  await pressButton(phone.screen, 'Delete account');
+  await confirmAccountDeletion(phone, account.password);
+
+  await expectAccountDeleted(phone, account);
+});

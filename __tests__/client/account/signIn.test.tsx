@@ -1,0 +1,155 @@
+import { waitFor } from '@testing-library/react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+import { createAccount, generateCredentials } from '../../../dev/fixtures/accounts';
+import { getAdminAuth, readDocument } from '../../../dev/fixtures/admin';
+import { createCompany } from '../../../dev/fixtures/companies';
+import { createBean } from '../../../dev/fixtures/inventory';
+import {
+  answerDialog,
+  fillField,
+  openTab,
+  registerAccount,
+  renderSignedOutApp,
+  signIn,
+} from '../../support/accountActions';
+import { pressButton } from '../../support/cuppingActions';
+import { renderSignedInApp } from '../../support/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function expireSignIn(phone, user) {
+  await getAdminAuth().updateUser(user.uid, { disabled: true });
+  phone.setForeground(true);
+  await phone.screen.findByText('Your sign-in has expired');
+  await getAdminAuth().updateUser(user.uid, { disabled: false });
+}
+
+test('a user stays signed in across a restart', async () => {
+  const { owner } = await createCompany();
+  const phone = await renderSignedOutApp();
+  await signIn(phone, { ...owner, email: ` ${owner.email.toUpperCase()} ` });
+  await phone.screen.findByText('No cuppings yet');
+
+  await phone.restart();
+
+  expect(await phone.screen.findByText('No cuppings yet')).toBeOnTheScreen();
+});
+
+test('a wrong password shows a message and keeps the form', async () => {
+  const { email } = await createAccount();
+  const phone = await renderSignedOutApp();
+  await signIn(phone, { email, password: 'incorrect' });
+
+  expect(await phone.screen.findByText('Wrong e-mail or password.')).toBeOnTheScreen();
+  expect(phone.screen.getByLabelText('E-mail')).toHaveDisplayValue(email);
+});
+
+test('a timeout shows a toast and keeps the form', async () => {
+  const account = await createAccount();
+  const phone = await renderSignedOutApp();
+  await phone.network.stall();
+  await signIn(phone, account);
+
+  expect(await phone.screen.findByRole('button', { name: 'Sign in' })).toBeBusy();
+  expect(await phone.screen.findByTestId('toast', {}, { timeout: 30_000 })).toHaveTextContent(
+    /taking too long/,
+  );
+  expect(phone.screen.getByLabelText('Password')).toHaveDisplayValue(account.password);
+  await waitFor(() => expect(phone.screen.getByRole('button', { name: 'Sign in' })).toBeEnabled());
+});
+
+test('registration names a short password and an e-mail that is in use', async () => {
+  const { email } = await createAccount();
+  const phone = await renderSignedOutApp();
+
+  await registerAccount(phone, { email, password: '12345' });
+  expect(await phone.screen.findByText('Use at least 6 characters')).toBeOnTheScreen();
+
+  await fillField(phone.screen, 'Password', '123456');
+  await pressButton(phone.screen, 'Create account');
+  expect(await phone.screen.findByText(/already has an account/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['a registered', createAccount],
+  ['an unknown', generateCredentials],
+])('a reset for %s address is confirmed, in the chosen language', async (_kind, getAccount) => {
+  const { email } = await getAccount();
+  const phone = await renderSignedOutApp();
+  await pressButton(phone.screen, 'Русский');
+  await pressButton(phone.screen, 'Забыли пароль?');
+  await fillField(phone.screen, 'Эл. почта', email);
+  await pressButton(phone.screen, 'Отправить ссылку');
+
+  expect(await phone.screen.findByText('Проверьте почту')).toBeOnTheScreen();
+  expect(phone.services.firebase.auth.languageCode).toBe('ru');
+});
+
+test('signing in after an expired sign-in restores the form in progress', async () => {
+  const { owner } = await createCompany();
+  const phone = await renderSignedInApp(owner);
+  await openTab(phone, 'Beans');
+  await pressButton(phone.screen, 'Add bean');
+  await fillField(phone.screen, 'Name', 'Guji Hambela');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await expireSignIn(phone, owner);
+  expect(phone.screen.queryByLabelText('Name')).toBeNull();
+  expect(phone.screen.getByLabelText('E-mail')).toHaveDisplayValue(owner.email);
+  await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
+  await fillField(phone.screen, 'Password', owner.password);
+  await pressButton(phone.screen, 'Sign in');
+
+  expect(await phone.screen.findByLabelText('Name')).toHaveDisplayValue('Guji Hambela');
+});
+
+test("Android's back button does not reach the screens that an expired sign-in covers", async () => {
+  const { owner } = await createCompany();
+  const phone = await renderSignedInApp(owner);
+  await phone.screen.findByText('No cuppings yet');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await expireSignIn(phone, owner);
+  await waitFor(() => expect(addListener).toHaveBeenCalled());
+
+  const [, lastListener] = addListener.mock.lastCall;
+  expect(lastListener()).toBe(true);
+  expect(exitApp).not.toHaveBeenCalled();
+});
+
+test('signing out keeps unsynced work for its user and hides it from the next', async () => {
+  const { owner } = await createCompany();
+  const { owner: nextUser } = await createCompany({ name: 'Second Roastery' });
+  await createBean(owner, { name: 'Huila' });
+  const phone = await renderSignedInApp(owner);
+  await openTab(phone, 'Beans');
+  await phone.screen.findByText('Huila');
+  await phone.network.cut();
+  await openTab(phone, 'Settings');
+  await pressButton(phone.screen, 'Change your name');
+  await fillField(phone.screen, 'Your name', 'Head roaster');
+  await pressButton(phone.screen, 'Save');
+  await phone.screen.findByText('Head roaster');
+
+  await pressButton(phone.screen, 'Sign out');
+  await phone.screen.findByText(/1 change has not synced yet/);
+  await answerDialog(phone, 'Sign out');
+  await phone.screen.findByLabelText('E-mail');
+  await phone.network.restore();
+  await signIn(phone, nextUser);
+  await openTab(phone, 'Beans');
+  await phone.screen.findByText('Add your first bean');
+  expect([...phone.databases.cache.entries.values()].join()).not.toContain('Huila');
+  expect(await readDocument('members', owner.userId)).toMatchObject({ displayName: 'Owner' });
+
+  await openTab(phone, 'Settings');
+  await pressButton(phone.screen, 'Sign out');
+  await signIn(phone, owner);
+  await waitFor(async () =>
+    expect(await readDocument('members', owner.userId)).toMatchObject({
+      displayName: 'Head roaster',
+    }),
+  );
+});
