@@ -1,5 +1,6 @@
 import type { CalendarDate } from './calendarDate';
 import type { Pack, Sample, Score } from './documents';
+import { groupItems } from './groupItems';
 import { getMaximumTotal, type Attribute, type ScoreForm } from './scoring';
 import { calculateMeanTotal } from './statistics';
 
@@ -29,23 +30,6 @@ export interface BeanCupping {
 export function getTotalScale({ form, values }: Score): TotalScale {
   const attributes = Object.keys(values) as Attribute[];
   return { form, maximumTotal: getMaximumTotal({ form, attributes }) };
-}
-
-export function groupItems<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => string | number,
-): [Item, ...Item[]][] {
-  const groups = new Map<string | number, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  }
-  return [...groups.values()];
 }
 
 function getLastScoredAt({ scores }: BeanCupping): number {

@@ -1,5 +1,6 @@
-import { getTotalScale, groupItems, type BeanCupping, type TotalScale } from './beanHistory';
+import { getTotalScale, type BeanCupping, type TotalScale } from './beanHistory';
 import type { CalendarDate } from './calendarDate';
+import { groupItems } from './groupItems';
 import { getPackAge } from './packAge';
 import { calculateMean, calculateMeanTotal } from './statistics';
 

@@ -47,8 +47,8 @@ test('the history names the scale of each total', async () => {
 
   await waitFor(() => {
     const [cvaRow, scaRow, standardRow] = detail.getAllByTestId('cupping-row');
-    expect(cvaRow).toHaveTextContent(/79\.00.*SCA CVA/);
-    expect(scaRow).toHaveTextContent(/72\.00.*SCA 2004/);
+    expect(cvaRow).toHaveTextContent(/SCA CVA.*79\.00.*of 100/);
+    expect(scaRow).toHaveTextContent(/SCA 2004.*72\.00.*of 100/);
     expect(standardRow).toHaveTextContent(/48\.00.*of 80/);
   });
   expect(detail.getByTestId('bean-hero')).toHaveTextContent(/79\.00Last score\sSCA CVA/);

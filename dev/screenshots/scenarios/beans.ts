@@ -16,7 +16,7 @@ function createActions({ page, t }: ScenarioContext) {
       await page.getByTestId('bean-hero').waitFor();
     },
     scrollDetail: (offset: number) =>
-      page.getByTestId('bean-detail-list').evaluate((list, top) => list.scrollTo({ top }), offset),
+      page.getByTestId('bean-detail-list').evaluate((list, top) => (list.scrollTop = top), offset),
     goBack: () => press(t('common.back')),
   };
 }

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { getTotalScale, type BeanCupping } from '../../../domain/beanHistory';
 import { useFormatters } from '../../context/LanguageContext';
 import { useDocument } from '../../hooks/useDocument';
+import { joinDetails } from '../../i18n/labels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CuppingRow } from '../cuppings/CuppingRow';
 import { ListRow } from '../ListRow';
 import { SkeletonList } from '../SkeletonList';
-import { getScaleLabel, joinDetails } from './beanLabels';
+import { getScaleLabel } from './beanLabels';
 
 /** Reads its own session, so only the rows on screen cost a read. */
 export function PastCuppingRow({ cupping }: { cupping: BeanCupping }) {

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import type { TrendPoint } from '../../../domain/beanTrend';
 import { useFormatters } from '../../context/LanguageContext';
+import { joinDetails } from '../../i18n/labels';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
-import { joinDetails } from './beanLabels';
 
 interface TrendPointListProps {
   points: readonly TrendPoint[];

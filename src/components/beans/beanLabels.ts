@@ -3,11 +3,6 @@ import type { TFunction } from 'i18next';
 import type { TotalScale } from '../../../domain/beanHistory';
 import type { Process } from '../../../domain/documents';
 
-/** Joins the non-empty `parts` into one line of details. */
-export function joinDetails(...parts: string[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function getScaleLabel(t: TFunction, { form, maximumTotal }: TotalScale): string {
   return form === 'standard' ? t('forms.outOf', { max: maximumTotal }) : t(`forms.${form}`);
 }
