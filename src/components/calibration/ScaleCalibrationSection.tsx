@@ -37,7 +37,7 @@ export function ScaleCalibrationSection({ scale }: { scale: ScaleCalibration }) 
           )}
           <StatTile
             value={formatters.formatNumber(sampleCount)}
-            label={t('insights.tiles.samples')}
+            label={t('insights.tiles.samples', { count: sampleCount })}
           />
           {repeatSpread !== null && (
             <StatTile

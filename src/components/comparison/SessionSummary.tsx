@@ -14,6 +14,8 @@ import { Row } from '../Row';
 import { SyncBanner } from '../sync/SyncBanner';
 import { getScaleLabel } from './labels';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function SessionSummary({
   session,
   cupperCount,
@@ -37,7 +39,7 @@ export function SessionSummary({
         <StatusBadge status={session.status} />
         <View style={styles.facts}>
           <AppText variant="bodySmall" color="onSurfaceVariant">
-            {facts.join(' · ')}
+            {facts.map(fact => fact.replace(/ /g, NO_BREAK_SPACE)).join(' · ')}
           </AppText>
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {getScaleLabel(t, session.form, getMaximumTotal(session))}

@@ -22,7 +22,12 @@ export const insights = {
   noMemberData:
     'Calibration appears after a shared cupping is revealed, with a sample that another cupper also scored.',
   period: 'up to {{limit}} latest revealed cuppings',
-  tiles: { difference: 'Difference', samples: 'Samples', repeatSpread: 'Repeat spread' },
+  tiles: {
+    difference: 'Difference',
+    samples_one: 'Sample',
+    samples_other: 'Samples',
+    repeatSpread: 'Repeat spread',
+  },
   private: {
     title: 'Calibration is private',
     message: 'Only this member, chiefs and owners can see it.',

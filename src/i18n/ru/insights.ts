@@ -24,7 +24,14 @@ export const insights: RussianSection<'insights'> = {
   noMemberData:
     'Калибровка появится, когда откроют результаты общего каппинга, где те же образцы оценил кто-то ещё.',
   period: 'до {{limit}} последних каппингов с результатами',
-  tiles: { difference: 'Отклонение', samples: 'Образцы', repeatSpread: 'Разброс повторов' },
+  tiles: {
+    difference: 'Отклонение',
+    samples_one: 'Образец',
+    samples_few: 'Образца',
+    samples_many: 'Образцов',
+    samples_other: 'Образца',
+    repeatSpread: 'Разброс повторов',
+  },
   private: {
     title: 'Калибровка скрыта',
     message: 'Её видят только сам участник, шефы и владельцы.',
