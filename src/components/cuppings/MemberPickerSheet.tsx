@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,10 +8,9 @@ import { spacing } from '../../theme/tokens';
 import { Avatar } from '../Avatar';
 import { ROLE_TONES } from '../Badge';
 import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
 import { FieldMessage } from '../form/FieldMessage';
 import { ListRow } from '../ListRow';
-import { SearchField } from '../SearchField';
+import { SearchableList } from '../SearchableList';
 import { Sheet } from '../Sheet';
 import { SelectionMark } from './SelectionMark';
 
@@ -107,29 +105,19 @@ function SearchableMembers({ members, renderMember }: SearchableMembersProps) {
   const [searchText, setSearchText] = useState('');
   const matchesSearch = createSearchMatcher(searchText);
   return (
-    <>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('cuppings.memberPicker.search')}
-        style={styles.search}
-      />
-      <FlashList
-        data={members.filter(member => matchesSearch(normalizeSearchText(member.displayName)))}
-        keyExtractor={member => member.userId}
-        renderItem={({ item }) => renderMember(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          <EmptyState illustration="search" title={t('cuppings.memberPicker.noResults')} />
-        }
-      />
-    </>
+    <SearchableList
+      searchText={searchText}
+      onSearchTextChange={setSearchText}
+      placeholder={t('cuppings.memberPicker.search')}
+      noResultsTitle={t('cuppings.memberPicker.noResults')}
+      data={members.filter(member => matchesSearch(normalizeSearchText(member.displayName)))}
+      keyExtractor={member => member.userId}
+      renderItem={({ item }) => renderMember(item)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
   row: { paddingHorizontal: spacing.screen },
   // Cancels the padding and the gap of the sheet's ScrollView.
   compactRow: { marginHorizontal: -spacing.screen, marginVertical: -spacing.md / 2 },

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { QueryFallback } from '../QueryFallback';
-import { SearchField } from '../SearchField';
+import { SearchableList } from '../SearchableList';
 import { PackOptionRow } from './PackOptionRow';
 
 export interface PackOptionListProps {
@@ -81,34 +80,21 @@ export function PackOptionList({ packIds, onChange, onNewPack }: PackOptionListP
   }
   const { label, ...newBeanRowProps } = newBeanAction;
   return (
-    <>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('cuppings.packPicker.search')}
-        style={styles.search}
-      />
-      <FlashList
-        data={options}
-        keyExtractor={({ bean, pack }) => (pack ?? bean).id}
-        getItemType={({ pack }) => (pack ? 'pack' : 'bean')}
-        renderItem={({ item }) => renderOption(item)}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          <ListRow {...newBeanRowProps} title={label} style={styles.actionRow} />
-        }
-        ListEmptyComponent={
-          <EmptyState illustration="search" title={t('cuppings.packPicker.noResults')} />
-        }
-      />
-    </>
+    <SearchableList
+      searchText={searchText}
+      onSearchTextChange={setSearchText}
+      placeholder={t('cuppings.packPicker.search')}
+      noResultsTitle={t('cuppings.packPicker.noResults')}
+      data={options}
+      keyExtractor={({ bean, pack }) => (pack ?? bean).id}
+      getItemType={({ pack }) => (pack ? 'pack' : 'bean')}
+      renderItem={({ item }) => renderOption(item)}
+      ListHeaderComponent={<ListRow {...newBeanRowProps} title={label} style={styles.actionRow} />}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   fallback: { flex: 1, paddingHorizontal: spacing.screen },
-  search: { marginHorizontal: spacing.screen, marginBottom: spacing.xs },
   actionRow: { gap: spacing.lg, paddingHorizontal: spacing.screen },
 });

@@ -1,0 +1,44 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { EmptyState } from './EmptyState';
+import { SearchField } from './SearchField';
+
+interface SearchableListProps<Item> extends FlashListProps<Item> {
+  searchText: string;
+  onSearchTextChange(text: string): void;
+  placeholder: string;
+  noResultsTitle: string;
+}
+
+/** A search field above a virtualized list, for a full-height sheet. The caller filters `data`. */
+export function SearchableList<Item>({
+  searchText,
+  onSearchTextChange,
+  placeholder,
+  noResultsTitle,
+  ...listProps
+}: SearchableListProps<Item>) {
+  return (
+    <>
+      <SearchField
+        value={searchText}
+        onChangeText={onSearchTextChange}
+        placeholder={placeholder}
+        style={styles.search}
+      />
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<EmptyState illustration="search" title={noResultsTitle} />}
+        {...listProps}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+});
