@@ -29,6 +29,8 @@ export function SearchableList<Item>({
         style={styles.search}
       />
       <FlashList
+        // A new search starts at the top of the list.
+        key={searchText}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
