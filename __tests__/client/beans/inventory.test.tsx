@@ -127,7 +127,9 @@ describe('beans', () => {
     await phone.screen.findByText('This bean cannot be deleted');
     await confirmDialog(phone, 'Archive');
     await phone.screen.findByText('Bean archived');
-    expect(await readDocument('beans', bean.id)).toMatchObject({ archived: true });
+    await waitFor(async () =>
+      expect(await readDocument('beans', bean.id)).toMatchObject({ archived: true }),
+    );
 
     await pressButton(phone, 'Back');
     const list = await openBeansTab(phone);
@@ -136,7 +138,9 @@ describe('beans', () => {
     fireEvent.press(await list.findByText(bean.name));
     await pressButton(phone, 'Restore');
     await phone.screen.findByText('Bean restored');
-    expect(await readDocument('beans', bean.id)).toMatchObject({ archived: false });
+    await waitFor(async () =>
+      expect(await readDocument('beans', bean.id)).toMatchObject({ archived: false }),
+    );
   });
 
   test('a delete blocked by a cupping that the user cannot see offers archiving', async () => {

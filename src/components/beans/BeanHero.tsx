@@ -36,7 +36,9 @@ export function BeanHero({ bean, remainingG, history }: BeanHeroProps) {
       titleVariant={bean.name.length > MAX_HEADLINE_LENGTH ? 'titleLarge' : 'headlineMedium'}
       testID="bean-hero"
     >
-      {bean.lot ? <AppText color="onPrimaryContainer">{bean.lot}</AppText> : null}
+      {bean.lot ? (
+        <AppText color="onPrimaryContainer">{t('beans.detail.lot', { lot: bean.lot })}</AppText>
+      ) : null}
       <Row wraps>
         <Badge tone="surface" label={getProcessLabel(t, bean.process)} />
         <Badge

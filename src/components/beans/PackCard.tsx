@@ -26,9 +26,17 @@ export function PackCard({ pack, today }: { pack: Pack; today: CalendarDate }) {
 
   return (
     <Card onPress={canEdit ? openForm : undefined} testID="pack-card">
-      <Row wraps style={styles.summary}>
-        <View style={styles.description}>
-          <AppText variant="titleMedium">{pack.packCode}</AppText>
+      <View style={styles.summary}>
+        <Row>
+          <AppText variant="titleMedium" style={styles.packCode}>
+            {pack.packCode}
+          </AppText>
+          <AppText variant="titleSmall" isTabular>
+            {formatGrams(pack.remainingG)}
+          </AppText>
+          {canEdit && <Icon source={ChevronRight} size={size.iconSmall} />}
+        </Row>
+        <Row wraps style={styles.age}>
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {t('beans.pack.roasted', { date: formatShortDate(pack.roastDate) })}
             {' · '}
@@ -36,15 +44,9 @@ export function PackCard({ pack, today }: { pack: Pack; today: CalendarDate }) {
               {t('counts.days', { count: age.dayCount })}
             </AppText>
           </AppText>
-        </View>
-        <Row wraps style={styles.stock}>
           <PackAgeBadge label={age.label} />
-          <AppText variant="titleSmall" isTabular>
-            {formatGrams(pack.remainingG)}
-          </AppText>
-          {canEdit && <Icon source={ChevronRight} size={size.iconSmall} />}
         </Row>
-      </Row>
+      </View>
       <ProgressBar
         progress={pack.remainingG / pack.weightG}
         label={t('beans.pack.remainingOfWeight', {
@@ -57,7 +59,7 @@ export function PackCard({ pack, today }: { pack: Pack; today: CalendarDate }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: 'flex-end', rowGap: spacing.xs },
-  description: { flexGrow: 1, flexShrink: 1 },
-  stock: { flexShrink: 1, justifyContent: 'flex-end' },
+  summary: { gap: spacing.xs },
+  packCode: { flex: 1 },
+  age: { rowGap: spacing.xs },
 });

@@ -15,6 +15,7 @@ export const beans = {
   },
   detail: {
     roast: '{{roast}} roast',
+    lot: 'Farm or lot: {{lot}}',
     grind: 'Grind: {{grind}}',
     otherProcess: 'Other process',
     lastScore: 'Last score',

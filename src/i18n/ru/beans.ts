@@ -18,6 +18,7 @@ export const beans: RussianSection<'beans'> = {
   },
   detail: {
     roast: '{{roast}} обжарка',
+    lot: 'Ферма или лот: {{lot}}',
     grind: 'Помол: {{grind}}',
     otherProcess: 'Другая обработка',
     lastScore: 'Мой балл',
