@@ -1,8 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
 import { indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { createFirestore } from '../../src/platform/firestore';
 import type { Services, Unsubscribe } from '../../src/platform/services';
 import { connectEmulators, EMULATOR_OPTIONS } from '../emulatorConnection';
 import type { EmulatorPorts } from '../environments';
@@ -19,7 +19,7 @@ function createBrowserFirebase() {
   const app = initializeApp(EMULATOR_OPTIONS);
   return {
     auth: initializeAuth(app, { persistence: indexedDBLocalPersistence }),
-    firestore: getFirestore(app),
+    firestore: createFirestore(app),
     functions: getFunctions(app),
   };
 }

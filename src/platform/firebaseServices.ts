@@ -4,9 +4,9 @@ import {
   initializeAuth,
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
+import { createFirestore } from './firestore';
 import type { FirebaseServices } from './services';
 
 interface FirebaseServicesOptions {
@@ -25,7 +25,7 @@ export function createFirebaseServices({
   const app = initializeApp(configuration, appName);
   return {
     auth: initializeAuth(app, { persistence: getReactNativePersistence(authStorage) }),
-    firestore: getFirestore(app),
+    firestore: createFirestore(app),
     functions: getFunctions(app),
   };
 }
