@@ -1,0 +1,22 @@
+import { rankRows } from '../../domain/ranking';
+
+function rankMeans(means) {
+  return rankRows(means.map((mean, index) => ({ mean, index }))).map(row => [row.index, row.rank]);
+}
+
+test('equal means share a rank, and the next rank is skipped', () => {
+  expect(rankMeans([80, 84, 79, 84])).toEqual([
+    [1, 1],
+    [3, 1],
+    [0, 3],
+    [2, 4],
+  ]);
+});
+
+test('an unscored row has no rank and comes last', () => {
+  expect(rankMeans([null, 80, 0])).toEqual([
+    [1, 1],
+    [2, 2],
+    [0, null],
+  ]);
+});

@@ -1,0 +1,63 @@
+import { getAdminFirestore } from '../../fixtures/admin';
+import { createCompany } from '../../fixtures/companies';
+import { createPanelSession } from '../../fixtures/panels';
+import { createSession, type SessionOptions } from '../../fixtures/sessions';
+import type { Scenario, ScenarioContext } from '../scenario';
+
+async function captureShareSheet(context: ScenarioContext, name: string, options?: SessionOptions) {
+  const { page, t, signIn, capture } = context;
+  const { owner } = await createCompany();
+  await createSession(owner, { scores: { [owner.userId]: [{}] }, ...options });
+  await signIn(owner);
+  await page.getByTestId('cupping-row').click();
+  for (const label of [t('session.compare'), t('exports.share.title')]) {
+    await page.getByRole('button', { name: label }).first().click();
+  }
+  await page
+    .getByText(t('exports.share.sharePdf'))
+    .or(page.getByText(t('exports.share.emptyTitle')))
+    .waitFor();
+  await capture(name);
+}
+
+export const share: Scenario = context =>
+  captureShareSheet(context, 'share', { status: 'revealed' });
+
+export const shareBlind: Scenario = context =>
+  captureShareSheet(context, 'share-blind', { blind: true });
+
+export const shareEmpty: Scenario = context =>
+  captureShareSheet(context, 'share-empty', { scores: {} });
+
+export const company: Scenario = async ({ page, phone, t, signIn, capture }) => {
+  const { owner } = await createCompany();
+  await createPanelSession(owner, { sampleCount: 4, cupperCount: 3 });
+  await signIn(owner);
+  await page.getByRole('tab', { name: t('tabs.settings') }).click();
+  const settingsRow = page.getByRole('button', { name: t('exports.company.title') });
+  await settingsRow.scrollIntoViewIfNeeded();
+  await capture('settings');
+  await settingsRow.click();
+  const heroTitle = page.getByText(t('exports.company.heroTitle'));
+  await heroTitle.waitFor();
+  await capture('company');
+
+  const table = t('exports.company.tables.scores.title');
+  const exportButton = page.getByRole('button', {
+    name: t('exports.company.exportTable', { table }),
+  });
+  await Promise.all([page.waitForEvent('download'), exportButton.click()]);
+  await phone.network.stall();
+  await exportButton.click();
+  await capture('company-progress');
+  await page.getByRole('button', { name: t('common.cancel') }).click();
+
+  await phone.network.cut();
+  await page.getByText(t('exports.company.offline')).scrollIntoViewIfNeeded();
+  await capture('company-offline');
+
+  await phone.network.restore();
+  await getAdminFirestore().doc(`members/${owner.userId}`).update({ role: 'chief' });
+  await page.getByText(t('exports.company.ownersOnly')).waitFor();
+  await capture('company-denied');
+};
