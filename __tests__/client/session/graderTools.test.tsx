@@ -58,8 +58,8 @@ test('a tap on an attribute name explains it and leaves its value', async () => 
 
 test('the creator of a blind session sees codes, and the key on request even offline', async () => {
   const { session, phone, screen } = await openSoloSession({ blind: true });
-  await waitFor(async () => {
-    await phone.setForeground(false);
+  await waitFor(() => {
+    phone.setForeground(false);
     expect([...phone.databases.cache.entries.values()].join()).toContain('"beanName"');
   });
   await phone.network.cut();
@@ -121,9 +121,9 @@ test('the timer includes time in the background and survives a restart', async (
   clockSpy.mockReturnValue(startTime + MINUTE_MS);
   await screen.findByText('1:00');
 
-  await phone.setForeground(false);
+  phone.setForeground(false);
   clockSpy.mockReturnValue(startTime + 4 * MINUTE_MS);
-  await phone.setForeground(true);
+  phone.setForeground(true);
   await screen.findByText('4:00 · Crust');
   expect(phone.recorded.haptics).toEqual(['alert']);
 
