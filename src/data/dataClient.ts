@@ -82,7 +82,7 @@ export function createDataClient(
     void clock.restoreOffset().then(() => clock.measureOffset());
     const subscriptions = [
       startAccessPurge(cache, queries, userId),
-      startReopenRetry(outbox, queries),
+      startReopenRetry(firebase.firestore, outbox, queries),
       appState.subscribe(handleAppStateChange),
       connection.state.subscribe((state, previous) => {
         const isNetworkRestored = state.isNetworkConnected && !previous.isNetworkConnected;

@@ -23,8 +23,6 @@ import {
   waitUntil,
 } from './support/syncPhone';
 
-afterEach(() => jest.useRealTimers());
-
 async function createPhoneWithCachedBean() {
   const { owner } = await createCompany();
   const bean = await createBean(owner);

@@ -14,10 +14,7 @@ import {
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_OFFSET_KEY = 'v1/clockOffsetMs';
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 test('a score survives a kill between the edit and the send', async () => {
   const { owner, session, phone } = await createScoringOwner();

@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { findDocuments, readDocument } from '../../../dev/fixtures/admin';
 import { createCompany } from '../../../dev/fixtures/companies';
+import { writeDocuments } from '../../../dev/fixtures/documents';
 import { createBeanWithPack } from '../../../dev/fixtures/inventory';
 import { LIMITS } from '../../../domain/limits';
+import { REOPEN_POLL_INTERVAL_MS } from '../../../src/data/outbox/reopenRetry';
 import { queryBeanPacks, queryDocument } from '../../../src/data/queries';
 import { saveBean, savePack } from '../../../src/data/writes/inventoryWrites';
 import { cupNewPack, cupPackWithTakenCode, PACK_FIELDS, queueScore } from './support/offlineWork';
-import { createSyncPhone, readServerNotes, waitUntil } from './support/syncPhone';
+import {
+  createSyncPhone,
+  enableTimerSkipping,
+  readServerNotes,
+  waitUntil,
+} from './support/syncPhone';
 
 const BEAN_FIELDS = {
   name: 'Huila',
@@ -62,6 +69,21 @@ describe('a score queued offline', () => {
     await phone.client.outbox.setRefusal(path, 'session-not-open');
     expect(phone.refusals).toEqual([null]);
     phone.client.sender.start();
+    await phone.waitForSync();
+    expect(await readServerNotes(session, barista)).toBe('Plum');
+  });
+
+  test('goes in after a Reopen that no listener reports', async () => {
+    const { barista, session, phone } = await queueScore();
+    await writeDocuments({ sessions: [{ ...session, status: 'closed' }] });
+    await phone.kill();
+    enableTimerSkipping();
+    await phone.restart();
+    phone.client.queries.stop();
+    await phone.network.restore();
+    await phone.waitForRefusal();
+    await writeDocuments({ sessions: [session] });
+    jest.advanceTimersByTime(REOPEN_POLL_INTERVAL_MS);
     await phone.waitForSync();
     expect(await readServerNotes(session, barista)).toBe('Plum');
   });

@@ -1,14 +1,24 @@
+import type { Firestore } from 'firebase/firestore';
+
 import type { Unsubscribe } from '../../platform/services';
 import { queryDocument } from '../queries';
 import type { QueryStore } from '../store/queryStore';
 import { getSessionId } from './mutations';
 import type { Outbox } from './outbox';
+import { readDocument } from './sendMutation';
+
+/** A listener can go silent without an error, so each session is also read at this interval. */
+export const REOPEN_POLL_INTERVAL_MS = 30_000;
 
 /**
  * Listens to each session that refused a score for not being open. The score is sent again when the
  * session reopens, or when it is deleted, which updates the refusal.
  */
-export function startReopenRetry(outbox: Outbox, queries: QueryStore): Unsubscribe {
+export function startReopenRetry(
+  firestore: Firestore,
+  outbox: Outbox,
+  queries: QueryStore,
+): Unsubscribe {
   const subscriptions = new Map<string, Unsubscribe>();
   // A listener can lag behind a refusal, so a score is retried once for each version of its session.
   const retriedVersions = new Map<string, number | 'deleted'>();
@@ -48,9 +58,23 @@ export function startReopenRetry(outbox: Outbox, queries: QueryStore): Unsubscri
     });
   }
 
+  async function pollSession(sessionId: string): Promise<void> {
+    const session = await readDocument(firestore, 'sessions', sessionId).catch(() => undefined);
+    for (const [path, { mutation, refusal }] of session?.status === 'open' ? outbox.entries : []) {
+      if (refusal === 'session-not-open' && getSessionId(mutation) === sessionId) {
+        void outbox.setRefusal(path, null);
+      }
+    }
+  }
+
   retryScores();
+  const pollTimer = setInterval(
+    () => subscriptions.forEach((_, sessionId) => void pollSession(sessionId)),
+    REOPEN_POLL_INTERVAL_MS,
+  );
   const unsubscribeFromOutbox = outbox.state.subscribe(retryScores);
   return () => {
+    clearInterval(pollTimer);
     unsubscribeFromOutbox();
     subscriptions.forEach(unsubscribe => unsubscribe());
   };

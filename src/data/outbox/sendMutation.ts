@@ -23,7 +23,7 @@ async function catchDenial<Result>(request: Promise<Result>): Promise<Result | '
 }
 
 /** Reads from the server itself. A document that the user may not read counts as missing. */
-async function readDocument<Name extends CollectionName>(
+export async function readDocument<Name extends CollectionName>(
   firestore: Firestore,
   collection: Name,
   id: string,

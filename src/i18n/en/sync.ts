@@ -9,7 +9,7 @@ export const sync = {
   title: 'Unsynced changes',
   savedOnPhone: 'Saved on this phone',
   notSynced: 'Not synced',
-  waitingHint: 'Your changes are sent as soon as the server can be reached.',
+  waitingHint: 'Your changes will sync by themselves.',
   blocked: 'This will sync once the change it depends on does.',
   defaultsName: 'Cupping defaults',
   total: 'Total',

@@ -15,7 +15,7 @@ export const sync: RussianSection<'sync'> = {
   title: 'Неотправленное',
   savedOnPhone: 'Сохранено на телефоне',
   notSynced: 'Не отправлено',
-  waitingHint: 'Изменения отправятся, как только ответит сервер.',
+  waitingHint: 'Изменения отправятся сами.',
   blocked: 'Отправится вслед за изменением, от которого зависит.',
   defaultsName: 'Параметры каппинга',
   total: 'Итого',

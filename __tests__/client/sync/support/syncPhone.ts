@@ -21,6 +21,8 @@ export async function waitUntil(isSatisfied) {
   }
 }
 
+afterEach(() => jest.useRealTimers());
+
 /** Timeouts still elapse in real time, and `jest.advanceTimersByTime` skips ahead. */
 export function enableTimerSkipping() {
   jest.useFakeTimers({
