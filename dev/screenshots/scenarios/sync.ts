@@ -1,0 +1,59 @@
+import { getAdminFirestore } from '../../fixtures/admin';
+import { createTeam } from '../../fixtures/companies';
+import { writeDocuments } from '../../fixtures/documents';
+import { createBeanWithPack } from '../../fixtures/inventory';
+import { createSession } from '../../fixtures/sessions';
+import type { Scenario } from '../scenario';
+
+/** One offline score: waiting, late for the reveal, and left over after a removal. */
+export const changes: Scenario = async ({ page, phone, t, signIn, capture }) => {
+  const { chief, barista } = await createTeam();
+  const { session } = await createSession(chief, {
+    title: 'Monday production table, second flight',
+    sources: [await createBeanWithPack(chief, { name: 'Finca El Paraíso Pink Bourbon' })],
+    participants: [barista],
+    scores: {
+      [barista.userId]: [
+        {
+          values: { aroma: 8, acidity: 8.5 },
+          descriptors: ['blueberry', 'jasmine'],
+          notes: 'Sweeter as it cools',
+        },
+      ],
+    },
+  });
+  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  await signIn(barista);
+  await page.getByText(session.title).last().click();
+  await page
+    .getByTestId('attribute-aroma')
+    .getByText(/8[.,]00/)
+    .waitFor();
+  await phone.network.cut();
+  await pressButton(t('session.increase', { name: t('attributes.aroma') }));
+  await pressButton(t('common.back'));
+  await page.getByText(t('sync.waitingCount', { count: 1 })).waitFor();
+  await capture('banner-offline');
+  await pressButton(t('sync.view'));
+  await page.getByTestId('unsynced-change').waitFor();
+  await capture('waiting');
+
+  await writeDocuments({ sessions: [{ ...session, status: 'revealed', updatedAt: Date.now() }] });
+  await phone.network.restore();
+  await page.getByText(t('sync.refusals.session-not-open')).waitFor();
+  await capture('refused');
+
+  await getAdminFirestore().doc(`members/${barista.userId}`).delete();
+  await page.getByText(t('auth.setup.title')).first().waitFor();
+  await capture('banner-removed');
+  await pressButton(t('sync.view'));
+  await page.getByText(t('sync.refusals.not-member')).waitFor();
+  await capture('removed');
+  await pressButton(t('common.moreActions'));
+  await pressButton(t('sync.discard.action'));
+  await page.getByTestId('confirm-dialog').waitFor();
+  await capture('discard');
+  await pressButton(t('sync.discard.action'));
+  await page.getByText(t('sync.empty.title')).waitFor();
+  await capture('empty');
+};
