@@ -41,5 +41,5 @@ export async function pressEnabledButton(scope, name) {
 
 export async function answerDialog(phone, buttonName) {
   await pressButton(await findWithin(phone, 'confirm-dialog'), buttonName);
-  await waitFor(() => expect(phone.screen.queryByTestId('confirm-dialog')).toBeNull());
+  await waitFor(() => expect(phone.screen.queryByTestId('confirm-dialog')).not.toBeOnTheScreen());
 }

@@ -28,7 +28,7 @@ test('Reset tips shows a dismissed tip again', async () => {
   const phone = await renderSignedInApp((await createCompany()).owner);
   await openTab(phone, 'Team');
   await pressButton(phone.screen, 'Dismiss tip');
-  expect(phone.screen.queryByTestId('tip-team')).toBeNull();
+  expect(phone.screen.queryByTestId('tip-team')).not.toBeOnTheScreen();
 
   await openTab(phone, 'Settings');
   await pressButton(phone.screen, 'Reset tips');
@@ -44,7 +44,7 @@ test('a member who leaves lands on Company setup with no removal notice', async 
   await answerDialog(phone, 'Leave');
 
   expect(await phone.screen.findByRole('button', { name: 'Create company' })).toBeOnTheScreen();
-  expect(phone.screen.queryByText(/no longer a member/)).toBeNull();
+  expect(phone.screen.queryByText(/no longer a member/)).not.toBeOnTheScreen();
   expect(await readDocument('members', barista.userId)).toBeUndefined();
 });
 
@@ -55,7 +55,7 @@ test.each(['Leave company', 'Delete account'])(
     await pressEnabledButton(phone.screen, action);
 
     expect(await phone.screen.findByText(/needs at least one owner/)).toBeOnTheScreen();
-    expect(phone.screen.queryByTestId(/^(sheet|confirm-dialog)$/)).toBeNull();
+    expect(phone.screen.queryByTestId(/^(sheet|confirm-dialog)$/)).not.toBeOnTheScreen();
   },
 );
 

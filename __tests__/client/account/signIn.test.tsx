@@ -94,7 +94,7 @@ test('signing in after an expired sign-in restores the form in progress', async 
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
   await expireSignIn(phone, owner);
-  expect(phone.screen.queryByLabelText('Name')).toBeNull();
+  expect(phone.screen.queryByLabelText('Name')).not.toBeOnTheScreen();
   expect(phone.screen.getByLabelText('E-mail')).toHaveDisplayValue(owner.email);
   await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
   await fillField(phone.screen, 'Password', owner.password);

@@ -47,7 +47,7 @@ describe('an invite code', () => {
     expect(await findDocuments('members', { email: invitee.email })).toMatchObject([
       { companyId: owner.companyId, role: 'chief' },
     ]);
-    expect(phone.screen.queryByTestId('confirm-dialog')).toBeNull();
+    expect(phone.screen.queryByTestId('confirm-dialog')).not.toBeOnTheScreen();
     await waitFor(() =>
       expect(phone.databases.settings.entries.get('pendingInvite')).not.toContain(code),
     );
@@ -108,7 +108,7 @@ describe('an owner', () => {
     await pressButton(card, 'Revoke');
     await answerDialog(phone, 'Revoke');
 
-    await waitFor(() => expect(phone.screen.queryByText(invite.email)).toBeNull());
+    await waitFor(() => expect(phone.screen.queryByText(invite.email)).not.toBeOnTheScreen());
     expect(await readDocument('invites', invite.id)).toMatchObject({ status: 'revoked' });
   });
 
@@ -118,7 +118,9 @@ describe('an owner', () => {
     await pressButton(card, 'Invite again');
 
     expect(await phone.screen.findByText('Barista · expires in 7 days')).toBeOnTheScreen();
-    await waitFor(() => expect(phone.screen.queryByText('Barista · expired')).toBeNull());
+    await waitFor(() =>
+      expect(phone.screen.queryByText('Barista · expired')).not.toBeOnTheScreen(),
+    );
   });
 
   test('is told that an address is already invited', async () => {
@@ -188,5 +190,5 @@ test('a chief sees the members and invites with no controls and no code', async 
   await phone.screen.findByText(invite.email);
   expect(phone.screen.getByText(owner.email)).toBeOnTheScreen();
   expect(phone.screen.queryAllByRole('button', { name: /Manage|Invite|Re|Share/ })).toEqual([]);
-  expect(phone.screen.queryByText(/^Code /)).toBeNull();
+  expect(phone.screen.queryByText(/^Code /)).not.toBeOnTheScreen();
 });
