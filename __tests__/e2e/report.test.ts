@@ -1,6 +1,4 @@
 import { getBrowser } from '../../dev/chromium/browser';
-import { createCompany } from '../../dev/fixtures/companies';
-import { createBeanWithPack } from '../../dev/fixtures/inventory';
 import { buildSessionDocuments } from '../../dev/fixtures/sessions';
 import { buildComparison } from '../../domain/comparison';
 import { buildReportHtml } from '../../src/exports/report/reportHtml';
@@ -11,12 +9,14 @@ test.each(['Кения; "АА"', '=1+1', '</title><img src=x>', 'First line\nSec
   'the rendered report shows %j as text wherever a user can type it',
   async text => {
     const line = text.replace('\n', ' ');
-    const { owner } = await createCompany();
+    const owner = { userId: 'owner', companyId: 'company' };
+    const bean = { id: 'bean', name: line, region: line, originCountry: 'KE', process: 'washed' };
+    const pack = { id: 'pack', packCode: line, roastDate: '2026-03-05' };
     const { session, samples, scores } = buildSessionDocuments(owner, {
       title: line,
       grindProfile: line,
       status: 'revealed',
-      sources: [await createBeanWithPack(owner, { name: line, region: line }, { packCode: line })],
+      sources: [{ bean, pack }],
       scores: { [owner.userId]: [{ notes: text, customDescriptors: [line] }] },
     });
     const comparison = buildComparison(

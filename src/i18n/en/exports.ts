@@ -10,7 +10,7 @@ export const exportsSection = {
     includeNames: 'Show cupper names',
     sharePdf: 'Share PDF',
     csvTitle: 'CSV table',
-    csvDescription: 'One row per score, with cupper names. Opens in Excel.',
+    csvDescription: 'One row per score, with names, for Excel.',
     shareCsv: 'Share CSV',
   },
   decimalSeparator: 'How does your Excel write numbers?',

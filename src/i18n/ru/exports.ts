@@ -12,7 +12,7 @@ export const exportsSection: RussianSection<'exports'> = {
     includeNames: 'Имена капперов',
     sharePdf: 'Отправить PDF',
     csvTitle: 'Таблица CSV',
-    csvDescription: 'По строке на оценку, с именами капперов. Открывается в Excel.',
+    csvDescription: 'Оценки с именами капперов, для Excel.',
     shareCsv: 'Отправить CSV',
   },
   decimalSeparator: 'Как пишутся числа в вашем Excel?',
