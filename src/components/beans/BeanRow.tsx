@@ -56,7 +56,7 @@ export const BeanRow = memo(function BeanRow({ bean, stock, isStockKnown, today 
       <Row wraps style={styles.stock}>
         {stock && age ? (
           <>
-            <AppText variant="bodySmall" color="onSurfaceVariant">
+            <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.packSummary}>
               {joinDetails(stock.freshestPack.packCode, t('counts.days', { count: age.dayCount }))}
             </AppText>
             <PackAgeBadge label={age.label} />
@@ -74,6 +74,7 @@ export const BeanRow = memo(function BeanRow({ bean, stock, isStockKnown, today 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, marginBottom: spacing.md, paddingBottom: spacing.md },
   name: { flex: 1 },
+  packSummary: { flexShrink: 1 },
   // As tall as a badge, so that a row keeps its height when the stock arrives.
   stock: { minHeight: spacing.xl, rowGap: spacing.xs },
 });

@@ -99,7 +99,7 @@ export const beans: RussianSection<'beans'> = {
     newTitle: 'Новая пачка',
     editTitle: 'Изменить пачку',
     packCode: 'Номер пачки',
-    packCodeHint: 'Номер партии или своя метка, например GH-031',
+    packCodeHint: 'Номер партии или метка: GH-031',
     roastDate: 'Дата обжарки',
     weight: 'Вес',
     remaining: 'Остаток',
