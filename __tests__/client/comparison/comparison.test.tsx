@@ -200,7 +200,7 @@ describe('offline', () => {
     await pressButton(phone.screen, 'Increase Aroma');
 
     const comparison = await pressCompare(phone);
-    await comparison.findByText(/waiting/);
+    await comparison.findByText(/changes? saved on this phone/);
     await waitForColumns(comparison, [['80.00'], ['82.00'], ['84.00']]);
 
     await phone.network.restore();
