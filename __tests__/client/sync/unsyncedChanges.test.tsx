@@ -27,7 +27,7 @@ test('a waiting score is listed by name, and the notice goes once it syncs', asy
   expect(card.getByText('Saved on this phone')).toBeOnTheScreen();
 
   await phone.network.restore();
-  await screen.findByText('Everything is synced');
+  await screen.findByText('Nothing left to sync');
   await pressButton(screen, 'Back');
   await waitFor(() => expect(screen.queryByTestId('sync-banner')).toBeNull());
 });
@@ -58,7 +58,7 @@ test('changing a taken pack ID syncs the cupping that waited for it', async () =
   fireEvent.changeText(await screen.findByLabelText('Pack ID'), 'lot-2');
   await pressButton(screen, 'Save');
 
-  await screen.findByText('Everything is synced');
+  await screen.findByText('Nothing left to sync');
   expect(await readServerNotes(session, owner)).toBe('Plum');
 });
 
@@ -72,7 +72,7 @@ test('discarding a pack names its dependents, and sends none of them', async () 
   expect(dialog.getByText(/Cupping: Farm visit.*Score: Guji Hambela/s)).toBeOnTheScreen();
   await pressButton(dialog, 'Discard');
 
-  await screen.findByText('Everything is synced');
+  await screen.findByText('Nothing left to sync');
   await waitFor(() => expect(phone.databases.outbox.entries.size).toBe(0));
   expect(await readServerNotes(session, owner)).toBeUndefined();
 });

@@ -46,7 +46,7 @@ export const sync = {
     moreCount: 'and {{count}} more',
   },
   empty: {
-    title: 'Everything is synced',
+    title: 'Nothing left to sync',
     message: 'Changes you make without a connection wait here until they are sent.',
   },
   writeError: {

@@ -54,7 +54,7 @@ export const sync: RussianSection<'sync'> = {
     moreCount: 'и ещё {{count}}',
   },
   empty: {
-    title: 'Всё отправлено',
+    title: 'Отправлять нечего',
     message: 'Изменения, сделанные без связи, ждут отправки здесь.',
   },
   writeError: {
