@@ -1,5 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -35,6 +36,7 @@ export function SampleList({ packIds, isBlind, onChange }: SampleListProps) {
   const arrangeActions: SampleAction[] = canReorder
     ? ['moveUp', 'moveDown', 'repeat']
     : ['repeat', 'remove'];
+  const arrangeIcon = canReorder ? ArrowUpDown : CopyPlus;
   const arrangeLabel = t(canReorder ? 'cuppings.samples.arrange' : 'cuppings.samples.repeatPack');
 
   return (
@@ -55,7 +57,7 @@ export function SampleList({ packIds, isBlind, onChange }: SampleListProps) {
       ))}
       <Button
         variant="text"
-        icon={isArranging ? Check : ArrowUpDown}
+        icon={isArranging ? Check : arrangeIcon}
         label={isArranging ? t('common.done') : arrangeLabel}
         onPress={() => setIsArranging(!isArranging)}
       />

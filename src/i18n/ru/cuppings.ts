@@ -78,7 +78,7 @@ export const cuppings: RussianSection<'cuppings'> = {
     title: 'Вместе с командой',
     personal: 'Личный каппинг',
     personalHint: 'Оцениваете только вы. Его видят шефы и владельцы.',
-    choose: 'Выбрать капперов',
+    choose: 'Капперы',
     pickerTitle: 'Капперы',
   },
   blind: {
