@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle, type ScrollView } from 'react-native';
 
 import type { TableSample } from '../../../domain/tableSamples';
 import type { OwnScoreSummary } from '../../data/ownScores';
@@ -34,18 +34,24 @@ function truncateLabel(label: string): string {
 export function SampleStrip({ tableSamples, selectedId, scores, onSelect }: SampleStripProps) {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
-  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = chipOffsets[selectedId] ?? 0;
+  const [stripWidth, setStripWidth] = useState(0);
+  const [chipLayouts, setChipLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const selectedLayout = chipLayouts[selectedId];
 
   useEffect(() => {
-    // Part of the previous chip stays in view.
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, selectedOffset - spacing.screen - size.touchTarget),
-    });
-  }, [selectedOffset]);
+    if (selectedLayout) {
+      // Scrolls as little as shows the selected chip and the start of the next one.
+      const overflow = Math.min(0, selectedLayout.width + size.touchTarget - stripWidth);
+      scrollRef.current?.scrollTo({ x: Math.max(0, selectedLayout.x - spacing.screen + overflow) });
+    }
+  }, [selectedLayout, stripWidth]);
 
   return (
-    <View role="tablist" style={styles.strip}>
+    <View
+      role="tablist"
+      onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
+      style={styles.strip}
+    >
       <ChipRow isScrollable ref={scrollRef}>
         {tableSamples.map(tableSample => {
           const { id, index, code, sample } = tableSample;
@@ -57,7 +63,7 @@ export function SampleStrip({ tableSamples, selectedId, scores, onSelect }: Samp
             <View
               key={id}
               onLayout={({ nativeEvent: { layout } }) =>
-                setChipOffsets(offsets => ({ ...offsets, [id]: layout.x }))
+                setChipLayouts(layouts => ({ ...layouts, [id]: layout }))
               }
             >
               <Chip
