@@ -5,13 +5,13 @@ import type { LocaleData } from 'i18n-iso-countries';
 import englishCountries from 'i18n-iso-countries/langs/en.json';
 import russianCountries from 'i18n-iso-countries/langs/ru.json';
 
-import { en } from './en';
-import { ru } from './ru';
-import type { Resources } from './translation';
+import { en } from './resources/en';
+import { ru } from './resources/ru';
+import type { Translation } from './translation';
 
 interface LanguageDefinition {
   nativeName: string;
-  resources: Resources;
+  resources: Translation;
   dateLocale: Locale;
   countries: LocaleData;
 }

@@ -1,6 +1,0 @@
-export const tabs = {
-  cuppings: 'Cuppings',
-  beans: 'Beans',
-  team: 'Team',
-  settings: 'Settings',
-};
