@@ -154,6 +154,27 @@ test('a failed storage write is shown', async () => {
   expect(await phone.screen.findByTestId('toast')).toHaveTextContent(/Could not save/);
 });
 
+test('a card warns until the own scores have loaded, and can be scored meanwhile', async () => {
+  const { owner } = await createCompany();
+  const { session } = await createSession(owner);
+  const phone = await renderSignedInApp(owner);
+  await waitFor(() =>
+    expect([...phone.databases.cache.entries.values()].join()).toContain(session.title),
+  );
+  await phone.network.cut();
+  await phone.kill();
+  phone.databases.cache.entries.delete(`v1/${owner.userId}/scores/queries`);
+  await phone.launch();
+  const screen = await openSession(phone, session);
+
+  await pressButton(screen, 'Increase Aroma');
+  await waitForSyncStatus(screen, 'Saved on this phone');
+  expect(screen.getByText(/replaces that score/)).toBeOnTheScreen();
+
+  await phone.network.restore();
+  await waitFor(() => expect(screen.queryByText(/replaces that score/)).not.toBeOnTheScreen());
+});
+
 test('a score that missed the reveal is not counted until the session reopens', async () => {
   const { owner, session, phone, screen } = await openSoloSession();
   await phone.network.cut();

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ interface ScoreNoticeProps {
   sampleId: string;
 }
 
-/** Says why a score was refused or else why it is locked, if either applies. */
+/** Says that a score was refused, may be missing from this phone, or is locked. */
 export function ScoreNotice({ status, scores, sampleId }: ScoreNoticeProps) {
   const { t } = useTranslation();
   const refusal = scores.refusals[sampleId];
@@ -27,10 +28,17 @@ export function ScoreNotice({ status, scores, sampleId }: ScoreNoticeProps) {
       />
     );
   }
+  const isLoaded = scores.completeStatus === 'ready';
   if (status === 'open') {
-    return null;
+    return isLoaded ? null : (
+      <Banner
+        icon={CloudOff}
+        title={t('session.notLoaded.title')}
+        message={t('session.notLoaded.message')}
+      />
+    );
   }
-  const missingState = scores.completeStatus === 'ready' ? 'unsubmitted' : 'notLoaded';
+  const missingState = isLoaded ? 'unsubmitted' : 'notLoaded';
   const state = scores.submittedIds.includes(sampleId) ? 'submitted' : missingState;
   return (
     <Banner

@@ -586,6 +586,10 @@ export const en = {
       savedLocally: 'Saved on this phone',
       notSynced: 'Not synced',
     },
+    notLoaded: {
+      title: 'Earlier scores could not be loaded',
+      message: 'If you scored this sample on another phone, scoring it here replaces that score.',
+    },
     late: {
       title: 'Not counted',
       message:

@@ -627,6 +627,10 @@ export const ru: Translation<'few' | 'many'> = {
       savedLocally: 'Сохранено на телефоне',
       notSynced: 'Не отправлено',
     },
+    notLoaded: {
+      title: 'Прежние оценки не загрузились',
+      message: 'Если вы оценивали этот образец на другом телефоне, новая оценка заменит прежнюю.',
+    },
     late: {
       title: 'Не засчитано',
       message:
