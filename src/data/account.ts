@@ -8,6 +8,7 @@ import type { CallFunction } from './callables';
 import { isRefusal } from './firebaseErrors';
 import { OutboxStorage } from './outbox/outboxStorage';
 import { clearOtherCaches } from './store/cacheStorage';
+import { clearStoredValues } from './storedValue';
 
 const LAST_USER_KEY = 'v1/lastUser';
 
@@ -71,7 +72,7 @@ export class Account {
     }
   }
 
-  /** Deletes the account on the server, then the cache and outbox of `userId` on this phone. */
+  /** Deletes the account on the server, then everything stored for `userId` on this phone. */
   async deleteAccount(userId: string, callFunction: CallFunction): Promise<void> {
     this.deletingUserId = userId;
     try {
@@ -91,6 +92,7 @@ export class Account {
     const { entries, unreadablePaths } = await outbox.readEntries();
     const paths = [...entries.map(([path]) => path), ...unreadablePaths];
     await Promise.all(paths.map(path => outbox.removeEntry(path)));
+    await clearStoredValues(this.services.storage.settings, userId);
   }
 
   private async endSignIn(status: 'signedOut' | 'deleted'): Promise<void> {

@@ -9,12 +9,21 @@ export interface StoredValue<Value> {
   write(value: Value | null): Promise<void>;
 }
 
+function getUserPrefix(userId: string): string {
+  return `v1/${userId}/`;
+}
+
+export async function clearStoredValues(storage: KeyValueStorage, userId: string): Promise<void> {
+  const keys = await storage.getAllKeys();
+  await storage.removeMany(keys.filter(key => key.startsWith(getUserPrefix(userId))));
+}
+
 export function createStoredValue<Value>(
   storage: KeyValueStorage,
   userId: string,
   name: string,
 ): StoredValue<Value> {
-  const key = `v1/${userId}/${name}`;
+  const key = getUserPrefix(userId) + name;
   return {
     read: () =>
       storage

@@ -77,10 +77,12 @@ test("a company's only member deletes it after typing its name", async () => {
 test("deleting an account needs its password and clears only that user's stored data", async () => {
   const { barista } = await createTeam();
   const phone = await renderSettingsScreen(barista);
-  const { cache, outbox } = phone.databases;
+  const { cache, outbox, settings } = phone.databases;
   await pressEnabledButton(phone.screen, 'Delete account');
   outbox.entries.set(`${barista.userId}/beans/queued`, '{}');
   outbox.entries.set('other-user/beans/queued', '{}');
+  settings.entries.set(`v1/${barista.userId}/recentDescriptors`, '[]');
+  settings.entries.set('v1/other-user/recentDescriptors', '[]');
 
   await confirmAccountDeletion(phone, 'incorrect');
   expect(await phone.screen.findByText('Wrong password.')).toBeOnTheScreen();
@@ -89,6 +91,11 @@ test("deleting an account needs its password and clears only that user's stored 
   await expectAccountDeleted(phone, barista);
   await waitFor(() => expect([...outbox.entries.keys()]).toEqual(['other-user/beans/queued']));
   expect(cache.entries.size).toBe(0);
+  await waitFor(() =>
+    expect([...settings.entries.keys()].filter(key => key.endsWith('/recentDescriptors'))).toEqual([
+      'v1/other-user/recentDescriptors',
+    ]),
+  );
 });
 
 test('retrying a deletion whose response was lost completes it, from Company setup', async () => {
