@@ -20,6 +20,7 @@ import { Sheet } from '../../src/components/Sheet';
 import { StackHeader } from '../../src/components/StackHeader';
 import { TipCard } from '../../src/components/TipCard';
 import { AppProviders } from '../../src/context/AppProviders';
+import { ConfirmProvider } from '../../src/context/ConfirmContext';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../src/hooks/useDiscardGuard';
 import { createMemoryDatabase } from '../support/memoryStorage';
@@ -37,17 +38,19 @@ function renderScreen(content, { settings = createMemoryDatabase(), language = '
   const navigationRef = createNavigationContainerRef();
   render(
     <AppProviders services={services}>
-      <NavigationContainer
-        ref={navigationRef}
-        initialState={{ routes: [{ name: 'Previous' }, { name: 'Current' }] }}
-      >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Previous">{() => null}</Stack.Screen>
-          <Stack.Screen name="Current">
-            {() => <Screen header={<StackHeader title="Current" />}>{content}</Screen>}
-          </Stack.Screen>
-        </Stack.Navigator>
-      </NavigationContainer>
+      <ConfirmProvider>
+        <NavigationContainer
+          ref={navigationRef}
+          initialState={{ routes: [{ name: 'Previous' }, { name: 'Current' }] }}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Previous">{() => null}</Stack.Screen>
+            <Stack.Screen name="Current">
+              {() => <Screen header={<StackHeader title="Current" />}>{content}</Screen>}
+            </Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ConfirmProvider>
     </AppProviders>,
   );
   return navigationRef;

@@ -5,14 +5,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import type { Services } from '../platform/services';
-import { ConfirmProvider } from './ConfirmContext';
 import { LanguageProvider } from './LanguageContext';
 import { PreferencesProvider } from './PreferencesContext';
 import { ServicesContext } from './ServicesContext';
 import { ThemeProvider } from './ThemeProvider';
 import { ToastProvider } from './ToastContext';
 
-/** The nesting sets the stacking order: screens, then sheets, the confirm dialog and the toast. */
+/** The nesting sets the stacking order: screens, then sheets and the toast. */
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
   return (
     <ServicesContext value={services}>
@@ -22,11 +21,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
             <LanguageProvider>
               <ThemeProvider>
                 <ToastProvider>
-                  <ConfirmProvider>
-                    <ErrorBoundary>
-                      <Portal.Host>{children}</Portal.Host>
-                    </ErrorBoundary>
-                  </ConfirmProvider>
+                  <ErrorBoundary>
+                    <Portal.Host>{children}</Portal.Host>
+                  </ErrorBoundary>
                 </ToastProvider>
               </ThemeProvider>
             </LanguageProvider>

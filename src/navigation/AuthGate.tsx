@@ -2,13 +2,14 @@ import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAccountState } from '../context/AccountContext';
+import { ConfirmProvider } from '../context/ConfirmContext';
 import { DataClientProvider } from '../context/DataClientContext';
 import { SignInScreen } from '../screens/SignInScreen';
 import { MembershipGate } from './MembershipGate';
 
 /**
- * When a sign-in expires, Sign-in covers the user's screens instead of replacing them, so the form
- * or score in progress is still there after they sign in again.
+ * When a sign-in expires, Sign-in covers the user's screens instead of replacing them, so the form,
+ * score or dialog in progress is still there after they sign in again.
  */
 export function AuthGate() {
   const { status, user } = useAccountState();
@@ -26,7 +27,9 @@ export function AuthGate() {
       {user && (
         <View aria-hidden={isExpired} style={[styles.layer, isExpired && styles.covered]}>
           <DataClientProvider key={user.userId} userId={user.userId} isActive={!isExpired}>
-            <MembershipGate />
+            <ConfirmProvider>
+              <MembershipGate />
+            </ConfirmProvider>
           </DataClientProvider>
         </View>
       )}

@@ -103,6 +103,20 @@ test('signing in after an expired sign-in restores the form in progress', async 
   expect(await phone.screen.findByLabelText('Name')).toHaveDisplayValue('Guji Hambela');
 });
 
+test('an expired sign-in covers an open confirm dialog', async () => {
+  const { owner } = await createCompany();
+  const phone = await renderSignedInApp(owner);
+  await openTab(phone, 'Beans');
+  await pressButton(phone.screen, 'Add bean');
+  await fillField(phone.screen, 'Name', 'Guji Hambela');
+  await pressButton(phone.screen, 'Back');
+  await phone.screen.findByText('Discard changes?');
+
+  await expireSignIn(phone, owner);
+
+  expect(phone.screen.queryByText('Discard changes?')).not.toBeOnTheScreen();
+});
+
 test("Android's back button does not reach the screens that an expired sign-in covers", async () => {
   const { owner } = await createCompany();
   const phone = await renderSignedInApp(owner);
