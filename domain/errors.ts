@@ -17,6 +17,7 @@ export const SERVER_ERROR_CODES = [
   'resend-too-soon',
   'too-many-code-attempts',
   'bean-in-use',
+  'bean-has-others-packs',
   'pack-in-use',
   'pack-code-taken',
   'session-state-changed',

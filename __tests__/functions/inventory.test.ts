@@ -101,6 +101,23 @@ describe('deleteBean', () => {
     expect(await findInAllCollections({ beanId: bean.id })).toEqual([]);
   });
 
+  test.each([
+    ['barista', 'bean-has-others-packs', 1],
+    ['chief', 'ok', 0],
+  ])(
+    "a %s's own bean with another member's pack gives %s",
+    async (role, expectedOutcome, expectedPackCount) => {
+      const [creator, colleague] = role === 'chief' ? [chief, barista] : [barista, chief];
+      const bean = await createBean(creator);
+      await createPack(colleague, bean);
+
+      expect(await getCallOutcome(creator, 'deleteBean', { beanId: bean.id })).toBe(
+        expectedOutcome,
+      );
+      expect(await findDocuments('packs', { beanId: bean.id })).toHaveLength(expectedPackCount);
+    },
+  );
+
   test('refuses a bean that a sample uses, and keeps its packs', async () => {
     const [{ bean, pack }] = (await createSession(barista)).sources;
     expect(await getCallOutcome(chief, 'deleteBean', { beanId: bean.id })).toBe('bean-in-use');

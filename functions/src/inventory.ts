@@ -22,6 +22,7 @@ import { CASCADE_OPTIONS, deleteCascade } from './shared/cascade';
 import {
   buildQuery,
   findDocument,
+  findDocuments,
   getReference,
   hasDocument,
   setDocument,
@@ -61,6 +62,13 @@ export const deleteBean = defineCallable(
       requirePermission(member, canEditInventory(member, bean));
       if (await hasDocument(transaction, 'samples', filter)) {
         throw createError('bean-in-use', `A sample refers to bean ${beanId}.`);
+      }
+      const packs = await findDocuments(transaction, 'packs', filter);
+      if (!packs.every(pack => canEditInventory(member, pack))) {
+        throw createError(
+          'bean-has-others-packs',
+          `Another member created a pack of bean ${beanId}.`,
+        );
       }
       return { parents: [getReference('beans', beanId)], dependents };
     });

@@ -4,7 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { findDocuments, readDocument } from '../../../dev/fixtures/admin';
 import { createCompany, createTeam } from '../../../dev/fixtures/companies';
 import { getDateDaysAgo } from '../../../dev/fixtures/documents';
-import { createBean, createBeanWithPack } from '../../../dev/fixtures/inventory';
+import { createBean, createBeanWithPack, createPack } from '../../../dev/fixtures/inventory';
 import { createSession } from '../../../dev/fixtures/sessions';
 import {
   fillNewPack,
@@ -141,6 +141,28 @@ describe('beans', () => {
     await waitFor(async () =>
       expect(await readDocument('beans', bean.id)).toMatchObject({ archived: false }),
     );
+  });
+
+  test('a list whose beans are all archived says so', async () => {
+    const { owner } = await createCompany();
+    await createBean(owner, { archived: true });
+    const list = await openBeansTab(await renderSignedInApp(owner));
+
+    expect(await list.findByText('All your beans are archived')).toBeOnTheScreen();
+  });
+
+  test("a barista's delete blocked by a colleague's pack offers archiving", async () => {
+    const { chief, barista } = await createTeam();
+    const bean = await createBean(barista);
+    await createPack(chief, bean);
+    const phone = await renderSignedInApp(barista);
+    await openBean(phone, bean.name);
+    await chooseMenuAction(phone, 'Delete bean');
+    await confirmDialog(phone, 'Delete');
+    await phone.screen.findByText(/A colleague added a pack/);
+    await confirmDialog(phone, 'Archive');
+
+    expect(await phone.screen.findByText('Bean archived')).toBeOnTheScreen();
   });
 
   test('a delete blocked by a cupping that the user cannot see offers archiving', async () => {

@@ -3,7 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { useDataClient } from '../../context/DataClientContext';
+import { useMember } from '../../context/MemberContext';
+import { queryBeans } from '../../data/queries';
 import type { QueryStatus } from '../../data/store/queryResult';
+import { useQuery } from '../../hooks/useQuery';
 import { EmptyState } from '../EmptyState';
 import { QueryFallback } from '../QueryFallback';
 
@@ -24,6 +27,9 @@ export function BeanListFallback({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { retry } = useDataClient();
+  const member = useMember();
+  const isEmpty = status === 'ready' && !isFiltered;
+  const hasArchivedBeans = useQuery(isEmpty ? queryBeans(member, true) : null).documents.length > 0;
   const toggleAction = {
     label: t(isArchived ? 'beans.list.showActive' : 'beans.list.searchArchive'),
     onPress: onToggleArchived,
@@ -55,8 +61,8 @@ export function BeanListFallback({
   return (
     <EmptyState
       illustration="beans"
-      title={t('beans.list.emptyTitle')}
-      message={t('beans.list.emptyMessage')}
+      title={t(hasArchivedBeans ? 'beans.list.allArchivedTitle' : 'beans.list.emptyTitle')}
+      message={t(hasArchivedBeans ? 'beans.list.allArchivedMessage' : 'beans.list.emptyMessage')}
       action={{
         label: t('beans.list.add'),
         icon: Plus,

@@ -12,6 +12,12 @@ import { useAsyncAction } from '../useAsyncAction';
 
 export type BeanActions = ReturnType<typeof useBeanActions>;
 
+/** The translation keys for each refusal of a deletion that archiving can replace. */
+const BLOCKED_DELETE_KEYS = {
+  'bean-in-use': { offer: 'blockedMessage', archived: 'staysArchived' },
+  'bean-has-others-packs': { offer: 'othersPacksMessage', archived: 'othersPacksStaysArchived' },
+} as const;
+
 /** `isCupped` covers only the cuppings that the user can see. The server checks all of them. */
 export function useBeanActions(bean: Bean, isCupped: boolean) {
   const { t } = useTranslation();
@@ -28,14 +34,15 @@ export function useBeanActions(bean: Bean, isCupped: boolean) {
     showMessage(t(archived ? 'beans.actions.archivedToast' : 'beans.actions.restoredToast'));
   }
 
-  async function offerArchiving(): Promise<void> {
+  async function offerArchiving(refusal: keyof typeof BLOCKED_DELETE_KEYS): Promise<void> {
+    const keys = BLOCKED_DELETE_KEYS[refusal];
     if (bean.archived) {
-      showMessage(t('beans.actions.staysArchived'));
+      showMessage(t(`beans.actions.${keys.archived}`));
       return;
     }
     const isConfirmed = await confirm({
       title: t('beans.actions.blockedTitle'),
-      message: t('beans.actions.blockedMessage', { name: bean.name }),
+      message: t(`beans.actions.${keys.offer}`, { name: bean.name }),
       confirmLabel: t('beans.actions.archive'),
     });
     if (isConfirmed) {
@@ -56,10 +63,11 @@ export function useBeanActions(bean: Bean, isCupped: boolean) {
     try {
       await deleteBean(client, bean.id);
     } catch (error) {
-      if (getErrorCode(error) !== 'bean-in-use') {
+      const code = getErrorCode(error);
+      if (code !== 'bean-in-use' && code !== 'bean-has-others-packs') {
         throw error;
       }
-      await offerArchiving();
+      await offerArchiving(code);
       return;
     }
     showMessage(t('beans.actions.deletedToast'));
@@ -70,6 +78,6 @@ export function useBeanActions(bean: Bean, isCupped: boolean) {
 
   return {
     toggleArchived: useAsyncAction(() => setArchived(!bean.archived)),
-    remove: useAsyncAction(isCupped ? offerArchiving : confirmAndDelete),
+    remove: useAsyncAction(isCupped ? () => offerArchiving('bean-in-use') : confirmAndDelete),
   };
 }

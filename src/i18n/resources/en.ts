@@ -69,6 +69,8 @@ export const en = {
     'resend-too-soon': 'An invite can be resent once a minute. Wait a moment.',
     'too-many-code-attempts': '10 wrong codes in an hour. Try again later.',
     'bean-in-use': 'This bean has been cupped, so it cannot be deleted. Archive it instead.',
+    'bean-has-others-packs':
+      'A colleague added a pack to this bean, so you cannot delete it. Archive it instead.',
     'pack-in-use': 'This pack has been cupped, so it cannot be deleted.',
     'pack-code-taken': 'This bean already has a pack with this ID.',
     'session-state-changed': 'Someone has just changed the status of this cupping.',
@@ -356,6 +358,8 @@ export const en = {
       noStock: 'None in stock',
       emptyTitle: 'Add your first bean',
       emptyMessage: 'Keep its origin, process and roast in one place, with every pack and score.',
+      allArchivedTitle: 'All your beans are archived',
+      allArchivedMessage: 'Add a new bean, or tap Archived to restore one.',
       emptyArchiveTitle: 'No archived beans',
       emptyArchiveMessage: 'Archive a bean you no longer use. Its packs and scores are kept.',
       noMatchTitle: 'No beans found',
@@ -414,6 +418,10 @@ export const en = {
       blockedTitle: 'This bean cannot be deleted',
       blockedMessage:
         '{{name}} is used in cuppings. Archive it instead: it leaves the list, and its scores are kept.',
+      othersPacksMessage:
+        'A colleague added a pack to {{name}}, so only a chief or an owner can delete it. Archive it instead: it leaves the list, and its packs are kept.',
+      othersPacksStaysArchived:
+        'A colleague added a pack to this bean, so only a chief or an owner can delete it.',
       staysArchived: 'This bean is used in cuppings, so it stays in the archive.',
     },
     missing: {
