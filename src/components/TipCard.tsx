@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { usePreferences } from '../context/PreferencesContext';
+import { useToast } from '../context/ToastContext';
 import type { TipId } from '../data/preferences';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, size, spacing } from '../theme/tokens';
@@ -17,6 +18,7 @@ export function TipCard({ tipId, style }: { tipId: TipId; style?: StyleProp<View
   const { t } = useTranslation();
   const styles = useStyles();
   const color = useAppTheme().colors.onTertiaryContainer;
+  const { showError } = useToast();
   const isSeen = usePreferences(state => state.tipsSeen.includes(tipId));
   const dismissTip = usePreferences(state => state.dismissTip);
   if (isSeen) {
@@ -37,7 +39,7 @@ export function TipCard({ tipId, style }: { tipId: TipId; style?: StyleProp<View
         iconSize={size.icon}
         color={color}
         label={t('tips.dismiss')}
-        onPress={() => dismissTip(tipId)}
+        onPress={() => dismissTip(tipId).catch(showError)}
         style={styles.dismiss}
       />
     </Row>

@@ -1,6 +1,7 @@
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
+import { AppError } from '../../domain/errors';
 import type { Language } from '../i18n/languages';
 import type { KeyValueStorage } from '../platform/services';
 
@@ -9,20 +10,30 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 export type TipId = 'beans' | 'newCupping' | 'session' | 'team';
 
+/** Each action applies at once, and rejects with `storage-failed` if it cannot be stored. */
 export interface PreferencesState {
   theme: ThemePreference;
   /** `null` until the user chooses one, which means the device's language. */
   language: Language | null;
   tipsSeen: TipId[];
-  setTheme(theme: ThemePreference): void;
-  setLanguage(language: Language): void;
-  dismissTip(tipId: TipId): void;
-  resetTips(): void;
+  setTheme(theme: ThemePreference): Promise<void>;
+  setLanguage(language: Language): Promise<void>;
+  dismissTip(tipId: TipId): Promise<void>;
+  resetTips(): Promise<void>;
 }
 
 export type PreferencesStore = ReturnType<typeof createPreferencesStore>;
 
 const FORMAT_VERSION = 1;
+
+/** `write` is the result of `set`, which the `persist` middleware settles with the storage write. */
+async function waitForWrite(write: unknown): Promise<void> {
+  try {
+    await write;
+  } catch (error) {
+    throw new AppError('storage-failed', `Could not store the preferences: ${String(error)}`);
+  }
+}
 
 /** Holds the defaults until `persist.rehydrate()` resolves, and keeps them if it cannot read. */
 export function createPreferencesStore(storage: KeyValueStorage) {
@@ -32,10 +43,10 @@ export function createPreferencesStore(storage: KeyValueStorage) {
         theme: 'system',
         language: null,
         tipsSeen: [],
-        setTheme: theme => set({ theme }),
-        setLanguage: language => set({ language }),
-        dismissTip: tipId => set(state => ({ tipsSeen: [...state.tipsSeen, tipId] })),
-        resetTips: () => set({ tipsSeen: [] }),
+        setTheme: theme => waitForWrite(set({ theme })),
+        setLanguage: language => waitForWrite(set({ language })),
+        dismissTip: tipId => waitForWrite(set(state => ({ tipsSeen: [...state.tipsSeen, tipId] }))),
+        resetTips: () => waitForWrite(set({ tipsSeen: [] })),
       }),
       {
         name: 'preferences',

@@ -37,6 +37,16 @@ test('Reset tips shows a dismissed tip again', async () => {
   expect(await phone.screen.findByTestId('tip-team')).toBeOnTheScreen();
 });
 
+test('a preference that cannot be stored is reported', async () => {
+  const phone = await renderSettingsScreen((await createCompany()).owner);
+  phone.databases.settings.isFailingWrites = true;
+  await pressButton(phone.screen, 'Reset tips');
+
+  expect(await phone.screen.findByTestId('toast')).toHaveTextContent(
+    /Could not save on this phone/,
+  );
+});
+
 test('a member who leaves lands on Company setup with no removal notice', async () => {
   const { barista } = await createTeam();
   const phone = await renderSettingsScreen(barista);

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../context/LanguageContext';
 import { usePreferences } from '../../context/PreferencesContext';
+import { useToast } from '../../context/ToastContext';
 import { LANGUAGE_CODES, LANGUAGES } from '../../i18n/languages';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
@@ -11,6 +12,7 @@ import { Row } from '../Row';
 /** Offers each other language by its own name, for someone who cannot read the current one. */
 export function LanguageButtons() {
   const { language } = useFormatters();
+  const { showError } = useToast();
   const setLanguage = usePreferences(state => state.setLanguage);
   return (
     <Row wraps style={styles.row}>
@@ -20,7 +22,7 @@ export function LanguageButtons() {
           variant="text"
           icon={Languages}
           label={LANGUAGES[code].nativeName}
-          onPress={() => setLanguage(code)}
+          onPress={() => setLanguage(code).catch(showError)}
         />
       ))}
     </Row>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../context/LanguageContext';
 import { usePreferences } from '../../context/PreferencesContext';
+import { useToast } from '../../context/ToastContext';
 import { THEME_PREFERENCES } from '../../data/preferences';
 import { LANGUAGE_CODES, LANGUAGES } from '../../i18n/languages';
 import { SectionHeader } from '../SectionHeader';
@@ -10,6 +11,7 @@ import { SegmentedControl } from '../SegmentedControl';
 export function AppearanceSection() {
   const { t } = useTranslation();
   const { language } = useFormatters();
+  const { showError } = useToast();
   const { theme, setTheme, setLanguage } = usePreferences(state => state);
   return (
     <>
@@ -18,14 +20,14 @@ export function AppearanceSection() {
         label={t('settings.theme')}
         options={THEME_PREFERENCES.map(value => ({ value, label: t(`settings.themes.${value}`) }))}
         value={theme}
-        onChange={setTheme}
+        onChange={value => setTheme(value).catch(showError)}
       />
       <SectionHeader variant="titleMedium" title={t('settings.language')} />
       <SegmentedControl
         label={t('settings.language')}
         options={LANGUAGE_CODES.map(value => ({ value, label: LANGUAGES[value].nativeName }))}
         value={language}
-        onChange={setLanguage}
+        onChange={value => setLanguage(value).catch(showError)}
       />
     </>
   );

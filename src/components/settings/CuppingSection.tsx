@@ -17,7 +17,7 @@ export function CuppingSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
-  const { showMessage } = useToast();
+  const { showMessage, showError } = useToast();
   const resetTips = usePreferences(state => state.resetTips);
   const { document: defaults = INITIAL_DEFAULTS, status } = useDocument(
     'defaults',
@@ -44,10 +44,7 @@ export function CuppingSection() {
         <ListRow
           icon={Lightbulb}
           title={t('settings.resetTips')}
-          onPress={() => {
-            resetTips();
-            showMessage(t('settings.tipsReset'));
-          }}
+          onPress={() => resetTips().then(() => showMessage(t('settings.tipsReset')), showError)}
         />
       </Card>
     </>
