@@ -20,6 +20,7 @@ const STATUS_BY_CODE: Record<ServerErrorCode, FunctionsErrorCode> = {
   'resend-too-soon': 'resource-exhausted',
   'too-many-code-attempts': 'resource-exhausted',
   'bean-in-use': 'failed-precondition',
+  'bean-has-others-packs': 'failed-precondition',
   'pack-in-use': 'failed-precondition',
   'pack-code-taken': 'already-exists',
   'session-state-changed': 'failed-precondition',
