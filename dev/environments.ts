@@ -3,11 +3,12 @@ export const HOST = '127.0.0.1';
 /** The Firebase CLI contacts no Google service for a project id that starts with `demo-`. */
 export const PROJECT_ID = 'demo-cupmark';
 
-/** Each environment has its own ports and data, so that all three can run at once. */
+/** Each environment has its own ports and data, so that all can run at once. */
 const PORT_OFFSETS = {
   dev: 0,
   'test-backend': 10_000,
   'test-run': 20_000,
+  bench: 22_000,
 };
 
 export type Environment = keyof typeof PORT_OFFSETS;

@@ -78,10 +78,14 @@ function startInbox(environment: Environment) {
   });
 }
 
+function usesProductionBuild(environment: Environment) {
+  return environment === 'test-run' || environment === 'bench';
+}
+
 async function startPreview(environment: Environment) {
   const command = resolvePackageBinary('vite');
   const configArgs = ['--config', 'dev/preview/vite.config.mts', '--mode', environment];
-  const isProductionBuild = environment === 'test-run';
+  const isProductionBuild = usesProductionBuild(environment);
   if (isProductionBuild) {
     await runProcess({ command, args: ['build', '--logLevel', 'error', ...configArgs] });
   }
@@ -107,8 +111,8 @@ export function startMetro(): Promise<void> {
 }
 
 /**
- * Starts the emulators, the inbox and the preview. `test-run` serves a production build of the
- * preview; the other environments follow changes to the source.
+ * Starts the emulators, the inbox and the preview. `test-run` and `bench` serve a production build
+ * of the preview; the other environments follow changes to the source.
  */
 export async function startEnvironment(environment: Environment): Promise<void> {
   requireExecutable('firebase', 'Install the Firebase CLI: npm install -g firebase-tools');
@@ -120,5 +124,5 @@ export async function startEnvironment(environment: Environment): Promise<void> 
     startInbox(environment),
     startPreview(environment),
   ]);
-  if (environment !== 'test-run') await watchBackendSources(environment);
+  if (!usesProductionBuild(environment)) await watchBackendSources(environment);
 }
