@@ -27,3 +27,16 @@ export async function dragSlider(slider: Locator, fraction: number) {
   });
   await page.mouse.up();
 }
+
+/** Presses the last matching button, which is the one in the topmost screen, sheet or dialog. */
+export function pressButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function fillField(scope: Page | Locator, label: string, text: string) {
+  return scope.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+export function waitForText(scope: Page | Locator, text: string | RegExp) {
+  return scope.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
+}
