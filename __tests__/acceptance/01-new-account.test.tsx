@@ -1,7 +1,7 @@
 import { generateCredentials } from '../../dev/fixtures/accounts';
 import { findDocuments, readDocument } from '../../dev/fixtures/admin';
-import { fillField, openTab, registerAccount, renderSignedOutApp } from '../support/accountActions';
-import { pressButton } from '../support/cuppingActions';
+import { registerAccount, renderSignedOutApp } from '../support/accountActions';
+import { fillField, openTab, pressButton } from '../support/screenActions';
 
 test('a new account that creates a company is its owner and sees the empty states', async () => {
   const credentials = generateCredentials();

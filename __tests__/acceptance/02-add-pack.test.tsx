@@ -2,7 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { findDocuments } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
 import { createBean } from '../../dev/fixtures/inventory';
-import { fillNewPack, openBean, pressButton } from '../support/beanScreens';
+import { fillNewPack, openBean } from '../support/beanScreens';
+import { pressButton } from '../support/screenActions';
 import { renderSignedInApp } from '../support/renderApp';
 
 test('a pack roasted tomorrow gets a validation error, and nothing is saved', async () => {
@@ -12,7 +13,7 @@ test('a pack roasted tomorrow gets a validation error, and nothing is saved', as
   await openBean(phone, bean.name);
 
   await fillNewPack(phone, { roastDate: addDays(new Date(), 1) });
-  await pressButton(phone, 'Save');
+  await pressButton(phone.screen, 'Save');
 
   expect(await phone.screen.findByText('The date cannot be in the future')).toBeOnTheScreen();
   expect(phone.screen.getByLabelText('Pack ID')).toHaveDisplayValue('GH-031');

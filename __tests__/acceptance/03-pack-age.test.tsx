@@ -4,7 +4,8 @@ import { findDocuments } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
 import { getDateDaysAgo } from '../../dev/fixtures/documents';
 import { createBean } from '../../dev/fixtures/inventory';
-import { fillNewPack, openBean, pressButton } from '../support/beanScreens';
+import { fillNewPack, openBean } from '../support/beanScreens';
+import { pressButton } from '../support/screenActions';
 import { renderSignedInApp } from '../support/renderApp';
 
 test('a pack roasted 2 days ago shows "2 days" and "resting"', async () => {
@@ -14,7 +15,7 @@ test('a pack roasted 2 days ago shows "2 days" and "resting"', async () => {
   await openBean(phone, bean.name);
 
   await fillNewPack(phone, { roastDate: subDays(new Date(), 2) });
-  await pressButton(phone, 'Save');
+  await pressButton(phone.screen, 'Save');
 
   const packCard = within(await phone.screen.findByTestId('pack-card'));
   expect(packCard.getByText('2 days')).toBeOnTheScreen();

@@ -3,7 +3,8 @@ import { readDocument } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
 import { writeDocuments } from '../../dev/fixtures/documents';
 import { buildDefaults, INITIAL_DEFAULTS } from '../../domain/documentBuilders';
-import { openCuppingForm, pressButton } from '../support/cuppingActions';
+import { openCuppingForm } from '../support/cuppingActions';
+import { pressButton } from '../support/screenActions';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function saveDefaults(phone, textByLabel) {

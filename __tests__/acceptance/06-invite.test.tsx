@@ -3,8 +3,8 @@ import { generateCredentials } from '../../dev/fixtures/accounts';
 import { findDocuments } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
 import { waitForEmail } from '../../dev/fixtures/inbox';
-import { fillField, findWithin, openTab, registerAccount } from '../support/accountActions';
-import { pressButton } from '../support/cuppingActions';
+import { registerAccount } from '../support/accountActions';
+import { fillField, findWithin, openTab, pressButton } from '../support/screenActions';
 import { renderApp } from '../support/renderApp';
 import { createTestPhone } from '../support/testPhone';
 

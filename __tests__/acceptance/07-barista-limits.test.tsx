@@ -14,8 +14,8 @@ test('a barista in a shared open session has no Reveal or Close, and no other sc
 
   expect(await screen.findByText('Open · 1 of 2 done')).toBeOnTheScreen();
   expect(screen.getByText('48.00')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^(Reveal|Close|Compare)$/ })).toBeNull();
-  expect(screen.queryByText(/9\.25|51\.25/)).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Reveal|Close|Compare)$/ })).not.toBeOnTheScreen();
+  expect(screen.queryByText(/9\.25|51\.25/)).not.toBeOnTheScreen();
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
   expect([...phone.databases.cache.entries.values()].join()).not.toContain('Notes of the chief');
 });

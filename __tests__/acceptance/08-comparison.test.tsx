@@ -5,7 +5,7 @@ import { createSession } from '../../dev/fixtures/sessions';
 import { STANDARD_ATTRIBUTES } from '../../domain/scoring';
 import { lightColors } from '../../src/theme/colors';
 import { getColumnTexts, openOnlyCupping, pressCompare } from '../support/comparisonScreen';
-import { pressButton } from '../support/cuppingActions';
+import { pressButton } from '../support/screenActions';
 import { renderApp } from '../support/renderApp';
 import { createTestPhone } from '../support/testPhone';
 

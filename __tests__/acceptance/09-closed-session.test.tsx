@@ -1,5 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
-import { pressButton } from '../support/cuppingActions';
+import { pressButton } from '../support/screenActions';
 import { getSlider, openSoloSession, startDrag, tapSlider } from '../support/sessionScreen';
 
 test('the sliders of a closed session are disabled', async () => {

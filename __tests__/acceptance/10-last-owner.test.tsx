@@ -1,7 +1,6 @@
 import { readDocument } from '../../dev/fixtures/admin';
 import { createTeam } from '../../dev/fixtures/companies';
-import { openTab } from '../support/accountActions';
-import { pressButton } from '../support/cuppingActions';
+import { openTab, pressButton } from '../support/screenActions';
 import { renderSignedInApp } from '../support/renderApp';
 
 test('the only owner cannot change their own role to chief', async () => {

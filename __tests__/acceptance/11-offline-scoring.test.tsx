@@ -1,7 +1,7 @@
 import { fireEvent, waitFor, within } from '@testing-library/react-native';
 import { createTeam } from '../../dev/fixtures/companies';
 import { createSession } from '../../dev/fixtures/sessions';
-import { pressButton } from '../support/cuppingActions';
+import { pressButton } from '../support/screenActions';
 import { renderApp } from '../support/renderApp';
 import { createTestPhone } from '../support/testPhone';
 

@@ -2,7 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 import { createCompany } from '../../dev/fixtures/companies';
 import { darkTheme } from '../../src/theme/theme';
-import { openTab } from '../support/accountActions';
+import { openTab } from '../support/screenActions';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function expectDarkRussianSettings(phone) {

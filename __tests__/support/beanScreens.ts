@@ -1,12 +1,9 @@
 import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { openTab, pressButton } from './screenActions';
 import type { TestPhone } from './testPhone';
 
-export async function pressButton(phone: TestPhone, name: string) {
-  fireEvent.press(await phone.screen.findByRole('button', { name }));
-}
-
 export async function openBeansTab(phone: TestPhone) {
-  fireEvent.press(await phone.screen.findByRole('tab', { name: 'Beans' }));
+  await openTab(phone, 'Beans');
   return within(await phone.screen.findByTestId('beans-screen'));
 }
 
@@ -18,7 +15,7 @@ export async function openBean(phone: TestPhone, name: string) {
   const list = await openBeansTab(phone);
   fireEvent.press(await list.findByText(name));
   const detail = await findBeanDetail(phone);
-  await waitFor(() => expect(detail.queryAllByLabelText('Loading')).toHaveLength(0));
+  await waitFor(() => expect(detail.queryAllByLabelText('Loading').length).toBe(0));
   return detail;
 }
 
@@ -27,11 +24,11 @@ export async function fillNewPack(
   phone: TestPhone,
   { packCode = 'GH-031', weight = '250', roastDate = undefined as Date | undefined } = {},
 ) {
-  await pressButton(phone, 'Add pack');
+  await pressButton(phone.screen, 'Add pack');
   fireEvent.changeText(await phone.screen.findByLabelText('Pack ID'), packCode);
   fireEvent.changeText(phone.screen.getByLabelText('Weight'), weight);
   if (roastDate) {
-    await pressButton(phone, 'Roast date');
+    await pressButton(phone.screen, 'Roast date');
     phone.pickDate(roastDate);
   }
 }

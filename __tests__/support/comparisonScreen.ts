@@ -1,6 +1,6 @@
 import { fireEvent, within } from '@testing-library/react-native';
 
-import { pressButton } from './cuppingActions';
+import { pressButton } from './screenActions';
 
 /** Opens the only cupping in the list. */
 export async function openOnlyCupping(phone) {

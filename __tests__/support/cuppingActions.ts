@@ -1,12 +1,9 @@
-import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { waitFor, within } from '@testing-library/react-native';
 import { findDocuments } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
 import { createBeanWithPack } from '../../dev/fixtures/inventory';
 import { renderSignedInApp } from './renderApp';
-
-export async function pressButton(scope, name) {
-  fireEvent.press(await scope.findByRole('button', { name }));
-}
+import { pressButton } from './screenActions';
 
 /** Presses New cupping on the list, and returns the queries of the form. */
 export async function openCuppingForm(phone) {
@@ -43,6 +40,8 @@ export async function waitForDraft(user) {
 
 export function waitForFormExit(phone) {
   return waitFor(() =>
-    expect(phone.screen.queryByTestId('cupping-form', { includeHiddenElements: true })).toBeNull(),
+    expect(
+      phone.screen.queryByTestId('cupping-form', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
   );
 }

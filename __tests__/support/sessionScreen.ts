@@ -2,20 +2,16 @@ import { act, fireEvent, waitFor, within } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { readDocument } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
-import { createBeanWithPack } from '../../dev/fixtures/inventory';
 import { createSession } from '../../dev/fixtures/sessions';
 import { getScoreId } from '../../domain/documentIds';
 import { FORM_DEFINITIONS } from '../../domain/scoring';
 import { TRACK_INSET } from '../../src/hooks/session/useSliderGesture';
-import { pressButton } from './cuppingActions';
+import { createSources } from './cuppingActions';
+import { pressButton } from './screenActions';
 import { renderSignedInApp } from './renderApp';
 
 const TRACK_WIDTH = 200;
 const SLIDER_LAYOUT = { x: 0, y: 0, width: TRACK_WIDTH + 2 * TRACK_INSET, height: 50 };
-
-export function createSources(user, beanNames) {
-  return Promise.all(beanNames.map(name => createBeanWithPack(user, { name })));
-}
 
 /** Presses the session's row in the list, and returns the queries of the Session screen. */
 export async function openSession(phone, session) {
@@ -30,10 +26,6 @@ export async function openSoloSession(options = {}, beanNames = ['Huila']) {
   const { session } = await createSession(owner, { sources, ...options });
   const phone = await renderSignedInApp(owner);
   return { owner, session, phone, screen: await openSession(phone, session) };
-}
-
-export async function confirmDialog(phone, label) {
-  await pressButton(within(await phone.screen.findByTestId('confirm-dialog')), label);
 }
 
 export async function pressMenuAction(phone, screen, label) {

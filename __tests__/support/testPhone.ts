@@ -79,6 +79,15 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
     };
   }
 
+  async function endProcess() {
+    const { services } = processStore.getState();
+    if (!services) return;
+    processController.abort();
+    act(() => processStore.setState({ services: null }));
+    await closeFirebase(services.firebase);
+    await sleep(SOCKET_CLOSE_DELAY_MS);
+  }
+
   const phone = {
     id,
     databases,
@@ -104,21 +113,18 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
       act(() => processStore.setState({ services: createServices(launchUrl) })),
     /** Ends the process without warning: only what is already in storage remains. */
     async kill() {
-      const { services } = phone;
-      if (!services) return;
-      processController.abort();
       proxy.closeConnections();
-      act(() => processStore.setState({ services: null }));
-      await closeFirebase(services.firebase);
-      await sleep(SOCKET_CLOSE_DELAY_MS);
+      await endProcess();
     },
     async restart() {
       await phone.kill();
       phone.launch();
     },
     async close() {
+      // Ending the streams cleanly spares other tests the error described in `writeDocuments`.
+      proxy.setState('open');
+      await endProcess();
       proxy.close();
-      await phone.kill();
     },
   };
 

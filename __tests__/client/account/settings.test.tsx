@@ -2,8 +2,13 @@ import { waitFor } from '@testing-library/react-native';
 import { createAccount } from '../../../dev/fixtures/accounts';
 import { getAdminAuth, readDocument } from '../../../dev/fixtures/admin';
 import { createCompany, createTeam } from '../../../dev/fixtures/companies';
-import { answerDialog, fillField, openTab, pressEnabledButton } from '../../support/accountActions';
-import { pressButton } from '../../support/cuppingActions';
+import {
+  answerDialog,
+  fillField,
+  openTab,
+  pressButton,
+  pressEnabledButton,
+} from '../../support/screenActions';
 import { renderSignedInApp } from '../../support/renderApp';
 
 async function renderSettingsScreen(user) {

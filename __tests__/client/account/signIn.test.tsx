@@ -4,15 +4,8 @@ import { createAccount, generateCredentials } from '../../../dev/fixtures/accoun
 import { getAdminAuth, readDocument } from '../../../dev/fixtures/admin';
 import { createCompany } from '../../../dev/fixtures/companies';
 import { createBean } from '../../../dev/fixtures/inventory';
-import {
-  answerDialog,
-  fillField,
-  openTab,
-  registerAccount,
-  renderSignedOutApp,
-  signIn,
-} from '../../support/accountActions';
-import { pressButton } from '../../support/cuppingActions';
+import { registerAccount, renderSignedOutApp, signIn } from '../../support/accountActions';
+import { answerDialog, fillField, openTab, pressButton } from '../../support/screenActions';
 import { renderSignedInApp } from '../../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());

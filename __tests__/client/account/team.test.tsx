@@ -5,16 +5,15 @@ import { createCompany, createTeam } from '../../../dev/fixtures/companies';
 import { waitForEmail } from '../../../dev/fixtures/inbox';
 import { createInvite } from '../../../dev/fixtures/invites';
 import { formatInviteCode, getInviteAppLink } from '../../../domain/inviteCode';
+import { registerAccount, renderSignedOutApp } from '../../support/accountActions';
 import {
   answerDialog,
   fillField,
   findWithin,
   openTab,
+  pressButton,
   pressEnabledButton,
-  registerAccount,
-  renderSignedOutApp,
-} from '../../support/accountActions';
-import { pressButton } from '../../support/cuppingActions';
+} from '../../support/screenActions';
 import { renderApp, renderSignedInApp } from '../../support/renderApp';
 import { createTestPhone } from '../../support/testPhone';
 

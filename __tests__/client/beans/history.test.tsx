@@ -3,7 +3,8 @@ import { createCompany, createTeam } from '../../../dev/fixtures/companies';
 import { getDateDaysAgo } from '../../../dev/fixtures/documents';
 import { createBeanWithPack } from '../../../dev/fixtures/inventory';
 import { createSession } from '../../../dev/fixtures/sessions';
-import { openBean, pressButton } from '../../support/beanScreens';
+import { openBean } from '../../support/beanScreens';
+import { pressButton } from '../../support/screenActions';
 import { renderSignedInApp } from '../../support/renderApp';
 
 const PACK_AGE_DAYS = 40;
@@ -69,7 +70,7 @@ test("the history shows neither another cupper's total nor a concealed sample", 
     expect(detail.getByTestId('cupping-row')).toHaveTextContent(/Revealed table.*48\.00/),
   );
   expect(detail.getByTestId('bean-hero')).toHaveTextContent(/g\s?In stock1Cuppings/);
-  expect(detail.queryByText('52.00')).toBeNull();
+  expect(detail.queryByText('52.00')).not.toBeOnTheScreen();
 });
 
 test('the trend shows the best-scoring age, the descriptors and its points as text', async () => {
@@ -79,7 +80,7 @@ test('the trend shows the best-scoring age, the descriptors and its points as te
     /10 daysBest-scoring age52\.00/,
   );
   expect(detail.getByText(/^Plum × 2$/i)).toBeOnTheScreen();
-  await pressButton(phone, 'Show as list');
+  await pressButton(phone.screen, 'Show as list');
   expect(await phone.screen.findByTestId('sheet')).toHaveTextContent(
     /5 days.*48\.00.*10 days.*52\.00/,
   );
@@ -103,7 +104,7 @@ test('a long history opens with one page and loads the rest on request', async (
   const { phone, detail } = await openCuppedBean(cuppings);
   expect(await detail.findByText('20+')).toBeOnTheScreen();
 
-  await pressButton(phone, 'Include earlier');
+  await pressButton(phone.screen, 'Include earlier');
   await waitFor(() =>
     expect(detail.getByTestId('bean-trend')).toHaveTextContent(/^2 daysBest-scoring age/),
   );

@@ -6,13 +6,8 @@ import { createCompany, createTeam } from '../../../dev/fixtures/companies';
 import { getDateDaysAgo } from '../../../dev/fixtures/documents';
 import { createBean, createBeanWithPack, createPack } from '../../../dev/fixtures/inventory';
 import { createSession } from '../../../dev/fixtures/sessions';
-import {
-  fillNewPack,
-  findBeanDetail,
-  openBean,
-  openBeansTab,
-  pressButton,
-} from '../../support/beanScreens';
+import { fillNewPack, findBeanDetail, openBean, openBeansTab } from '../../support/beanScreens';
+import { pressButton } from '../../support/screenActions';
 import { renderApp, renderSignedInApp } from '../../support/renderApp';
 import { createTestPhone } from '../../support/testPhone';
 
@@ -43,18 +38,18 @@ async function openOwnBean(packFields = {}) {
 
 async function fillNewBean(phone, name) {
   fireEvent.changeText(await phone.screen.findByLabelText('Name'), name);
-  await pressButton(phone, 'Origin country');
+  await pressButton(phone.screen, 'Origin country');
   fireEvent.changeText(await phone.screen.findByLabelText('Search countries'), 'keny');
   fireEvent.press(await phone.screen.findByRole('radio', { name: 'Kenya' }));
 }
 
 async function chooseMenuAction(phone, name) {
-  await pressButton(phone, 'More actions');
+  await pressButton(phone.screen, 'More actions');
   const menu = within(await phone.screen.findByTestId('sheet'));
   fireEvent.press(menu.getByRole('button', { name }));
 }
 
-async function confirmDialog(phone, name) {
+async function answerDialog(phone, name) {
   const dialog = within(await phone.screen.findByTestId('confirm-dialog'));
   fireEvent.press(dialog.getByRole('button', { name }));
 }
@@ -70,7 +65,7 @@ describe('beans', () => {
     const { owner } = await createCompany();
     const phone = await renderSignedInApp(owner);
     await (await openBeansTab(phone)).findByText('Add your first bean');
-    await pressButton(phone, 'Add bean');
+    await pressButton(phone.screen, 'Add bean');
     await fillNewBean(phone, ' Nyeri AA ');
     doubleTapSave(phone);
 
@@ -85,9 +80,9 @@ describe('beans', () => {
     const phone = await renderSignedInApp(owner);
     await (await openBeansTab(phone)).findByText('Add your first bean');
     await phone.network.cut();
-    await pressButton(phone, 'Add bean');
+    await pressButton(phone.screen, 'Add bean');
     await fillNewBean(phone, 'Nyeri AA');
-    await pressButton(phone, 'Save');
+    await pressButton(phone.screen, 'Save');
 
     const detail = await findBeanDetail(phone);
     expect(await detail.findByText('No packs yet')).toBeOnTheScreen();
@@ -112,7 +107,7 @@ describe('beans', () => {
   test('deleting an unused bean deletes its packs and returns to the list', async () => {
     const { bean, phone } = await openOwnBean();
     await chooseMenuAction(phone, 'Delete bean');
-    await confirmDialog(phone, 'Delete');
+    await answerDialog(phone, 'Delete');
 
     expect(await phone.screen.findByText('Add your first bean')).toBeOnTheScreen();
     expect(await findDocuments('packs', { beanId: bean.id })).toEqual([]);
@@ -125,18 +120,18 @@ describe('beans', () => {
     await openBean(phone, bean.name);
     await chooseMenuAction(phone, 'Delete bean');
     await phone.screen.findByText('This bean cannot be deleted');
-    await confirmDialog(phone, 'Archive');
+    await answerDialog(phone, 'Archive');
     await phone.screen.findByText('Bean archived');
     await waitFor(async () =>
       expect(await readDocument('beans', bean.id)).toMatchObject({ archived: true }),
     );
 
-    await pressButton(phone, 'Back');
+    await pressButton(phone.screen, 'Back');
     const list = await openBeansTab(phone);
-    expect(list.queryByText(bean.name)).toBeNull();
+    expect(list.queryByText(bean.name)).not.toBeOnTheScreen();
     fireEvent.press(list.getByRole('checkbox', { name: 'Archived' }));
     fireEvent.press(await list.findByText(bean.name));
-    await pressButton(phone, 'Restore');
+    await pressButton(phone.screen, 'Restore');
     await phone.screen.findByText('Bean restored');
     await waitFor(async () =>
       expect(await readDocument('beans', bean.id)).toMatchObject({ archived: false }),
@@ -158,9 +153,9 @@ describe('beans', () => {
     const phone = await renderSignedInApp(barista);
     await openBean(phone, bean.name);
     await chooseMenuAction(phone, 'Delete bean');
-    await confirmDialog(phone, 'Delete');
+    await answerDialog(phone, 'Delete');
     await phone.screen.findByText(/A colleague added a pack/);
-    await confirmDialog(phone, 'Archive');
+    await answerDialog(phone, 'Archive');
 
     expect(await phone.screen.findByText('Bean archived')).toBeOnTheScreen();
   });
@@ -172,7 +167,7 @@ describe('beans', () => {
     const phone = await renderSignedInApp(barista);
     await openBean(phone, source.bean.name);
     await chooseMenuAction(phone, 'Delete bean');
-    await confirmDialog(phone, 'Delete');
+    await answerDialog(phone, 'Delete');
 
     expect(await phone.screen.findByText('This bean cannot be deleted')).toBeOnTheScreen();
   });
@@ -188,9 +183,9 @@ describe('roles', () => {
 
   test("a chief edits another member's bean", async () => {
     const { bean, phone } = await openColleagueBean('chief');
-    await pressButton(phone, 'Edit bean');
+    await pressButton(phone.screen, 'Edit bean');
     fireEvent.changeText(await phone.screen.findByLabelText('Name'), 'Guji Uraga');
-    await pressButton(phone, 'Save');
+    await pressButton(phone.screen, 'Save');
 
     expect(await (await findBeanDetail(phone)).findByText('Guji Uraga')).toBeOnTheScreen();
     expect(await readDocument('beans', bean.id)).toMatchObject({
@@ -201,7 +196,7 @@ describe('roles', () => {
 
   test("saving another member's bean needs a connection", async () => {
     const { phone } = await openColleagueBean('chief');
-    await pressButton(phone, 'Edit bean');
+    await pressButton(phone.screen, 'Edit bean');
     await phone.network.cut();
 
     expect(await phone.screen.findByText('Needs connection')).toBeOnTheScreen();
@@ -212,8 +207,8 @@ describe('roles', () => {
     const { detail } = await openColleagueBean('barista');
 
     expect((await detail.findByTestId('pack-card')).props.role).toBeUndefined();
-    expect(detail.queryByRole('button', { name: 'Edit bean' })).toBeNull();
-    expect(detail.queryByRole('button', { name: 'More actions' })).toBeNull();
+    expect(detail.queryByRole('button', { name: 'Edit bean' })).not.toBeOnTheScreen();
+    expect(detail.queryByRole('button', { name: 'More actions' })).not.toBeOnTheScreen();
     expect(detail.getByRole('button', { name: 'Add pack' })).toBeEnabled();
   });
 });
@@ -253,7 +248,7 @@ describe('packs', () => {
     ]) {
       jest.useFakeTimers({ now: set(today, time), doNotFake: TIMER_APIS });
       await fillNewPack(phone, { packCode, roastDate: subDays(new Date(), 3) });
-      await pressButton(phone, 'Save');
+      await pressButton(phone.screen, 'Save');
       await findBeanDetail(phone);
       jest.useRealTimers();
     }
@@ -269,12 +264,12 @@ describe('packs', () => {
     const { phone, detail } = await openOwnBean({ weightG: 250 });
     fireEvent.press(await detail.findByTestId('pack-card'));
     fireEvent.changeText(await phone.screen.findByLabelText('Remaining'), '40');
-    await pressButton(phone, 'Save');
+    await pressButton(phone.screen, 'Save');
 
     await findBeanDetail(phone);
     expect(detail.getByTestId('bean-hero')).toHaveTextContent(/40\sgIn stock/);
     expect(detail.getByRole('progressbar')).toHaveAccessibilityValue({ now: 16 });
-    await pressButton(phone, 'Back');
+    await pressButton(phone.screen, 'Back');
     expect(await phone.screen.findByTestId('bean-row')).toHaveTextContent(/40\sg/);
   });
 
@@ -282,7 +277,7 @@ describe('packs', () => {
     const { phone } = await openOwnBean({ packCode: 'LOT-1' });
     await phone.network.cut();
     await fillNewPack(phone, { packCode: 'lot-1 ' });
-    await pressButton(phone, 'Save');
+    await pressButton(phone.screen, 'Save');
 
     const form = within(phone.screen.getByTestId('pack-form'));
     expect(await form.findByText(PACK_CODE_TAKEN_MESSAGE)).toBeOnTheScreen();
@@ -306,7 +301,7 @@ describe('packs', () => {
       expect(
         phones.filter(({ screen }) => screen.queryByText(PACK_CODE_TAKEN_MESSAGE)),
       ).toHaveLength(1);
-      expect(phones.filter(({ screen }) => screen.queryByTestId('pack-form'))).toHaveLength(1);
+      expect(phones.filter(({ screen }) => screen.queryByTestId('pack-form')).length).toBe(1);
     });
     expect(await findDocuments('packs', { beanId: bean.id })).toMatchObject([
       { packCode: 'ЛОТ 1/2' },
@@ -316,8 +311,8 @@ describe('packs', () => {
   test('deleting a pack removes it from the bean', async () => {
     const { bean, phone, detail } = await openOwnBean();
     fireEvent.press(await detail.findByTestId('pack-card'));
-    await pressButton(phone, 'Delete pack');
-    await confirmDialog(phone, 'Delete');
+    await pressButton(phone.screen, 'Delete pack');
+    await answerDialog(phone, 'Delete');
 
     expect(await phone.screen.findByText('No packs yet')).toBeOnTheScreen();
     expect(await findDocuments('packs', { beanId: bean.id })).toEqual([]);

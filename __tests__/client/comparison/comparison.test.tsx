@@ -8,7 +8,7 @@ import { buildScoreWithTotal, createPanelSession } from '../../../dev/fixtures/p
 import { createSession } from '../../../dev/fixtures/sessions';
 import { createClient } from '../../support/callableClient';
 import { getColumnTexts, openOnlyCupping, pressCompare } from '../../support/comparisonScreen';
-import { pressButton } from '../../support/cuppingActions';
+import { pressButton } from '../../support/screenActions';
 import { renderSignedInApp } from '../../support/renderApp';
 import { buildTotals } from '../../support/scoredSession';
 
@@ -114,7 +114,7 @@ describe('table', () => {
     await callAs(barista, 'deleteAccount', null);
 
     await waitForColumns(comparison, [['80.00'], ['84.00']]);
-    expect(comparison.queryByText(/Barista|Former member/)).toBeNull();
+    expect(comparison.queryByText(/Barista|Former member/)).not.toBeOnTheScreen();
   });
 });
 
@@ -137,7 +137,7 @@ describe('access', () => {
       table.session.sampleCodes[0],
       { exact: false },
     );
-    expect(comparison.queryByText(/Guji/)).toBeNull();
+    expect(comparison.queryByText(/Guji/)).not.toBeOnTheScreen();
   });
 
   test('Reopen hides the scores from a barista, and Reveal shows them again', async () => {
@@ -146,7 +146,7 @@ describe('access', () => {
 
     await callAs(chief, 'reopenSession', { sessionId: session.id });
     await comparison.findByText('Scores are hidden');
-    expect(comparison.queryByTestId('comparison-table')).toBeNull();
+    expect(comparison.queryByTestId('comparison-table')).not.toBeOnTheScreen();
 
     await callAs(chief, 'revealSession', { sessionId: session.id });
     await waitForColumns(comparison, [['80.00'], ['82.00'], ['84.00']]);
@@ -186,7 +186,7 @@ describe('offline', () => {
     await phone.network.cut();
     const comparison = await pressCompare(phone);
     await comparison.findByText('No connection');
-    expect(comparison.queryByTestId('comparison-table')).toBeNull();
+    expect(comparison.queryByTestId('comparison-table')).not.toBeOnTheScreen();
 
     await phone.network.restore();
     await waitForColumns(comparison, [['80.00'], ['82.00'], ['84.00']]);

@@ -8,10 +8,10 @@ import {
   findDrafts,
   openCuppingForm,
   openSoloForm,
-  pressButton,
   waitForDraft,
   waitForFormExit,
 } from '../../support/cuppingActions';
+import { pressButton } from '../../support/screenActions';
 import { renderSignedInApp } from '../../support/renderApp';
 
 test('a ratio typed 5,5 is saved as 5.5', async () => {

@@ -3,7 +3,7 @@ import { createCompany, createTeam } from '../../../dev/fixtures/companies';
 import { getDateDaysAgo, writeDocuments } from '../../../dev/fixtures/documents';
 import { createBeanWithPack } from '../../../dev/fixtures/inventory';
 import { buildSessionDocuments, createSession } from '../../../dev/fixtures/sessions';
-import { pressButton } from '../../support/cuppingActions';
+import { pressButton } from '../../support/screenActions';
 import { renderSignedInApp } from '../../support/renderApp';
 
 /** Creates `sessionCount` revealed personal sessions, one a day, titled by their age in days. */

@@ -11,10 +11,10 @@ import {
   findDrafts,
   openCuppingForm,
   openSoloForm,
-  pressButton,
   waitForDraft,
   waitForFormExit,
 } from '../../support/cuppingActions';
+import { pressButton } from '../../support/screenActions';
 import { renderSignedInApp } from '../../support/renderApp';
 
 test('two taps create a cupping of the last packs that still have coffee', async () => {

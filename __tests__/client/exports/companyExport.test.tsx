@@ -6,7 +6,7 @@ import { getDateDaysAgo } from '../../../dev/fixtures/documents';
 import { createBean, createBeanWithPack } from '../../../dev/fixtures/inventory';
 import { createPanelSession } from '../../../dev/fixtures/panels';
 import { createSession } from '../../../dev/fixtures/sessions';
-import { openTab } from '../../support/accountActions';
+import { openTab } from '../../support/screenActions';
 import { exportRows, pressLabel } from '../../support/exportedFiles';
 import { renderSignedInApp } from '../../support/renderApp';
 
@@ -163,7 +163,7 @@ test('an owner who is demoted during an export loses the screen and the file', a
   await waitFor(() => expect(file.discard).toHaveBeenCalledTimes(1));
   await pressLabel(phone, 'Back');
   await phone.screen.findByTestId('settings-screen');
-  expect(phone.screen.queryByText('Export data')).toBeNull();
+  expect(phone.screen.queryByText('Export data')).not.toBeOnTheScreen();
 });
 
 test('without a connection the exports are disabled', async () => {

@@ -168,5 +168,5 @@ test('a cupping without a submitted score offers no file', async () => {
   const phone = await openShareSheet(owner);
 
   await phone.screen.findByText('Nothing to share yet');
-  expect(phone.screen.queryByText('Share PDF')).toBeNull();
+  expect(phone.screen.queryByText('Share PDF')).not.toBeOnTheScreen();
 });

@@ -5,10 +5,9 @@ import { writeDocuments } from '../../../dev/fixtures/documents';
 import { createSession } from '../../../dev/fixtures/sessions';
 import { buildScore, createInitialScoreFields } from '../../../domain/documentBuilders';
 import { SCORE_FORMS } from '../../../domain/scoring';
-import { pressButton } from '../../support/cuppingActions';
-import { renderSignedInApp } from '../../support/renderApp';
+import { createSources } from '../../support/cuppingActions';
+import { pressButton } from '../../support/screenActions';
 import {
-  createSources,
   getSlider,
   openSession,
   openSoloSession,
@@ -16,6 +15,7 @@ import {
   tapSlider,
   waitForScore,
 } from '../../support/sessionScreen';
+import { renderSignedInApp } from '../../support/renderApp';
 
 const readOutbox = phone => [...phone.databases.outbox.entries.values()].join();
 
@@ -187,7 +187,7 @@ test('a score that missed the reveal is not counted until the session reopens', 
   await writeDocuments({ sessions: [{ ...session, updatedAt: Date.now() }] });
   await waitForScore(owner, session.sampleIds[0], { submitted: true });
   await waitForSyncStatus(screen, 'Saved');
-  expect(screen.queryByText('Not counted')).toBeNull();
+  expect(screen.queryByText('Not counted')).not.toBeOnTheScreen();
   expect(await readDocument('participants', `${session.id}_${owner.userId}`)).toMatchObject({
     submittedCount: 1,
   });

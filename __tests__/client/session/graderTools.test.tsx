@@ -1,10 +1,9 @@
 import { fireEvent, waitFor, within } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/fixtures/companies';
 import { createSession } from '../../../dev/fixtures/sessions';
-import { pressButton } from '../../support/cuppingActions';
-import { renderSignedInApp } from '../../support/renderApp';
+import { createSources } from '../../support/cuppingActions';
+import { pressButton } from '../../support/screenActions';
 import {
-  createSources,
   getSlider,
   openSession,
   openSoloSession,
@@ -12,6 +11,7 @@ import {
   tapSlider,
   waitForScore,
 } from '../../support/sessionScreen';
+import { renderSignedInApp } from '../../support/renderApp';
 
 const MINUTE_MS = 60_000;
 
@@ -64,7 +64,7 @@ test('the creator of a blind session sees codes, and the key on request even off
   });
   await phone.network.cut();
   expect(screen.getByRole('heading', { name: session.sampleCodes[0] })).toBeOnTheScreen();
-  expect(screen.queryByText(/Huila/)).toBeNull();
+  expect(screen.queryByText(/Huila/)).not.toBeOnTheScreen();
 
   await pressMenuAction(phone, screen, 'Show key');
   const key = within(await phone.screen.findByLabelText('Key to the codes'));
@@ -78,7 +78,7 @@ test('another cupper of a blind session has no route to the beans, even as the o
   const phone = await renderSignedInApp(owner);
   await pressButton(await openSession(phone, session), 'More actions');
   await phone.screen.findByText('Delete cupping');
-  expect(phone.screen.queryByText(/Huila|Show key|Cup again/)).toBeNull();
+  expect(phone.screen.queryByText(/Huila|Show key|Cup again/)).not.toBeOnTheScreen();
 });
 
 test('descriptors are found in either language, and other text is saved as typed', async () => {

@@ -3,17 +3,16 @@ import { getAdminFirestore, readDocument } from '../../../dev/fixtures/admin';
 import { createTeam } from '../../../dev/fixtures/companies';
 import { writeDocuments } from '../../../dev/fixtures/documents';
 import { createSession } from '../../../dev/fixtures/sessions';
-import { pressButton } from '../../support/cuppingActions';
-import { renderApp, renderSignedInApp } from '../../support/renderApp';
+import { createSources } from '../../support/cuppingActions';
+import { answerDialog, pressButton } from '../../support/screenActions';
 import {
-  confirmDialog,
-  createSources,
   getSlider,
   openSession,
   openSoloSession,
   pressMenuAction,
   waitForScore,
 } from '../../support/sessionScreen';
+import { renderApp, renderSignedInApp } from '../../support/renderApp';
 import { createTestPhone } from '../../support/testPhone';
 
 test('a draft shows its set-up, and Start opens it and keeps the display on', async () => {
@@ -48,9 +47,9 @@ test('the last Submit shows the own totals and offers Reveal', async () => {
   expect(await summary.findByText('48.00')).toBeOnTheScreen();
 
   await pressButton(summary, 'Reveal');
-  await confirmDialog(phone, 'Reveal');
+  await answerDialog(phone, 'Reveal');
   expect(await screen.findByRole('button', { name: 'See results' })).toBeOnTheScreen();
-  expect(phone.screen.queryByText('All samples submitted')).toBeNull();
+  expect(phone.screen.queryByText('All samples submitted')).not.toBeOnTheScreen();
 });
 
 test('Reveal sends the own edits, names who has not finished and locks every phone', async () => {
@@ -76,11 +75,11 @@ test('Reveal sends the own edits, names who has not finished and locks every pho
     notes: 'Plum',
   });
 
-  await confirmDialog(chiefPhone, 'Reveal');
+  await answerDialog(chiefPhone, 'Reveal');
   await baristaScreen.findByText('Locked: the results are revealed');
   expect(baristaScreen.getByText(/You did not submit this sample/)).toBeOnTheScreen();
   expect(getSlider(baristaScreen, 'Aroma')).toBeDisabled();
-  expect(baristaScreen.queryByText('48.00')).toBeNull();
+  expect(baristaScreen.queryByText('48.00')).not.toBeOnTheScreen();
 });
 
 test('Reveal needs a connection', async () => {
@@ -93,7 +92,7 @@ test('Reveal needs a connection', async () => {
 test('a correction closes and reopens in one action', async () => {
   const { phone, screen } = await openSoloSession({ status: 'revealed' });
   await pressMenuAction(phone, screen, 'Reopen for a correction');
-  await confirmDialog(phone, 'Reopen');
+  await answerDialog(phone, 'Reopen');
   await waitFor(() => expect(getSlider(screen, 'Aroma')).toBeEnabled());
 });
 
@@ -134,7 +133,7 @@ test('a chief who is not a participant has no sliders until they join', async ()
   const { session } = await createSession(barista);
   const phone = await renderSignedInApp(chief);
   const screen = await openSession(phone, session);
-  expect(screen.queryByRole('adjustable')).toBeNull();
+  expect(screen.queryByRole('adjustable')).not.toBeOnTheScreen();
 
   await pressButton(screen, 'Join');
   await pressButton(phone.screen, 'Increase Aroma');
@@ -153,7 +152,7 @@ test('a demoted chief loses access to a session that they do not cup', async () 
 test('deleting a session returns to the list', async () => {
   const { session, phone, screen } = await openSoloSession();
   await pressMenuAction(phone, screen, 'Delete cupping');
-  await confirmDialog(phone, 'Delete');
+  await answerDialog(phone, 'Delete');
   expect(await phone.screen.findByText('No cuppings yet')).toBeOnTheScreen();
   expect(await readDocument('sessions', session.id)).toBeUndefined();
 });

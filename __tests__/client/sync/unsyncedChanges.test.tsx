@@ -1,5 +1,5 @@
 import { fireEvent, waitFor, within } from '@testing-library/react-native';
-import { pressButton } from '../../support/cuppingActions';
+import { pressButton } from '../../support/screenActions';
 import { renderApp } from '../../support/renderApp';
 import { cupPackWithTakenCode, queueScore } from './support/offlineWork';
 import { readServerNotes } from './support/syncPhone';
@@ -29,7 +29,7 @@ test('a waiting score is listed by name, and the notice goes once it syncs', asy
   await phone.network.restore();
   await screen.findByText('Nothing left to sync');
   await pressButton(screen, 'Back');
-  await waitFor(() => expect(screen.queryByTestId('sync-banner')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('sync-banner')).not.toBeOnTheScreen());
 });
 
 test.each([
@@ -86,5 +86,7 @@ test('a failed cache write is shown until storage works again', async () => {
 
   phone.databases.cache.isFailingWrites = false;
   phone.device.setForeground(true);
-  await waitFor(() => expect(screen.queryByText('Could not save on this phone')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Could not save on this phone')).not.toBeOnTheScreen(),
+  );
 });
