@@ -1,16 +1,10 @@
-import type { CalendarDate } from './calendarDate';
+import { compareDates, type CalendarDate } from './calendarDate';
 import type { Pack, Sample, Score } from './documents';
 import { groupItems } from './groupItems';
-import { getMaximumTotal, type Attribute, type ScoreForm } from './scoring';
 import { calculateMeanTotal } from './statistics';
+import { getSheetScale } from './totalScale';
 
-/** Totals are comparable only when both fields are equal. */
-export interface TotalScale {
-  form: ScoreForm;
-  maximumTotal: number;
-}
-
-export interface CuppedSample extends Sample {
+interface CuppedSample extends Sample {
   /** The user's own submitted score. */
   score: Score | undefined;
 }
@@ -25,11 +19,6 @@ export interface BeanCupping {
   scores: Score[];
   /** The mean total of `scores`. */
   total: number | null;
-}
-
-export function getTotalScale({ form, values }: Score): TotalScale {
-  const attributes = Object.keys(values) as Attribute[];
-  return { form, maximumTotal: getMaximumTotal({ form, attributes }) };
 }
 
 function getLastScoredAt({ scores }: BeanCupping): number {
@@ -67,7 +56,7 @@ export function buildBeanHistory(
     })
     .sort(
       (first, second) =>
-        second.date.localeCompare(first.date) || getLastScoredAt(second) - getLastScoredAt(first),
+        compareDates(second.date, first.date) || getLastScoredAt(second) - getLastScoredAt(first),
     );
 }
 
@@ -75,7 +64,7 @@ export function buildBeanHistory(
 export function findLastTotal(cuppings: readonly BeanCupping[]) {
   for (const { total, scores } of cuppings) {
     if (total !== null && scores[0]) {
-      return { total, scale: getTotalScale(scores[0]) };
+      return { total, scale: getSheetScale(scores[0]) };
     }
   }
   return null;

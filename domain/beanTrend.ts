@@ -1,8 +1,9 @@
-import { getTotalScale, type BeanCupping, type TotalScale } from './beanHistory';
+import { type BeanCupping } from './beanHistory';
 import type { CalendarDate } from './calendarDate';
 import { groupItems } from './groupItems';
 import { getPackAge } from './packAge';
 import { calculateMean, calculateMeanTotal } from './statistics';
+import { getScaleKey, getSheetScale, type TotalScale } from './totalScale';
 
 /** One pack in one session. A pack that was on the table twice has the mean of its totals. */
 export interface TrendPoint {
@@ -55,7 +56,7 @@ function listPoints({ sessionId, date, samples }: BeanCupping): TrendPoint[] {
       packCode,
       ageDays: getPackAge(roastDate, date).dayCount,
       total: calculateMeanTotal(packSamples.map(sample => sample.score)) ?? score.total,
-      scale: getTotalScale(score),
+      scale: getSheetScale(score),
     };
   });
 }
@@ -75,21 +76,19 @@ function findBestAge(points: readonly TrendPoint[]): BestAge | null {
     : ages.reduce((best, age) => (age.meanTotal > best.meanTotal ? age : best));
 }
 
-function getScaleKey({ scale }: TrendPoint): string {
-  return `${scale.form}_${scale.maximumTotal}`;
-}
-
 /** One trend for each scale in `cuppings` (newest first), the most recently used scale first. */
 export function buildBeanTrends(cuppings: readonly BeanCupping[]): BeanTrend[] {
-  return groupItems(cuppings.flatMap(listPoints), getScaleKey).map(points => ({
-    key: getScaleKey(points[0]),
-    scale: points[0].scale,
-    points: sortByAge(points),
-    series: groupItems(points, point => point.packId).map(packPoints => ({
-      packId: packPoints[0].packId,
-      packCode: packPoints[0].packCode,
-      points: sortByAge(packPoints),
-    })),
-    bestAge: findBestAge(points),
-  }));
+  return groupItems(cuppings.flatMap(listPoints), point => getScaleKey(point.scale)).map(
+    points => ({
+      key: getScaleKey(points[0].scale),
+      scale: points[0].scale,
+      points: sortByAge(points),
+      series: groupItems(points, point => point.packId).map(packPoints => ({
+        packId: packPoints[0].packId,
+        packCode: packPoints[0].packCode,
+        points: sortByAge(packPoints),
+      })),
+      bestAge: findBestAge(points),
+    }),
+  );
 }

@@ -22,3 +22,8 @@ export function getToday(): CalendarDate {
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
 }
+
+/** Ascending. `localeCompare` would call the platform's collator on Hermes. */
+export function compareDates(first: CalendarDate, second: CalendarDate): number {
+  return Number(first > second) - Number(first < second);
+}

@@ -1,7 +1,9 @@
 import type { Sample, Score, Session } from './documents';
-import { getMaximumTotal, type Attribute, type ScoreForm } from './scoring';
+import { groupItems } from './groupItems';
+import type { Attribute } from './scoring';
 import { calculateMean, calculateSpread } from './statistics';
 import { getTableSamples } from './tableSamples';
+import { getScaleKey, getTotalScale, type TotalScale } from './totalScale';
 
 /** A member's calibration covers this many of their latest revealed shared sessions. */
 export const CALIBRATION_SESSION_COUNT = 10;
@@ -29,9 +31,7 @@ export interface Calibration {
   repeatSpread: number | null;
 }
 
-export interface ScaleCalibration {
-  form: ScoreForm;
-  maximumTotal: number;
+export interface ScaleCalibration extends TotalScale {
   calibration: Calibration;
   sessions: { session: Session; meanDifference: number | null }[];
 }
@@ -41,22 +41,9 @@ interface ScorePair {
   otherScores: Score[];
 }
 
-function groupBy<Item>(items: readonly Item[], getKey: (item: Item) => string) {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(getKey(item), [item]);
-    }
-  }
-  return [...groups.values()];
-}
-
 function listScorePairs(userId: string, { scores }: SessionScores): ScorePair[] {
   const submittedScores = scores.filter(score => score.submitted);
-  return groupBy(submittedScores, score => score.sampleId).flatMap(sampleScores => {
+  return groupItems(submittedScores, score => score.sampleId).flatMap(sampleScores => {
     const ownScore = sampleScores.find(score => score.userId === userId);
     const otherScores = sampleScores.filter(score => score.userId !== userId);
     return ownScore && otherScores.length > 0 ? [{ ownScore, otherScores }] : [];
@@ -94,7 +81,7 @@ function listRepeatSpreads(userId: string, { session, samples, scores }: Session
     const score = ownScores.find(({ sampleId }) => sampleId === id);
     return sample && score ? [{ packId: sample.packId, total: score.total }] : [];
   });
-  return groupBy(packTotals, ({ packId }) => packId).flatMap(
+  return groupItems(packTotals, ({ packId }) => packId).flatMap(
     repeats => calculateSpread(repeats.map(({ total }) => total)) ?? [],
   );
 }
@@ -123,11 +110,10 @@ export function calculateScaleCalibrations(
   userId: string,
   sessions: readonly SessionScores[],
 ): ScaleCalibration[] {
-  const groups = groupBy(sessions, ({ session }) => `${session.form}:${getMaximumTotal(session)}`);
+  const groups = groupItems(sessions, ({ session }) => getScaleKey(getTotalScale(session)));
   return groups
     .map(group => ({
-      form: group[0].session.form,
-      maximumTotal: getMaximumTotal(group[0].session),
+      ...getTotalScale(group[0].session),
       calibration: calculateCalibration(userId, group),
       sessions: group.map(item => ({
         session: item.session,

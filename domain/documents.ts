@@ -11,10 +11,10 @@ export const PROCESSES = ['washed', 'natural', 'honey', 'anaerobic', 'other'] as
 export type Process = (typeof PROCESSES)[number];
 
 export const ROAST_PROFILES = ['light', 'medium-light', 'medium', 'medium-dark', 'dark'] as const;
-export type RoastProfile = (typeof ROAST_PROFILES)[number];
+type RoastProfile = (typeof ROAST_PROFILES)[number];
 
 export type SessionStatus = 'draft' | 'open' | 'revealed' | 'closed';
-export type InviteStatus = 'pending' | 'accepted' | 'revoked' | 'expired';
+type InviteStatus = 'pending' | 'accepted' | 'revoked' | 'expired';
 
 /** Milliseconds since the Unix epoch, as an integer. */
 export type Timestamp = number;
@@ -52,7 +52,7 @@ export interface Invite {
 }
 
 /** `id` is the code. It is apart from the invite because only owners may read it. */
-export interface InviteCode {
+interface InviteCode {
   id: string;
   companyId: string;
   inviteId: string;

@@ -1,3 +1,4 @@
+import { compareDates } from './calendarDate';
 import type { Bean, Pack } from './documents';
 
 /** A row of the pack picker. `pack` is null for a bean that has none in stock. */
@@ -7,10 +8,7 @@ export interface PackOption {
 }
 
 function compareByRoastDate(first: Pack, second: Pack): number {
-  if (first.roastDate === second.roastDate) {
-    return second.createdAt - first.createdAt;
-  }
-  return first.roastDate > second.roastDate ? -1 : 1;
+  return compareDates(second.roastDate, first.roastDate) || second.createdAt - first.createdAt;
 }
 
 /** The packs of `beans`, latest roast first, then the beans without a pack. */

@@ -2,7 +2,7 @@ import { FORM_DEFINITIONS, type Attribute, type AttributeValues, type ScoreForm 
 
 // Coordinates are relative to the chart's center, with y pointing down as in SVG.
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

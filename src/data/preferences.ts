@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '../platform/services';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 export type TipId = 'beans' | 'newCupping' | 'session' | 'team';
 
 /** Each action applies at once, and rejects with `storage-failed` if it cannot be stored. */

@@ -11,7 +11,7 @@ export interface StoredInvite extends Invite {
 }
 
 /** The recent events of one rate limit for one company or user. No client can read it. */
-export interface RateLimitRecord {
+interface RateLimitRecord {
   id: string;
   companyId?: string;
   userId?: string;

@@ -4,13 +4,12 @@ import { findLastTotal } from '../../../domain/beanHistory';
 import type { Bean } from '../../../domain/documents';
 import { useFormatters } from '../../context/LanguageContext';
 import type { BeanHistory } from '../../hooks/beans/useBeanHistory';
-import { joinDetails } from '../../i18n/labels';
+import { getProcessLabel, getScaleLabel, joinDetails } from '../../i18n/labels';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { HeroCard } from '../HeroCard';
 import { Row } from '../Row';
 import { StatTile } from '../StatTile';
-import { getProcessLabel, getScaleLabel } from './beanLabels';
 
 interface BeanHeroProps {
   bean: Bean;

@@ -8,13 +8,12 @@ import type { CalendarDate } from '../../../domain/calendarDate';
 import type { Bean } from '../../../domain/documents';
 import { getPackAge } from '../../../domain/packAge';
 import { useFormatters } from '../../context/LanguageContext';
-import { joinDetails } from '../../i18n/labels';
+import { getProcessLabel, joinDetails } from '../../i18n/labels';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { PackAgeBadge } from '../Badge';
 import { Card } from '../Card';
 import { Row } from '../Row';
-import { getProcessLabel } from './beanLabels';
 
 interface BeanRowProps {
   bean: Bean;

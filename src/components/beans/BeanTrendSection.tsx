@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { buildBeanTrends } from '../../../domain/beanTrend';
 import type { BeanHistory } from '../../hooks/beans/useBeanHistory';
+import { getFormAndScaleLabel } from '../../i18n/labels';
 import { Banner } from '../Banner';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
@@ -10,7 +11,6 @@ import { SectionHeader } from '../SectionHeader';
 import { FrequentDescriptors } from './FrequentDescriptors';
 import { SectionFallback } from './SectionFallback';
 import { TrendCard } from './TrendCard';
-import { getFormAndScaleLabel } from './beanLabels';
 
 export function BeanTrendSection({ history }: { history: BeanHistory }) {
   const { t } = useTranslation();

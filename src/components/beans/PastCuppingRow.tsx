@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getTotalScale, type BeanCupping } from '../../../domain/beanHistory';
+import { type BeanCupping } from '../../../domain/beanHistory';
+import { getSheetScale } from '../../../domain/totalScale';
 import { useFormatters } from '../../context/LanguageContext';
 import { useDocument } from '../../hooks/useDocument';
-import { joinDetails } from '../../i18n/labels';
+import { getScaleLabel, joinDetails } from '../../i18n/labels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CuppingRow } from '../cuppings/CuppingRow';
 import { ListRow } from '../ListRow';
 import { SkeletonList } from '../SkeletonList';
-import { getScaleLabel } from './beanLabels';
 
 /** Reads its own session, so only the rows on screen cost a read. */
 export function PastCuppingRow({ cupping }: { cupping: BeanCupping }) {
@@ -40,7 +40,7 @@ export function PastCuppingRow({ cupping }: { cupping: BeanCupping }) {
         title={formatLongDate(cupping.date)}
         subtitle={joinDetails(
           packCodes,
-          scores[0] ? getScaleLabel(t, getTotalScale(scores[0])) : '',
+          scores[0] ? getScaleLabel(t, getSheetScale(scores[0])) : '',
         )}
         trailing={
           <AppText variant="titleLarge" isTabular>

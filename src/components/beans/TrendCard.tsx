@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { BeanTrend, BestAge, TrendPoint } from '../../../domain/beanTrend';
 import { useFormatters } from '../../context/LanguageContext';
-import { joinDetails } from '../../i18n/labels';
+import { getFormAndScaleLabel, joinDetails } from '../../i18n/labels';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { StatTile } from '../StatTile';
-import { getFormAndScaleLabel } from './beanLabels';
 import { TrendChart } from './TrendChart';
 import { TrendLegend } from './TrendLegend';
 import { TrendPointList } from './TrendPointList';

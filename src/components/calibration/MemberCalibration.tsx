@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CALIBRATION_SESSION_COUNT } from '../../../domain/calibration';
+import { getScaleKey } from '../../../domain/totalScale';
 import { useDataClient } from '../../context/DataClientContext';
 import { useMemberCalibration } from '../../hooks/calibration/useMemberCalibration';
 import { EmptyState } from '../EmptyState';
@@ -32,7 +33,7 @@ export function MemberCalibration({ userId }: { userId: string }) {
         hint={t('insights.period', { limit: CALIBRATION_SESSION_COUNT })}
       />
       {scales.map(scale => (
-        <ScaleCalibrationSection key={`${scale.form}:${scale.maximumTotal}`} scale={scale} />
+        <ScaleCalibrationSection key={getScaleKey(scale)} scale={scale} />
       ))}
     </>
   );

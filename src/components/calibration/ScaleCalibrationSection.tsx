@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ScaleCalibration } from '../../../domain/calibration';
 import { useFormatters } from '../../context/LanguageContext';
+import { describeScale } from '../../i18n/labels';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { getScaleLabel } from '../comparison/labels';
 import { Row } from '../Row';
 import { StatTile } from '../StatTile';
 import { DifferenceChart } from './DifferenceChart';
@@ -25,7 +25,7 @@ export function ScaleCalibrationSection({ scale }: { scale: ScaleCalibration }) 
     <View style={styles.section} testID="scale-calibration">
       <Card>
         <AppText role="heading" variant="titleMedium">
-          {getScaleLabel(t, scale.form, scale.maximumTotal)}
+          {describeScale(t, scale)}
         </AppText>
         <AppText>{describeCalibration(t, formatters, calibration)}</AppText>
         <Row wraps align="stretch">

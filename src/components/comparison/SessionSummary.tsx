@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Session } from '../../../domain/documents';
 import { canViewOtherScores } from '../../../domain/permissions';
-import { getMaximumTotal } from '../../../domain/scoring';
+import { getTotalScale } from '../../../domain/totalScale';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
+import { describeScale } from '../../i18n/labels';
 import { AppText } from '../AppText';
 import { StatusBadge } from '../Badge';
 import { Banner } from '../Banner';
 import { Row } from '../Row';
 import { SyncBanner } from '../sync/SyncBanner';
-import { getScaleLabel } from './labels';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -42,7 +42,7 @@ export function SessionSummary({
             {facts.map(fact => fact.replace(/ /g, NO_BREAK_SPACE)).join(' · ')}
           </AppText>
           <AppText variant="bodySmall" color="onSurfaceVariant">
-            {getScaleLabel(t, session.form, getMaximumTotal(session))}
+            {describeScale(t, getTotalScale(session))}
           </AppText>
         </View>
       </Row>

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Cupper } from '../../../domain/comparison';
-import type { ScoreForm } from '../../../domain/scoring';
 import { getInitials } from '../Avatar';
 
 export const HIGH_SPREAD_MARK = '▲';
@@ -18,8 +17,4 @@ export function listColumnLabels(cuppers: readonly Cupper[]): string[] {
 
 export function getCupperName(t: TFunction, cupper: Cupper, ownUserId: string): string {
   return cupper.userId === ownUserId ? t('comparison.ownName', { name: cupper.name }) : cupper.name;
-}
-
-export function getScaleLabel(t: TFunction, form: ScoreForm, maximumTotal: number): string {
-  return t('comparison.scale', { form: t(`forms.${form}`), max: maximumTotal });
 }
