@@ -1,12 +1,33 @@
 import type { TFunction } from 'i18next';
 
-import type { Descriptor } from '../../domain/descriptors';
-import type { Process } from '../../domain/documents';
+import { listDescriptors, type Descriptor, type DescriptorFields } from '../../domain/descriptors';
+import type { Process, Score } from '../../domain/documents';
+import { FORM_DEFINITIONS } from '../../domain/scoring';
 import type { TableSample } from '../../domain/tableSamples';
 import type { TotalScale } from '../../domain/totalScale';
 
 export function getDescriptorLabel(t: TFunction, descriptor: Descriptor): string {
   return descriptor.kind === 'listed' ? t(`descriptors.names.${descriptor.id}`) : descriptor.text;
+}
+
+export function listDescriptorLabels(t: TFunction, fields: DescriptorFields): string[] {
+  return listDescriptors(fields).map(descriptor => getDescriptorLabel(t, descriptor));
+}
+
+export function listDefectLabels(t: TFunction, { defectTypes }: Score): string[] {
+  return defectTypes.map(type => t(`session.defectTypes.${type}`));
+}
+
+/** Each mark that `score` has, with its cup count. */
+export function listCupMarkLabels(t: TFunction, { form, cups }: Score): string[] {
+  return FORM_DEFINITIONS[form].marks.flatMap(mark => {
+    const count = cups[mark]?.length;
+    return count ? `${t(`session.marks.${mark}`)}: ${t('counts.cups', { count })}` : [];
+  });
+}
+
+export function getMemberLabel(t: TFunction, name: string, isSelf: boolean): string {
+  return isSelf ? t('team.ownName', { name }) : name;
 }
 
 /** The bean's name, else the blind code, else the sample's number. */
@@ -15,7 +36,7 @@ export function getSampleName(t: TFunction, { sample, code, index }: TableSample
 }
 
 /** Joins the non-empty `parts` into one line of details. */
-export function joinDetails(...parts: string[]): string {
+export function joinDetails(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 

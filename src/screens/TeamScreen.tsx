@@ -14,6 +14,7 @@ import { useMember } from '../context/MemberContext';
 import { useTeam } from '../hooks/team/useTeam';
 import { useDocument } from '../hooks/useDocument';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { joinDetails } from '../i18n/labels';
 
 export function TeamScreen() {
   const { t } = useTranslation();
@@ -24,12 +25,10 @@ export function TeamScreen() {
   const { status, members, items } = useTeam();
   const [isInviting, setIsInviting] = useState(false);
   const canInvite = canManageTeam(member) && status === 'ready';
-  const subtitle = [
+  const subtitle = joinDetails(
     companyName,
     status === 'ready' && t('counts.members', { count: members.length }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <Screen

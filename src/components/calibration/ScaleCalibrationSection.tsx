@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ScaleCalibration } from '../../../domain/calibration';
 import { useFormatters } from '../../context/LanguageContext';
-import { describeScale } from '../../i18n/labels';
+import { describeScale, joinDetails } from '../../i18n/labels';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -52,7 +52,10 @@ export function ScaleCalibrationSection({ scale }: { scale: ScaleCalibration }) 
         items={sessions.map(({ session, meanDifference: difference }) => ({
           id: session.id,
           title: session.title,
-          description: `${formatters.formatShortDate(session.date)} · ${describeDifference(t, formatters, difference)}`,
+          description: joinDetails(
+            formatters.formatShortDate(session.date),
+            describeDifference(t, formatters, difference),
+          ),
           difference,
           onPress: () => navigation.navigate('Comparison', { sessionId: session.id }),
         }))}

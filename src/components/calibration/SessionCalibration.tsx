@@ -6,8 +6,8 @@ import type { Session } from '../../../domain/documents';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
 import { useCupperCalibrations } from '../../hooks/calibration/useCupperCalibrations';
+import { getMemberLabel } from '../../i18n/labels';
 import { AppText } from '../AppText';
-import { getCupperName } from '../comparison/labels';
 import { EmptyState } from '../EmptyState';
 import { HeroCard } from '../HeroCard';
 import { DifferenceChart } from './DifferenceChart';
@@ -52,7 +52,7 @@ export function SessionCalibration({ session, comparison }: SessionCalibrationPr
       <DifferenceChart
         items={calibrations.map(({ cupper, ...calibration }) => ({
           id: cupper.userId,
-          title: getCupperName(t, cupper, userId),
+          title: getMemberLabel(t, cupper.name, cupper.userId === userId),
           description: describeCalibration(t, formatters, calibration),
           difference: calibration.meanDifference,
         }))}

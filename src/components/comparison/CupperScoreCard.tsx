@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CupperScore } from '../../../domain/comparison';
-import { listDescriptors } from '../../../domain/descriptors';
 import { FORM_DEFINITIONS, type Attribute } from '../../../domain/scoring';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
-import { getDescriptorLabel } from '../../i18n/labels';
+import { getMemberLabel, listDefectLabels, listDescriptorLabels } from '../../i18n/labels';
 import { COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
@@ -14,7 +13,6 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Row } from '../Row';
 import { InlineList } from './InlineList';
-import { getCupperName } from './labels';
 
 interface CupperScoreCardProps extends CupperScore {
   attributes: readonly Attribute[];
@@ -26,7 +24,7 @@ export function CupperScoreCard({ cupper, score, attributes }: CupperScoreCardPr
   const { userId } = useMember();
   const { marks, scale } = FORM_DEFINITIONS[score.form];
   const formatValue = (value = 0) => (scale.step < 1 ? formatScore(value) : formatNumber(value));
-  const descriptors = listDescriptors(score).map(item => getDescriptorLabel(t, item));
+  const descriptors = listDescriptorLabels(t, score);
   const markLabels = marks.flatMap(mark => {
     const cupNumbers = (score.cups[mark] ?? []).map(cupIndex => cupIndex + 1).sort();
     const key = cupNumbers.length > 1 ? 'comparison.markedCups' : 'comparison.markedCup';
@@ -34,17 +32,16 @@ export function CupperScoreCard({ cupper, score, attributes }: CupperScoreCardPr
       ? [t(key, { mark: t(`session.marks.${mark}`), cups: cupNumbers.join(', ') })]
       : [];
   });
-  const badgeLabels = [
-    ...markLabels,
-    ...score.defectTypes.map(type => t(`session.defectTypes.${type}`)),
-  ];
+  const badgeLabels = [...markLabels, ...listDefectLabels(t, score)];
 
   return (
     <Card testID="cupper-score">
       <Row gap="md">
         <Avatar name={cupper.name} tone={cupper.userId === userId ? 'tertiary' : 'primary'} />
         <View style={styles.identity}>
-          <AppText variant="titleSmall">{getCupperName(t, cupper, userId)}</AppText>
+          <AppText variant="titleSmall">
+            {getMemberLabel(t, cupper.name, cupper.userId === userId)}
+          </AppText>
           {descriptors.length > 0 && (
             <AppText variant="bodySmall" color="onSurfaceVariant">
               {descriptors.join(', ')}

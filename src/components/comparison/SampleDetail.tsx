@@ -10,7 +10,7 @@ import { getRadarRange } from '../../../domain/radar';
 import { getMaximumTotal } from '../../../domain/scoring';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
-import { getSampleName } from '../../i18n/labels';
+import { getSampleName, joinDetails } from '../../i18n/labels';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -56,9 +56,7 @@ export function SampleDetail({ session, comparison, row }: SampleDetailProps) {
             </AppText>
             {sample && (
               <AppText variant="bodySmall" color="onSurfaceVariant">
-                {[row.code, sample.packCode, getCountryName(sample.originCountry)]
-                  .filter(Boolean)
-                  .join(' · ')}
+                {joinDetails(row.code, sample.packCode, getCountryName(sample.originCountry))}
               </AppText>
             )}
           </View>

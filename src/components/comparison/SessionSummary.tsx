@@ -7,7 +7,7 @@ import { canViewOtherScores } from '../../../domain/permissions';
 import { getTotalScale } from '../../../domain/totalScale';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
-import { describeScale } from '../../i18n/labels';
+import { describeScale, joinDetails } from '../../i18n/labels';
 import { AppText } from '../AppText';
 import { StatusBadge } from '../Badge';
 import { Banner } from '../Banner';
@@ -26,7 +26,7 @@ export function SessionSummary({
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const member = useMember();
-  const facts = [
+  const details = [
     formatShortDate(session.date),
     t('counts.samples', { count: session.sampleIds.length }),
     t('counts.cuppers', { count: cupperCount }),
@@ -37,9 +37,9 @@ export function SessionSummary({
     <>
       <Row wraps>
         <StatusBadge status={session.status} />
-        <View style={styles.facts}>
+        <View style={styles.details}>
           <AppText variant="bodySmall" color="onSurfaceVariant">
-            {facts.map(fact => fact.replace(/ /g, NO_BREAK_SPACE)).join(' · ')}
+            {joinDetails(...details.map(detail => detail.replace(/ /g, NO_BREAK_SPACE)))}
           </AppText>
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {describeScale(t, getTotalScale(session))}
@@ -58,4 +58,4 @@ export function SessionSummary({
   );
 }
 
-const styles = StyleSheet.create({ facts: { flexGrow: 1, flexBasis: 160 } });
+const styles = StyleSheet.create({ details: { flexGrow: 1, flexBasis: 160 } });

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { HIGH_SPREAD_THRESHOLD, type Comparison } from '../../../domain/comparison';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
+import { getMemberLabel } from '../../i18n/labels';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { InlineList } from './InlineList';
-import { getCupperName, HIGH_SPREAD_MARK, listColumnLabels } from './labels';
+import { HIGH_SPREAD_MARK, listColumnLabels } from './labels';
 
 export function TableLegend({ comparison: { cuppers, rows } }: { comparison: Comparison }) {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function TableLegend({ comparison: { cuppers, rows } }: { comparison: Com
             >
               {labels[index]}
             </AppText>{' '}
-            {getCupperName(t, cupper, userId)}
+            {getMemberLabel(t, cupper.name, cupper.userId === userId)}
           </AppText>
         ))}
         {rows.some(row => row.totals.includes(null)) && (

@@ -1,5 +1,3 @@
-import type { TFunction } from 'i18next';
-
 import type { Cupper } from '../../../domain/comparison';
 import { getInitials } from '../Avatar';
 
@@ -13,8 +11,4 @@ export function listColumnLabels(cuppers: readonly Cupper[]): string[] {
     const ordinal = initials.slice(0, index + 1).filter(other => other === text).length;
     return isShared ? `${text}·${ordinal}` : text;
   });
-}
-
-export function getCupperName(t: TFunction, cupper: Cupper, ownUserId: string): string {
-  return cupper.userId === ownUserId ? t('comparison.ownName', { name: cupper.name }) : cupper.name;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Session } from '../../../domain/documents';
 import { getMaximumTotal } from '../../../domain/scoring';
 import { useFormatters } from '../../context/LanguageContext';
+import { joinDetails } from '../../i18n/labels';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { StatusBadge } from '../Badge';
@@ -29,8 +30,8 @@ export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps)
   const { t } = useTranslation();
   const { formatScore, formatShortDate } = useFormatters();
   const maximumTotal = getMaximumTotal(session);
-  const formNames = session.form === 'standard' ? [] : [t(`forms.${session.form}`)];
-  const summary = [formatShortDate(session.date), detail, ...formNames].join(' · ');
+  const formName = session.form !== 'standard' && t(`forms.${session.form}`);
+  const summary = joinDetails(formatShortDate(session.date), detail, formName);
   const labelParts = [session.title, t(`statuses.${session.status}`), summary];
   if (total !== null) {
     const scale = t('forms.outOf', { max: maximumTotal });

@@ -4,6 +4,7 @@ import type { Session } from '../../../domain/documents';
 import { canAddParticipants } from '../../../domain/permissions';
 import type { CupperProgress } from '../../../domain/sessionProgress';
 import { useMember } from '../../context/MemberContext';
+import { getMemberLabel } from '../../i18n/labels';
 import { Avatar } from '../Avatar';
 import { Badge, ROLE_TONES } from '../Badge';
 import { Card } from '../Card';
@@ -28,11 +29,7 @@ export function CuppersSheet({ session, cuppers, ...sheetProps }: CuppersSheetPr
           <ListRow
             key={userId}
             leading={<Avatar name={displayName} tone={ROLE_TONES[role]} />}
-            title={
-              userId === currentMember.userId
-                ? t('session.cuppers.ownName', { name: displayName })
-                : displayName
-            }
+            title={getMemberLabel(t, displayName, userId === currentMember.userId)}
             subtitle={t('session.progress.samples', {
               done: submittedCount,
               total: session.sampleIds.length,

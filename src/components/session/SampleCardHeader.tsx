@@ -6,7 +6,7 @@ import { getMaximumTotal } from '../../../domain/scoring';
 import type { TableSample } from '../../../domain/tableSamples';
 import type { ScoreEditor } from '../../data/scoreEditor';
 import { useSampleDetails } from '../../hooks/session/useSampleDetails';
-import { getSampleName } from '../../i18n/labels';
+import { getSampleName, joinDetails } from '../../i18n/labels';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { COMPACT_FONT_SCALE, radius, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -43,7 +43,7 @@ export function SampleCardHeader({
             {getSampleName(t, tableSample)}
           </AppText>
           <AppText {...textProps} variant="bodySmall" color="onSurfaceVariant">
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(...details)}
           </AppText>
         </View>
         <LiveTotal editor={editor} maximum={getMaximumTotal(session)} isLocked={isLocked} />

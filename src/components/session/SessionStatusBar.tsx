@@ -9,6 +9,7 @@ import type { Session } from '../../../domain/documents';
 import type { ScoreEditor } from '../../data/scoreEditor';
 import { useCupperProgress } from '../../hooks/session/useCupperProgress';
 import { useSessionTransition } from '../../hooks/session/useSessionTransition';
+import { joinDetails } from '../../i18n/labels';
 import { STATUS_TONES } from '../Badge';
 import { Banner } from '../Banner';
 import { CuppersSheet } from './CuppersSheet';
@@ -47,7 +48,7 @@ export function SessionStatusBar({ session, editor }: { session: Session; editor
       <Banner
         tone={STATUS_TONES[session.status]}
         icon={STATUS_ICONS[session.status]}
-        title={[t(`statuses.${session.status}`), getProgressText()].filter(Boolean).join(' · ')}
+        title={joinDetails(t(`statuses.${session.status}`), getProgressText())}
         message={action?.disabled ? t('common.needsConnection') : undefined}
         action={action}
         onPress={cuppers ? () => setIsSheetOpen(true) : undefined}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Session } from '../../../domain/documents';
 import { calculateDoseG, CUP_VOLUME_ML } from '../../../domain/tableTimer';
 import { useFormatters } from '../../context/LanguageContext';
+import { joinDetails } from '../../i18n/labels';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
 import { StatTile } from '../StatTile';
@@ -28,7 +29,7 @@ export function SetupTiles({ session }: { session: Session }) {
         <StatTile value={formatNumber(session.cupsPerSample)} label={t('session.setup.cups')} />
       </Row>
       <AppText variant="bodySmall" color="onSurfaceVariant">
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(...details)}
       </AppText>
     </>
   );

@@ -8,6 +8,7 @@ import { useMember } from '../../context/MemberContext';
 import { queryOwnSessionScores } from '../../data/queries';
 import { useSessionTransition } from '../../hooks/session/useSessionTransition';
 import { useQuery } from '../../hooks/useQuery';
+import { joinDetails } from '../../i18n/labels';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -38,9 +39,7 @@ export function SummarySheet({ session, tableSamples, onSelect, onDismiss }: Sum
           {reveal && (
             <Button
               {...reveal}
-              label={
-                reveal.disabled ? `${reveal.label} · ${t('common.needsConnection')}` : reveal.label
-              }
+              label={joinDetails(reveal.label, reveal.disabled ? t('common.needsConnection') : '')}
             />
           )}
           <Button

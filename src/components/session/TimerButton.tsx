@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { formatElapsedTime, getLatestCue } from '../../../domain/tableTimer';
+import { joinDetails } from '../../i18n/labels';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { COMPACT_FONT_SCALE, opacity, radius, size, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -26,12 +27,10 @@ export function TimerButton({ elapsedSeconds, onPress }: TimerButtonProps) {
   const seconds = elapsedSeconds ?? 0;
   const latestCue = getLatestCue(seconds);
   const cue = latestCue && seconds - latestCue.seconds < CUE_DISPLAY_SECONDS ? latestCue : null;
-  const text = [
+  const text = joinDetails(
     elapsedSeconds !== null && formatElapsedTime(seconds),
     cue && t(`session.timer.cues.${cue.id}.label`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const color = cue ? 'onPrimary' : 'primary';
 
   return (

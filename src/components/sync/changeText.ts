@@ -1,14 +1,16 @@
 import type { TFunction } from 'i18next';
 
-import { listDescriptors } from '../../../domain/descriptors';
 import type { Score } from '../../../domain/documents';
 import type { ErrorCode } from '../../../domain/errors';
 import { FORM_DEFINITIONS } from '../../../domain/scoring';
 import type { UserChangeEntry } from '../../data/outbox/outboxStorage';
 import type { Formatters } from '../../i18n/formatters';
-import { getDescriptorLabel } from '../../i18n/labels';
-
-const SEPARATOR = ' · ';
+import {
+  joinDetails,
+  listCupMarkLabels,
+  listDefectLabels,
+  listDescriptorLabels,
+} from '../../i18n/labels';
 
 /** The refusals whose general error message does not say what to do with a queued change. */
 const EXPLAINED_REFUSALS = [
@@ -47,7 +49,7 @@ export function getChangeContext(
   { mutation, label }: UserChangeEntry,
 ): string {
   const sessionParts = label ? [label.sessionTitle, formatShortDate(label.sessionDate)] : [];
-  return [t(`sync.kinds.${mutation.collection}`), ...sessionParts].join(SEPARATOR);
+  return joinDetails(t(`sync.kinds.${mutation.collection}`), ...sessionParts);
 }
 
 export function getRefusalText(t: TFunction, refusal: ErrorCode): string {
@@ -67,16 +69,10 @@ export function listScoreValues(t: TFunction, { formatScore }: Formatters, score
 
 /** The cup marks, defect types, descriptors and notes, one non-empty line each. */
 export function listScoreRemarks(t: TFunction, score: Score): string[] {
-  const markLines = FORM_DEFINITIONS[score.form].marks.flatMap(mark => {
-    const count = score.cups[mark]?.length;
-    return count ? `${t(`session.marks.${mark}`)}: ${t('counts.cups', { count })}` : [];
-  });
   return [
-    ...markLines,
-    score.defectTypes.map(type => t(`session.defectTypes.${type}`)).join(', '),
-    listDescriptors(score)
-      .map(descriptor => getDescriptorLabel(t, descriptor))
-      .join(', '),
+    ...listCupMarkLabels(t, score),
+    listDefectLabels(t, score).join(', '),
+    listDescriptorLabels(t, score).join(', '),
     score.notes,
   ].filter(line => line !== '');
 }

@@ -11,6 +11,7 @@ import { canManageTeam } from '../../../domain/permissions';
 import { useDataClient } from '../../context/DataClientContext';
 import { useMember } from '../../context/MemberContext';
 import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/labels';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -40,7 +41,10 @@ export function InviteCard({ invite, code, companyName }: InviteCardProps) {
         <View accessible style={styles.texts}>
           <AppText variant="titleMedium">{invite.email}</AppText>
           <AppText variant="bodySmall" color={isExpired ? 'error' : 'onSurfaceVariant'}>
-            {`${t(`roles.${invite.role}`)} · ${isExpired ? t('team.invite.expired') : remainingTime}`}
+            {joinDetails(
+              t(`roles.${invite.role}`),
+              isExpired ? t('team.invite.expired') : remainingTime,
+            )}
           </AppText>
           {code && !isExpired ? (
             <AppText variant="bodySmall" color="onSurfaceVariant" selectable>

@@ -5,6 +5,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { Member } from '../../../domain/documents';
 import { canManageTeam, canViewCalibration } from '../../../domain/permissions';
 import { useMember } from '../../context/MemberContext';
+import { getMemberLabel } from '../../i18n/labels';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { opacity, radius, size, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -55,7 +56,7 @@ export function MemberRow({ member, isLastOwner, isFirst, isLast }: MemberRowPro
         <View style={[styles.details, isInline && styles.inlineDetails]}>
           <View style={isInline ? styles.inlineTexts : styles.texts}>
             <AppText variant="titleMedium" numberOfLines={2}>
-              {member.userId === actor.userId ? t('team.ownName', { name }) : name}
+              {getMemberLabel(t, name, member.userId === actor.userId)}
             </AppText>
             <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
               {member.email}

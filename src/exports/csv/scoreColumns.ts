@@ -1,4 +1,3 @@
-import { listDescriptors } from '../../../domain/descriptors';
 import type { Score } from '../../../domain/documents';
 import {
   FORM_DEFINITIONS,
@@ -8,7 +7,7 @@ import {
   type CupMark,
 } from '../../../domain/scoring';
 import type { ScoreRow } from '../../data/exports/scorePages';
-import { getDescriptorLabel } from '../../i18n/labels';
+import { listDefectLabels, listDescriptorLabels } from '../../i18n/labels';
 import type { ExportLocale } from '../exportLocale';
 import { toDateCell, toTimestampCell, type Column } from './csvFormat';
 
@@ -34,15 +33,11 @@ function formatCupIndexes(cupIndexes: readonly number[] = []): string {
 }
 
 function getSheetColumns({ t }: ExportLocale, layout: SheetLayout): Column<ScoreRow>[] {
-  const formatDefectTypes = (score: Score) =>
-    score.defectTypes.map(type => t(`session.defectTypes.${type}`)).join(LIST_SEPARATOR);
   const formatListedDescriptors = ({ descriptors }: Score) =>
-    listDescriptors({ descriptors, customDescriptors: [] })
-      .map(descriptor => getDescriptorLabel(t, descriptor))
-      .join(LIST_SEPARATOR);
+    listDescriptorLabels(t, { descriptors, customDescriptors: [] }).join(LIST_SEPARATOR);
   const defectColumn: Column<ScoreRow> = [
     t('exports.columns.defectTypes'),
-    row => formatDefectTypes(row.score),
+    row => listDefectLabels(t, row.score).join(LIST_SEPARATOR),
   ];
   return [
     [t('exports.columns.total'), row => row.score.total],

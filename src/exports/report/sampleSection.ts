@@ -1,11 +1,16 @@
 import type { CupperScore } from '../../../domain/comparison';
 import type { DescriptorCount } from '../../../domain/descriptors';
-import type { Score } from '../../../domain/documents';
 import { html, type Markup } from '../../../domain/html';
 import { getPackAge } from '../../../domain/packAge';
 import type { RankedRow } from '../../../domain/ranking';
-import { FORM_DEFINITIONS, getMaximumTotal } from '../../../domain/scoring';
-import { getDescriptorLabel, getSampleName, joinDetails } from '../../i18n/labels';
+import { getMaximumTotal } from '../../../domain/scoring';
+import {
+  getDescriptorLabel,
+  getSampleName,
+  joinDetails,
+  listCupMarkLabels,
+  listDefectLabels,
+} from '../../i18n/labels';
 import { renderAttributeCharts } from './attributeCharts';
 import { formatOrigin, formatRank } from './rankingSection';
 import type { ReportContext } from './reportContext';
@@ -26,23 +31,14 @@ function formatPack({ t, formatters, session }: ReportContext, row: RankedRow): 
   );
 }
 
-function formatCupMarks({ t }: ReportContext, { form, cups, defectTypes }: Score): string {
-  return joinDetails(
-    ...FORM_DEFINITIONS[form].marks.map(mark => {
-      const count = cups[mark]?.length;
-      return count ? `${t(`session.marks.${mark}`)}: ${t('counts.cups', { count })}` : '';
-    }),
-    ...defectTypes.map(type => t(`session.defectTypes.${type}`)),
-  );
-}
-
 function renderDescriptor({ t }: ReportContext, { descriptor, count }: DescriptorCount): Markup {
   const countLabel = count > 1 && html` <b>×${String(count)}</b>`;
   return html`<span class="chip">${getDescriptorLabel(t, descriptor)}${countLabel}</span>`;
 }
 
 function renderScore(context: ReportContext, { cupper, score }: CupperScore): Markup {
-  const marks = formatCupMarks(context, score);
+  const { t } = context;
+  const marks = joinDetails(...listCupMarkLabels(t, score), ...listDefectLabels(t, score));
   return html`<tr>
     <td class="cupper">${context.getCupperLabel(cupper)}</td>
     <td>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TableSample } from '../../../domain/tableSamples';
 import { useFormatters } from '../../context/LanguageContext';
+import { joinDetails } from '../../i18n/labels';
 
 /** Returns a function that gives the line under a sample's name. */
 export function useSampleDetails() {
@@ -12,13 +13,11 @@ export function useSampleDetails() {
     if (!sample) {
       return code ? t('session.blind.sample') : '';
     }
-    return [
+    return joinDetails(
       code,
       sample.packCode,
       getCountryName(sample.originCountry),
       t(`processes.${sample.process}`),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   };
 }

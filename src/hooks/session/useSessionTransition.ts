@@ -8,6 +8,7 @@ import { useDataClient } from '../../context/DataClientContext';
 import { useMember } from '../../context/MemberContext';
 import type { ScoreEditor } from '../../data/scoreEditor';
 import { applySessionAction, flushSession } from '../../data/writes/sessionWrites';
+import { getMemberLabel } from '../../i18n/labels';
 import { useAsyncAction } from '../useAsyncAction';
 import { useIsOnline } from '../useIsOnline';
 import { useCupperProgress } from './useCupperProgress';
@@ -25,9 +26,7 @@ export function useSessionTransition(session: Session, editor?: ScoreEditor): Ac
     const unfinishedNames = (cuppers ?? [])
       .filter(cupper => !cupper.isDone)
       .map(({ member: { userId, displayName } }) =>
-        userId === member.userId
-          ? t('session.cuppers.ownName', { name: displayName })
-          : displayName,
+        getMemberLabel(t, displayName, userId === member.userId),
       );
     const consequence = t(session.shared ? 'session.reveal.shared' : 'session.reveal.personal');
     return unfinishedNames.length > 0

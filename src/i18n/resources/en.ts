@@ -644,7 +644,6 @@ export const en = {
     },
     cuppers: {
       title: 'Cuppers',
-      ownName: '{{name}} (you)',
       done: 'Done',
       addTitle: 'Add a cupper',
       add: 'Add {{name}}',
@@ -745,7 +744,6 @@ export const en = {
     scrollHint: 'Swipe the scores sideways for more cuppers.',
     dashNote: '– not submitted',
     formerMember: 'Former member',
-    ownName: '{{name}} (you)',
     noScores: 'No scores yet',
     noScoresMessage: 'A score appears here once it is submitted and synced.',
     noSampleScores: 'Nobody has submitted a score for this sample.',

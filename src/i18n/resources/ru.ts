@@ -684,7 +684,6 @@ export const ru: Translation<'few' | 'many'> = {
     },
     cuppers: {
       title: 'Капперы',
-      ownName: '{{name}} (вы)',
       done: 'Готово',
       addTitle: 'Добавить каппера',
       add: 'Добавить: {{name}}',
@@ -786,7 +785,6 @@ export const ru: Translation<'few' | 'many'> = {
     scrollHint: 'Листайте оценки вбок: там другие капперы.',
     dashNote: '– нет оценки',
     formerMember: 'Бывший участник',
-    ownName: '{{name}} (вы)',
     noScores: 'Оценок пока нет',
     noScoresMessage: 'Оценка появится здесь, когда каппер завершит её и она синхронизируется.',
     noSampleScores: 'Этот образец никто не оценил.',
