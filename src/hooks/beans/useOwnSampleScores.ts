@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useDataClient } from '../../context/DataClientContext';
 import { useMember } from '../../context/MemberContext';
 import { BEAN_SAMPLE_PAGE_SIZE, queryOwnSampleScores } from '../../data/queries';
-import { useQueries } from '../calibration/useQueries';
+import { useQueries } from '../useQueries';
 
 /**
  * The user's scores of `sampleIds`, read with one query per page. Queued edits follow the confirmed

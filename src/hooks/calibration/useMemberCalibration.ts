@@ -8,8 +8,8 @@ import {
   querySubmittedScores,
 } from '../../data/queries';
 import { combineCompleteStatuses } from '../../data/store/queryResult';
+import { useQueries } from '../useQueries';
 import { useQuery } from '../useQuery';
-import { useQueries } from './useQueries';
 
 /** Requires `canViewCalibration`. `scales` is empty until `status` is `ready`. */
 export function useMemberCalibration(userId: string) {
@@ -19,9 +19,7 @@ export function useMemberCalibration(userId: string) {
   );
   const sessions = sessionResult.documents;
   const scoreResults = useQueries(sessions.map(({ id }) => querySubmittedScores(member, id)));
-  const sampleResults = useQueries(
-    sessions.flatMap(session => querySessionSamples(member, session) ?? []),
-  );
+  const sampleResults = useQueries(sessions.map(session => querySessionSamples(member, session)));
   const status = combineCompleteStatuses([sessionResult, ...scoreResults, ...sampleResults]);
 
   const scales = useMemo(() => {
