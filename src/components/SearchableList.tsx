@@ -10,6 +10,7 @@ interface SearchableListProps<Item> extends FlashListProps<Item> {
   onSearchTextChange(text: string): void;
   placeholder: string;
   noResultsTitle: string;
+  noResultsMessage?: string;
 }
 
 /** A search field above a virtualized list, for a full-height sheet. The caller filters `data`. */
@@ -18,6 +19,7 @@ export function SearchableList<Item>({
   onSearchTextChange,
   placeholder,
   noResultsTitle,
+  noResultsMessage,
   ...listProps
 }: SearchableListProps<Item>) {
   return (
@@ -34,7 +36,9 @@ export function SearchableList<Item>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<EmptyState illustration="search" title={noResultsTitle} />}
+        ListEmptyComponent={
+          <EmptyState illustration="search" title={noResultsTitle} message={noResultsMessage} />
+        }
         {...listProps}
       />
     </>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +6,9 @@ import { StyleSheet } from 'react-native';
 import { useCountryOptions, type CountryOption } from '../../hooks/beans/useCountryOptions';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
-import { SearchField } from '../SearchField';
+import { SearchableList } from '../SearchableList';
 
 interface CountryListProps {
   selectedCode: string;
@@ -50,35 +48,21 @@ export function CountryList({ selectedCode, onSelect }: CountryListProps) {
   }
 
   return (
-    <>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('beans.country.search')}
-        style={styles.search}
-      />
-      <FlashList
-        // A new search starts at the top of the list.
-        key={searchText}
-        data={options}
-        renderItem={renderOption}
-        keyExtractor={item => (typeof item === 'string' ? item : item.code)}
-        getItemType={item => typeof item}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <EmptyState
-            illustration="search"
-            title={t('beans.country.noMatchTitle')}
-            message={t('beans.country.noMatchMessage')}
-          />
-        }
-      />
-    </>
+    <SearchableList
+      searchText={searchText}
+      onSearchTextChange={setSearchText}
+      placeholder={t('beans.country.search')}
+      noResultsTitle={t('beans.country.noMatchTitle')}
+      noResultsMessage={t('beans.country.noMatchMessage')}
+      data={options}
+      renderItem={renderOption}
+      keyExtractor={item => (typeof item === 'string' ? item : item.code)}
+      getItemType={item => typeof item}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
   heading: { paddingHorizontal: spacing.screen, paddingTop: spacing.md, paddingBottom: spacing.xs },
   row: { paddingHorizontal: spacing.screen },
 });
