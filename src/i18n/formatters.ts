@@ -4,6 +4,7 @@ import { isToday } from 'date-fns/isToday';
 import { getNames, registerLocale } from 'i18n-iso-countries';
 
 import { parseCalendarDate, type CalendarDate } from '../../domain/calendarDate';
+import type { Scale } from '../../domain/scoring';
 import { LANGUAGES, type Language } from './languages';
 
 export interface Country {
@@ -41,6 +42,13 @@ export function createFormatters(language: Language) {
   registerLocale(countries);
   const countryNames = getCountryNames(language);
   let sortedCountries: Country[] | undefined;
+  let collator: Intl.Collator | undefined;
+
+  /** Reuses one collator, because Hermes creates a native one for each `localeCompare` call. */
+  function compareNames(first: string, second: string): number {
+    collator ??= new Intl.Collator(language);
+    return collator.compare(first, second);
+  }
 
   function formatMagnitude(value: number): string {
     return roundToHundredths(value).toFixed(2).replace('.', decimalSeparator);
@@ -60,6 +68,9 @@ export function createFormatters(language: Language) {
       const sign = difference < 0 ? '−' : '+';
       return (roundToHundredths(difference) === 0 ? '' : sign) + formatMagnitude(difference);
     },
+    /** An attribute's value, with decimals only where `scale` has them. */
+    formatScaleValue: (value: number, scale: Scale) =>
+      Number.isInteger(scale.step) ? String(value) : formatMagnitude(value),
     formatNumber: (value: number) => numberFormat.format(value),
     /** Omits digit grouping, which a number field would refuse. */
     formatInputNumber: (value: number) => String(value).replace('.', decimalSeparator),
@@ -72,13 +83,13 @@ export function createFormatters(language: Language) {
       isToday(parseCalendarDate(calendarDate))
         ? resources.common.today
         : formatShortDate(calendarDate),
+    compareNames,
     getCountryName: (countryCode: string) => countryNames[countryCode] ?? countryCode,
     listCountries(): Country[] {
       if (!sortedCountries) {
-        const collator = new Intl.Collator(language);
         sortedCountries = Object.entries(countryNames)
           .map(([code, name]) => ({ code, name }))
-          .sort((first, second) => collator.compare(first.name, second.name));
+          .sort((first, second) => compareNames(first.name, second.name));
       }
       return sortedCountries;
     },

@@ -20,10 +20,9 @@ interface CupperScoreCardProps extends CupperScore {
 
 export function CupperScoreCard({ cupper, score, attributes }: CupperScoreCardProps) {
   const { t } = useTranslation();
-  const { formatScore, formatNumber } = useFormatters();
+  const { formatScore, formatScaleValue } = useFormatters();
   const { userId } = useMember();
   const { marks, scale } = FORM_DEFINITIONS[score.form];
-  const formatValue = (value = 0) => (scale.step < 1 ? formatScore(value) : formatNumber(value));
   const descriptors = listDescriptorLabels(t, score);
   const markLabels = marks.flatMap(mark => {
     const cupNumbers = (score.cups[mark] ?? []).map(cupIndex => cupIndex + 1).sort();
@@ -63,7 +62,7 @@ export function CupperScoreCard({ cupper, score, attributes }: CupperScoreCardPr
           >
             {t(`attributes.${attribute}`)}{' '}
             <AppText variant="labelMedium" isTabular>
-              {formatValue(score.values[attribute])}
+              {formatScaleValue(score.values[attribute] ?? 0, scale)}
             </AppText>
           </AppText>
         ))}

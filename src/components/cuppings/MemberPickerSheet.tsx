@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Member } from '../../../domain/documents';
+import { MAX_PARTICIPANT_COUNT } from '../../../domain/limits';
 import { createSearchMatcher, normalizeSearchText } from '../../../domain/searchText';
+import { useFormatters } from '../../context/LanguageContext';
+import { useMember } from '../../context/MemberContext';
 import { spacing } from '../../theme/tokens';
 import { Avatar } from '../Avatar';
 import { ROLE_TONES } from '../Badge';
@@ -16,20 +19,10 @@ import { SelectionMark } from './SelectionMark';
 
 interface MemberPickerSheetProps {
   isVisible: boolean;
-  title: string;
   members: readonly Member[];
-  /** User ids that are selected and cannot be deselected. */
-  lockedIds: readonly string[];
-  /** The other selected user ids. */
+  /** The selected user ids other than the user's own, which is always selected. */
   selectedIds: readonly string[];
-  /** Limits `lockedIds` and `selectedIds` together. */
-  maxCount: number;
   onChange(selectedIds: string[]): void;
-  /** The footer's button. It is disabled while `isConfirmDisabled`. */
-  confirmLabel: string;
-  isConfirmDisabled?: boolean;
-  isBusy?: boolean;
-  onConfirm(): void;
   onDismiss(): void;
 }
 
@@ -37,16 +30,18 @@ interface MemberPickerSheetProps {
 const MAX_COMPACT_MEMBER_COUNT = 8;
 
 export function MemberPickerSheet(props: MemberPickerSheetProps) {
-  const { isVisible, title, members, lockedIds, selectedIds, maxCount, onChange } = props;
+  const { isVisible, members, selectedIds, onChange, onDismiss } = props;
   const { t } = useTranslation();
-  const isAtLimit = lockedIds.length + selectedIds.length >= maxCount;
+  const { compareNames } = useFormatters();
+  const ownUserId = useMember().userId;
+  const isAtLimit = selectedIds.length + 1 >= MAX_PARTICIPANT_COUNT;
   const isLongList = members.length > MAX_COMPACT_MEMBER_COUNT;
   const sortedMembers = [...members].sort((first, second) =>
-    first.displayName.localeCompare(second.displayName),
+    compareNames(first.displayName, second.displayName),
   );
 
   function renderMember({ userId, displayName, role }: Member) {
-    const isLocked = lockedIds.includes(userId);
+    const isLocked = userId === ownUserId;
     const isSelected = isLocked || selectedIds.includes(userId);
     return (
       <ListRow
@@ -69,20 +64,19 @@ export function MemberPickerSheet(props: MemberPickerSheetProps) {
   return (
     <Sheet
       isVisible={isVisible}
-      title={title}
-      onDismiss={props.onDismiss}
+      title={t('cuppings.share.pickerTitle')}
+      onDismiss={onDismiss}
       isFullHeight={isLongList}
       footer={
         <>
           <FieldMessage
-            hint={isAtLimit ? t('validation.tooManyParticipants', { max: maxCount }) : undefined}
+            hint={
+              isAtLimit
+                ? t('validation.tooManyParticipants', { max: MAX_PARTICIPANT_COUNT })
+                : undefined
+            }
           />
-          <Button
-            label={props.confirmLabel}
-            disabled={props.isConfirmDisabled}
-            isBusy={props.isBusy}
-            onPress={props.onConfirm}
-          />
+          <Button label={t('common.done')} onPress={onDismiss} />
         </>
       }
     >

@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MAX_PARTICIPANT_COUNT } from '../../../domain/limits';
 import { useMember } from '../../context/MemberContext';
 import { queryMembers } from '../../data/queries';
 import type { CuppingFormValues } from '../../hooks/cuppings/useCuppingForm';
@@ -24,11 +23,10 @@ export function ParticipantsField() {
   const { documents: members } = useQuery(queryMembers(member));
   const { field } = useController<CuppingFormValues, 'participantIds'>({ name: 'participantIds' });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const closePicker = () => setIsPickerVisible(false);
-  const colleagues = members.filter(
+  const otherCuppers = members.filter(
     ({ userId }) => userId !== member.userId && field.value.includes(userId),
   );
-  const cuppers = [member, ...colleagues];
+  const cuppers = [member, ...otherCuppers];
 
   return (
     <Row wraps style={styles.row}>
@@ -52,15 +50,14 @@ export function ParticipantsField() {
       />
       <MemberPickerSheet
         isVisible={isPickerVisible}
-        title={t('cuppings.share.pickerTitle')}
+
         members={members}
-        lockedIds={[member.userId]}
-        selectedIds={colleagues.map(colleague => colleague.userId)}
-        maxCount={MAX_PARTICIPANT_COUNT}
+
+        selectedIds={otherCuppers.map(({ userId }) => userId)}
+
         onChange={userIds => field.onChange([member.userId, ...userIds])}
-        confirmLabel={t('common.done')}
-        onConfirm={closePicker}
-        onDismiss={closePicker}
+
+        onDismiss={() => setIsPickerVisible(false)}
       />
     </Row>
   );

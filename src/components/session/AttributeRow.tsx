@@ -35,12 +35,12 @@ export function AttributeRow({ editor, attribute, scale, disabled }: AttributeRo
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { haptics } = useServices();
-  const { formatScore, formatNumber } = useFormatters();
+  const { formatScaleValue } = useFormatters();
   const [isExplained, setIsExplained] = useState(false);
   const value = useStore(editor.state, ({ values }) => values[attribute] ?? scale.initial);
   const name = t(`attributes.${attribute}`);
   const explanation = t(`session.attributeHints.${attribute}`);
-  const valueText = Number.isInteger(scale.step) ? formatNumber(value) : formatScore(value);
+  const valueText = formatScaleValue(value, scale);
   const activeColor = disabled ? colors.outline : colors.primary;
 
   // Several events can arrive between two renders, so handlers do not use `value`.

@@ -13,17 +13,16 @@ export type TeamItem =
 /** Lists the members by role and name, then the pending invites, newest first. */
 export function useTeam() {
   const actor = useMember();
-  const { language } = useFormatters();
+  const { compareNames } = useFormatters();
   const { documents: members, completeStatus: status } = useQuery(queryMembers(actor));
   const { documents: invites } = useQuery(queryPendingInvites(actor));
   const { documents: codes } = useQuery(canManageTeam(actor) ? queryInviteCodes(actor) : null);
 
-  const collator = new Intl.Collator(language);
   const memberItems = [...members]
     .sort(
       (first, second) =>
         ROLES.indexOf(first.role) - ROLES.indexOf(second.role) ||
-        collator.compare(first.displayName, second.displayName),
+        compareNames(first.displayName, second.displayName),
     )
     .map<TeamItem>((member, index) => ({
       type: 'member',
