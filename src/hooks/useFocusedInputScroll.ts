@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '../theme/tokens';
@@ -10,25 +10,29 @@ export function useFocusedInputScroll() {
   // Keyboard events also reach the scroll views beneath the top screen or sheet.
   const containsFocusRef = useRef(false);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (!containsFocusRef.current) {
-        return;
-      }
-      const input = TextInput.State.currentlyFocusedInput();
-      ref.current?.getNativeScrollRef()?.measureInWindow((_x, viewTop, _width, viewHeight) => {
-        input?.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
-          const overlap = inputTop + inputHeight + spacing.xxl - (viewTop + viewHeight);
-          if (overlap > 0) {
-            ref.current?.scrollTo({ y: scrollOffsetRef.current + overlap });
-          }
-        });
+  const scrollToFocusedInput = useCallback(() => {
+    if (!containsFocusRef.current || !Keyboard.isVisible()) {
+      return;
+    }
+    const input = TextInput.State.currentlyFocusedInput();
+    ref.current?.getNativeScrollRef()?.measureInWindow((_x, viewTop, _width, viewHeight) => {
+      input?.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
+        const overlap = inputTop + inputHeight + spacing.xxl - (viewTop + viewHeight);
+        if (overlap > 0) {
+          ref.current?.scrollTo({ y: scrollOffsetRef.current + overlap });
+        }
       });
     });
-    return () => subscription.remove();
   }, []);
 
-  const handlers: Pick<ScrollViewProps, 'onScroll' | 'onFocus' | 'onBlur'> = {
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedInput);
+    return () => subscription.remove();
+  }, [scrollToFocusedInput]);
+
+  const handlers: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'onFocus' | 'onBlur'> = {
+    // On Android, KeyboardAvoidingView shrinks the scroll view only after `keyboardDidShow`.
+    onLayout: scrollToFocusedInput,
     onScroll: event => {
       scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
     },
