@@ -43,8 +43,8 @@ const reactNativeConfig = {
 
 module.exports = {
   testTimeout: 120_000,
-  // Most tests wait on the emulators, so even two cores keep two workers busy.
-  maxWorkers: 2,
+  // Workers cannot share a backend. `npm test` starts two, and raises this.
+  maxWorkers: 1,
   projects: [
     ...['domain', 'rules', 'functions', 'e2e'].map(name => createProject(name, nodeConfig)),
     ...['client', 'acceptance'].map(name => createProject(name, reactNativeConfig)),

@@ -7,11 +7,18 @@ export const PROJECT_ID = 'demo-cupmark';
 const PORT_OFFSETS = {
   dev: 0,
   'test-backend': 10_000,
-  'test-run': 20_000,
+  'test-1': 20_000,
+  'test-2': 21_000,
   bench: 22_000,
 };
 
 export type Environment = keyof typeof PORT_OFFSETS;
+
+/**
+ * `npm test` gives each Jest worker its own environment. The Firestore emulator slows down with
+ * every stored document, and a disconnecting client can fail another client's commit.
+ */
+export const TEST_WORKER_ENVIRONMENTS: readonly Environment[] = ['test-1', 'test-2'];
 
 export function getPorts(environment: Environment) {
   const offset = PORT_OFFSETS[environment];

@@ -121,7 +121,7 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
       phone.launch();
     },
     async close() {
-      // Ending the streams cleanly spares other tests the error described in `writeDocuments`.
+      // Ending the streams cleanly spares the next test the error described in `writeDocuments`.
       proxy.setState('open');
       await endProcess();
       proxy.close();

@@ -25,9 +25,13 @@ function getPersistenceArgs() {
   return [...importArgs, '--export-on-exit', exportDirectory];
 }
 
+/** Environments that start together share one build. */
+let functionsBuild: Promise<void> | undefined;
+
 async function startEmulators(environment: Environment) {
   const directory = getRuntimeDirectory(environment);
-  await runProcess({ command: process.execPath, args: ['functions/build.mjs'] });
+  functionsBuild ??= runProcess({ command: process.execPath, args: ['functions/build.mjs'] });
+  await functionsBuild;
   writeEmulatorProject(directory, getPorts(environment));
 
   // The CLI locates a project's emulator hub through a file in the temporary directory.
@@ -79,7 +83,7 @@ function startInbox(environment: Environment) {
 }
 
 function usesProductionBuild(environment: Environment) {
-  return environment === 'test-run' || environment === 'bench';
+  return environment !== 'dev' && environment !== 'test-backend';
 }
 
 async function startPreview(environment: Environment) {
@@ -111,7 +115,7 @@ export function startMetro(): Promise<void> {
 }
 
 /**
- * Starts the emulators, the inbox and the preview. `test-run` and `bench` serve a production build
+ * Starts the emulators, the inbox and the preview. `npm test` and `bench` serve a production build
  * of the preview; the other environments follow changes to the source.
  */
 export async function startEnvironment(environment: Environment): Promise<void> {
