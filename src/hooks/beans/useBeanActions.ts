@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Bean } from '../../../domain/documents';
@@ -9,6 +8,7 @@ import { useMember } from '../../context/MemberContext';
 import { useToast } from '../../context/ToastContext';
 import { deleteBean, setBeanArchived } from '../../data/writes/inventoryWrites';
 import { useAsyncAction } from '../useAsyncAction';
+import { useCloseScreen } from '../useCloseScreen';
 
 export type BeanActions = ReturnType<typeof useBeanActions>;
 
@@ -21,7 +21,7 @@ const BLOCKED_DELETE_KEYS = {
 /** `isCupped` covers only the cuppings that the user can see. The server checks all of them. */
 export function useBeanActions(bean: Bean, isCupped: boolean) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const client = useDataClient();
   const member = useMember();
   const confirm = useConfirm();
@@ -71,9 +71,7 @@ export function useBeanActions(bean: Bean, isCupped: boolean) {
       return;
     }
     showMessage(t('beans.actions.deletedToast'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   return {

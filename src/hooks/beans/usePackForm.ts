@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { useMember } from '../../context/MemberContext';
 import { useToast } from '../../context/ToastContext';
 import { deletePack, savePack } from '../../data/writes/inventoryWrites';
 import { useAsyncAction } from '../useAsyncAction';
+import { useCloseScreen } from '../useCloseScreen';
 import { useDiscardGuard } from '../useDiscardGuard';
 
 export interface PackFormOptions {
@@ -29,7 +29,7 @@ const packSchema = createPackSchema(getToday);
 
 export function usePackForm({ beanId, pack, newPackId }: PackFormOptions) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const client = useDataClient();
   const member = useMember();
   const confirm = useConfirm();
@@ -66,9 +66,7 @@ export function usePackForm({ beanId, pack, newPackId }: PackFormOptions) {
 
   function closeForm(): void {
     allowLeave();
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   const save = useAsyncAction(

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { useFormatters } from '../../context/LanguageContext';
 import { useToast } from '../../context/ToastContext';
 import { saveDefaults } from '../../data/writes/profileWrites';
 import { useAsyncAction } from '../useAsyncAction';
+import { useCloseScreen } from '../useCloseScreen';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { getSetupValues } from './setupValues';
 
@@ -16,7 +16,7 @@ export function useDefaultsForm(defaults: DefaultsFields) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const client = useDataClient();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showMessage } = useToast();
   const form = useForm({
     resolver: zodResolver(defaultsSchema),
@@ -31,9 +31,7 @@ export function useDefaultsForm(defaults: DefaultsFields) {
     await saveDefaults(client, fields);
     allowLeave();
     showMessage(t('cuppings.defaults.saved'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   return { form, save: useAsyncAction(form.handleSubmit(saveFields)) };

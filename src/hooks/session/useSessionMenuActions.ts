@@ -13,11 +13,13 @@ import { useDataClient } from '../../context/DataClientContext';
 import { useMember } from '../../context/MemberContext';
 import { applySessionAction, deleteSession } from '../../data/writes/sessionWrites';
 import { useAsyncAction } from '../useAsyncAction';
+import { useCloseScreen } from '../useCloseScreen';
 import { useIsOnline } from '../useIsOnline';
 
 export function useSessionMenuActions(session: Session): (MenuAction | false)[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const client = useDataClient();
   const member = useMember();
   const confirm = useConfirm();
@@ -44,9 +46,7 @@ export function useSessionMenuActions(session: Session): (MenuAction | false)[] 
     });
     if (isConfirmed) {
       await deleteSession(client, session.id);
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     }
   });
 
