@@ -10,9 +10,9 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Row } from '../Row';
 import { StatTile } from '../StatTile';
+import { describeCalibration, describeDifference } from './calibrationText';
 import { DifferenceChart } from './DifferenceChart';
 import { SampleCountNotice } from './SampleCountNotice';
-import { describeCalibration, describeDifference } from './sentences';
 
 export function ScaleCalibrationSection({ scale }: { scale: ScaleCalibration }) {
   const { calibration, sessions } = scale;

@@ -10,9 +10,9 @@ import { getMemberLabel } from '../../i18n/labels';
 import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
 import { HeroCard } from '../HeroCard';
+import { describeCalibration } from './calibrationText';
 import { DifferenceChart } from './DifferenceChart';
 import { SampleCountNotice } from './SampleCountNotice';
-import { describeCalibration } from './sentences';
 
 interface SessionCalibrationProps {
   session: Session;

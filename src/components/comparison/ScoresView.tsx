@@ -52,7 +52,7 @@ export function ScoresView({ session, comparison, summary }: ScoresViewProps) {
             </AppText>
           )}
         </View>
-        <View style={[styles.tableHeader, { marginHorizontal: -layout.overhang }]}>
+        <View style={[styles.tableHeader, { marginHorizontal: -layout.negativeMargin }]}>
           <TableHeader cuppers={cuppers} layout={layout} />
         </View>
         <TableBody

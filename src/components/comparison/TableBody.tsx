@@ -30,7 +30,10 @@ export function TableBody({ comparison, layout, selectedIndex, onSelect }: Table
   }
 
   return (
-    <View style={[styles.body, { marginHorizontal: -layout.overhang }]} testID="comparison-table">
+    <View
+      style={[styles.body, { marginHorizontal: -layout.negativeMargin }]}
+      testID="comparison-table"
+    >
       {comparison.rows.map(row => (
         <TableRow
           key={row.id}

@@ -6,27 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MAX_SAMPLE_COUNT } from '../../../domain/limits';
+import { applySampleAction, type SampleAction } from '../../../domain/sampleActions';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { SampleRow, type SampleAction } from './SampleRow';
+import { SampleRow } from './SampleRow';
 
 interface SampleListProps {
   packIds: readonly string[];
   /** A blind table is shuffled when it is saved, so it cannot be reordered. */
   isBlind: boolean;
   onChange(packIds: string[]): void;
-}
-
-function applySampleAction(packIds: readonly string[], index: number, action: SampleAction) {
-  const nextIds = [...packIds];
-  const removedIds = nextIds.splice(index, 1);
-  if (action === 'repeat') {
-    nextIds.splice(index, 0, ...removedIds, ...removedIds);
-  } else if (action !== 'remove') {
-    nextIds.splice(action === 'moveUp' ? index - 1 : index + 1, 0, ...removedIds);
-  }
-  return nextIds;
 }
 
 export function SampleList({ packIds, isBlind, onChange }: SampleListProps) {

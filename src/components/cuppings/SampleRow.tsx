@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { SampleAction } from '../../../domain/sampleActions';
 import { useDocument } from '../../hooks/useDocument';
 import { size, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -14,8 +15,6 @@ import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
 import { Row } from '../Row';
 import { PackDescription } from './PackDescription';
-
-export type SampleAction = 'moveUp' | 'moveDown' | 'repeat' | 'remove';
 
 const ACTION_ICONS: Record<SampleAction, IconSource> = {
   moveUp: ArrowUp,

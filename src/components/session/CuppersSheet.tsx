@@ -10,7 +10,7 @@ import { Badge, ROLE_TONES } from '../Badge';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
-import { LatecomerList } from './LatecomerList';
+import { AddParticipantList } from './AddParticipantList';
 
 interface CuppersSheetProps {
   session: Session;
@@ -38,7 +38,7 @@ export function CuppersSheet({ session, cuppers, ...sheetProps }: CuppersSheetPr
           />
         ))}
       </Card>
-      {canAddParticipants(currentMember, session) && <LatecomerList session={session} />}
+      {canAddParticipants(currentMember, session) && <AddParticipantList session={session} />}
     </Sheet>
   );
 }

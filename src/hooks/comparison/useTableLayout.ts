@@ -21,14 +21,15 @@ export function useTableLayout(cupperCount: number) {
   const [scrollX] = useState(() => new Animated.Value(0));
 
   return useMemo(() => {
-    const overhang = contentWidth < NARROW_CONTENT_WIDTH ? spacing.md : 0;
+    const negativeMargin = contentWidth < NARROW_CONTENT_WIDTH ? spacing.md : 0;
     const cupperWidth = CUPPER_WIDTH * fontScale;
     const meanWidth = MEAN_WIDTH * fontScale;
     const spreadWidth = SPREAD_WIDTH * fontScale;
-    const availableWidth = contentWidth + 2 * overhang - MIN_SAMPLE_WIDTH - meanWidth - spreadWidth;
+    const availableWidth =
+      contentWidth + 2 * negativeMargin - MIN_SAMPLE_WIDTH - meanWidth - spreadWidth;
     return {
       scrollX,
-      overhang,
+      negativeMargin,
       rowHeight: ROW_HEIGHT * fontScale,
       cupperWidth,
       meanWidth,

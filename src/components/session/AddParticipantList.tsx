@@ -17,7 +17,7 @@ import { ListRow } from '../ListRow';
 import { SectionHeader } from '../SectionHeader';
 
 /** The members who are not cupping yet, each with a button that adds them. */
-export function LatecomerList({ session }: { session: Session }) {
+export function AddParticipantList({ session }: { session: Session }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { documents: members } = useQuery(queryMembers(useMember()));
@@ -34,14 +34,14 @@ export function LatecomerList({ session }: { session: Session }) {
       />
       <Card variant="list">
         {candidates.map(member => (
-          <LatecomerRow key={member.userId} sessionId={session.id} member={member} />
+          <AddParticipantRow key={member.userId} sessionId={session.id} member={member} />
         ))}
       </Card>
     </>
   );
 }
 
-function LatecomerRow({ sessionId, member }: { sessionId: string; member: Member }) {
+function AddParticipantRow({ sessionId, member }: { sessionId: string; member: Member }) {
   const { t } = useTranslation();
   const addition = useAddParticipant(sessionId, member.userId);
   return (
