@@ -23,9 +23,10 @@ interface ChipProps {
   testID?: string;
 }
 
+/** The touch target is taller than this, which spaces wrapped rows without a gap. */
 const CHIP_HEIGHT = 36;
 
-/** The touch target is taller than the visible chip, which spaces wrapped rows without a gap. */
+/** Paper's own Chip truncates its label to one line, and has no checked state for screen readers. */
 export function Chip({
   label,
   onPress,

@@ -1,16 +1,31 @@
 import { View } from 'react-native';
+import { FAB } from 'react-native-paper';
 
 import { useTabBarInset } from '../hooks/useTabBarInset';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { FLOATING_SHADOW, radius, size, spacing } from '../theme/tokens';
-import { Button, type Action } from './Button';
+import { COMPACT_FONT_SCALE, FLOATING_SHADOW, radius, spacing } from '../theme/tokens';
+import { useAppTheme } from '../theme/useAppTheme';
+import type { Action } from './Button';
+import { Icon } from './Icon';
 
-export function FloatingButton(action: Action) {
+export function FloatingButton({ label, icon, onPress, disabled }: Omit<Action, 'isBusy'>) {
   const styles = useStyles();
+  const { colors } = useAppTheme();
   const { contentInset } = useTabBarInset();
   return (
+    // A disabled FAB is translucent, so it needs an opaque surface above a list.
     <View style={[styles.surface, { bottom: contentInset }]}>
-      <Button {...action} style={styles.button} />
+      <FAB
+        mode="flat"
+        animated={false}
+        label={label}
+        icon={iconProps => icon && <Icon source={icon} {...iconProps} />}
+        color={disabled ? undefined : colors.onPrimary}
+        disabled={disabled}
+        labelMaxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        onPress={() => onPress()}
+        style={!disabled && styles.enabled}
+      />
     </View>
   );
 }
@@ -19,10 +34,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   surface: {
     position: 'absolute',
     right: spacing.screen,
-    maxWidth: '85%',
     borderRadius: radius.card,
     backgroundColor: colors.background,
     boxShadow: FLOATING_SHADOW,
   },
-  button: { minHeight: size.floatingButton, borderRadius: radius.card },
+  enabled: { backgroundColor: colors.primary },
 }));

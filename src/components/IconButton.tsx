@@ -1,5 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 
 import { radius, size } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
@@ -29,17 +29,17 @@ export function IconButton({
 }: IconButtonProps) {
   const { colors } = useAppTheme();
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={label}
+    <PaperIconButton
+      icon={iconProps => <Icon source={icon} {...iconProps} />}
+      size={iconSize}
+      iconColor={color ?? colors.onSurface}
+      accessibilityLabel={label}
       disabled={disabled}
+      hitSlop={0}
       onPress={() => onPress()}
       style={[styles.button, style]}
       testID={testID}
-    >
-      <Icon source={icon} size={iconSize} color={disabled ? colors.onSurfaceDisabled : color} />
-    </TouchableRipple>
+    />
   );
 }
 
@@ -47,8 +47,7 @@ const styles = StyleSheet.create({
   button: {
     width: size.touchTarget,
     height: size.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
+    margin: 0,
     borderRadius: radius.full,
   },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 
 import type { ColorRole } from '../theme/colors';
 import { radius } from '../theme/tokens';
@@ -12,21 +13,21 @@ interface ProgressBarProps {
   trackColor?: ColorRole;
 }
 
-/** Not animated: a recycled list row would otherwise animate from another row's value. */
+/** A recycled list row would otherwise animate from another row's value. */
+const NO_ANIMATION_THEME = { animation: { scale: 0 } };
+
 export function ProgressBar({ progress, label, trackColor = 'outlineVariant' }: ProgressBarProps) {
   const { colors } = useAppTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, progress || 0)) * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: colors[trackColor] }]}
-    >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
+    <View style={styles.bar}>
+      <PaperProgressBar
+        progress={Math.min(1, Math.max(0, progress || 0))}
+        aria-label={label}
+        aria-busy={false}
+        theme={NO_ANIMATION_THEME}
+        style={[styles.bar, { backgroundColor: colors[trackColor] }]}
+        fillStyle={styles.bar}
+      />
     </View>
   );
 }

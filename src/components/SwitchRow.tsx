@@ -1,7 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { opacity, radius } from '../theme/tokens';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<
@@ -12,9 +11,8 @@ interface SwitchRowProps extends Pick<
   onChange(value: boolean): void;
 }
 
-/** The whole row is the switch. It draws the Material 3 track, which Paper's Switch lacks. */
+/** The whole row is the switch, for touch and for screen readers. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
-  const styles = useStyles();
   return (
     <ListRow
       {...rowProps}
@@ -22,40 +20,14 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View
-          style={[styles.track, value && styles.checkedTrack, rowProps.disabled && styles.disabled]}
-        >
-          <View style={value ? styles.checkedThumb : styles.thumb} />
+        <View aria-hidden style={styles.indicator}>
+          <Switch value={value} disabled={rowProps.disabled} />
         </View>
       }
     />
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    width: 52,
-    height: 32,
-    justifyContent: 'center',
-    borderRadius: radius.full,
-    borderWidth: 2,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceContainerHigh,
-  },
-  checkedTrack: { borderColor: colors.primary, backgroundColor: colors.primary },
-  thumb: {
-    width: 16,
-    height: 16,
-    marginLeft: 6,
-    borderRadius: radius.full,
-    backgroundColor: colors.outline,
-  },
-  checkedThumb: {
-    width: 24,
-    height: 24,
-    marginLeft: 22,
-    borderRadius: radius.full,
-    backgroundColor: colors.onPrimary,
-  },
-  disabled: { opacity: opacity.disabled },
-}));
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});
