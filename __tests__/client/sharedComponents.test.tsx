@@ -123,6 +123,13 @@ describe('a form', () => {
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue('500');
   });
 
+  test('is hidden from screen readers behind the discard dialog', async () => {
+    await renderEditedForm();
+    await pressButton('Back');
+    await screen.findByTestId('confirm-dialog');
+    expect(screen.queryByLabelText('Weight')).not.toBeOnTheScreen();
+  });
+
   test('leaves without a question after a save', async () => {
     const navigationRef = await renderEditedForm();
     await pressButton('Save');
@@ -151,6 +158,17 @@ describe('a sheet', () => {
     expect(await screen.findByText('route: Current')).toBeOnTheScreen();
   });
 
+  test('hides the screen and a lower sheet from screen readers', async () => {
+    renderScreen(
+      <>
+        <Sheet isVisible title="Lower" onDismiss={jest.fn()} />
+        <Sheet isVisible title="Upper" onDismiss={jest.fn()} />
+      </>,
+    );
+    await screen.findByText('Upper');
+    expect(screen.getAllByRole('heading')).toEqual([screen.getByText('Upper')]);
+  });
+
   test('consumes the Android back button', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -171,7 +189,7 @@ describe('preferences', () => {
     screen.unmount();
     renderScreen(<TipCard tipId="beans" />, { settings });
     await screen.findByText('Current');
-    expect(screen.queryByTestId('tip-beans')).toBeNull();
+    expect(screen.queryByTestId('tip-beans')).not.toBeOnTheScreen();
   });
 
   test("fall back to the device's language when the stored value is corrupt", async () => {

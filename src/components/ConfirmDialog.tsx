@@ -69,6 +69,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: 400,
     maxHeight: '100%',
     borderRadius: radius.hero,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
     backgroundColor: colors.elevation.level1,
   },
   content: { gap: spacing.md, padding: spacing.xl },

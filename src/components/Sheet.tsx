@@ -22,6 +22,7 @@ import { COMPACT_FONT_SCALE, radius, size, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { useSheetRegistration } from './SheetHost';
 
 interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -38,7 +39,7 @@ const ENTRANCE_DURATION_MS = 200;
 const ENTRANCE_OFFSET = 96;
 
 /**
- * Mounts `children` only while visible. They render in the nearest `Portal.Host`, so they see the
+ * Mounts `children` only while visible. They render in the nearest `SheetHost`, so they see the
  * contexts above that host, plus the screen's navigation and route.
  */
 export function Sheet({ isVisible, ...panelProps }: SheetProps) {
@@ -77,6 +78,7 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollProps = useFocusedInputScroll();
+  const { isCovered } = useSheetRegistration();
   useAndroidBackButton(onDismiss);
   const [translateY] = useState(() => new Animated.Value(ENTRANCE_OFFSET));
 
@@ -95,6 +97,7 @@ function SheetPanel({
     <View
       role="dialog"
       aria-modal
+      aria-hidden={isCovered}
       aria-label={title}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}
@@ -136,7 +139,7 @@ function SheetPanel({
               {children}
             </ScrollView>
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -158,6 +161,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
     backgroundColor: colors.surface,
+    // The backdrop alone does not separate a dark panel from a dark screen.
+    boxShadow: `0 -1px 0 ${colors.outlineVariant}`,
   },
   fill: { flex: 1 },
   header: { padding: spacing.sm, paddingTop: spacing.md, paddingLeft: spacing.screen },
@@ -167,4 +172,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  footer: { paddingTop: spacing.md },
 }));

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { SheetHost } from '../components/SheetHost';
 import type { Services } from '../platform/services';
 import { LanguageProvider } from './LanguageContext';
 import { PreferencesProvider } from './PreferencesContext';
@@ -22,7 +22,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
               <ThemeProvider>
                 <ToastProvider>
                   <ErrorBoundary>
-                    <Portal.Host>{children}</Portal.Host>
+                    <SheetHost>{children}</SheetHost>
                   </ErrorBoundary>
                 </ToastProvider>
               </ThemeProvider>

@@ -2,6 +2,7 @@ import { useCallback, useRef, useState, type PropsWithChildren } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmDialog, type ConfirmOptions } from '../components/ConfirmDialog';
+import { ModalBackground } from '../components/ModalBackground';
 import { createRequiredContext } from './requiredContext';
 
 /** Resolves to `false` when the dialog is cancelled, dismissed or replaced by another. */
@@ -31,7 +32,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <ModalBackground isCovered={!!options}>{children}</ModalBackground>
       {options && <ConfirmDialog {...options} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );

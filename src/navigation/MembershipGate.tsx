@@ -1,10 +1,9 @@
-import { Portal } from 'react-native-paper';
-
 import type { Member } from '../../domain/documents';
 import { AccountDeletionProgress } from '../components/auth/AccountDeletionProgress';
 import { SignOutButton } from '../components/auth/SignOutButton';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
+import { SheetHost } from '../components/SheetHost';
 import { useDataClient } from '../context/DataClientContext';
 import { DepartureContext } from '../context/DepartureContext';
 import { MemberContext } from '../context/MemberContext';
@@ -16,7 +15,7 @@ import { useDocument } from '../hooks/useDocument';
 import { CompanySetupScreen } from '../screens/CompanySetupScreen';
 import { MemberNavigator } from './MemberNavigator';
 
-/** Each `Portal.Host` is below the contexts that its sheets read. */
+/** Each `SheetHost` is below the contexts that its sheets read. */
 export function MembershipGate() {
   const client = useDataClient();
   const { document: member, status } = useDocument('members', client.userId);
@@ -32,9 +31,9 @@ export function MembershipGate() {
     }
     if (status === 'ready') {
       return (
-        <Portal.Host>
+        <SheetHost>
           <CompanySetupScreen wasRemoved={reason === 'removal'} />
-        </Portal.Host>
+        </SheetHost>
       );
     }
     return (
@@ -53,9 +52,9 @@ function MemberApp({ member }: { member: Member }) {
   useRoleChangeToast(member.role);
   return (
     <MemberContext value={member}>
-      <Portal.Host>
+      <SheetHost>
         <MemberNavigator />
-      </Portal.Host>
+      </SheetHost>
     </MemberContext>
   );
 }
