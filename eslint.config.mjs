@@ -43,10 +43,13 @@ export default defineConfig(
   },
   { files: ['__tests__/**'], languageOptions: { globals: globals.jest } },
   restrictImports(['index.js', 'App.tsx', 'src/**'], ['functions']),
-  restrictImports(['src/components/**', 'src/hooks/**'], ['functions', 'screens']),
   restrictImports(
-    ['src/data/**', 'src/platform/**'],
-    ['functions', 'screens', 'components', 'hooks', 'navigation'],
+    ['src/components/**', 'src/hooks/**', 'src/context/**'],
+    ['functions', 'screens'],
+  ),
+  restrictImports(
+    ['src/{data,platform,exports,i18n,theme}/**'],
+    ['functions', 'screens', 'components', 'hooks', 'navigation', 'context'],
   ),
   restrictImports(['functions/**'], ['\\.\\./src']),
   restrictImports(
