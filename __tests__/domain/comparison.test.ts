@@ -2,7 +2,7 @@ import { buildComparison, hasRepeatedPack, listCuppers } from '../../domain/comp
 import { getRadarAxes, getRadarPolygon, getRadarRange, getRadarRings } from '../../domain/radar';
 import { buildScoredSession, buildTotals } from '../support/scoredSession';
 
-function compare(options) {
+function createComparison(options) {
   const { session, samples, scores } = buildScoredSession(options);
   const cuppers = session.participantIds.map(userId => ({ userId, name: userId }));
   return buildComparison(session, cuppers, samples, scores);
@@ -16,12 +16,12 @@ describe('buildComparison', () => {
     [[80, null], 80, null, false],
     [[null, null], null, null, false],
   ])('totals %j have mean %p and spread %p', (totals, mean, spread, isHighlighted) => {
-    const { rows } = compare({ scores: buildTotals({ a: [totals[0]], b: [totals[1]] }) });
+    const { rows } = createComparison({ scores: buildTotals({ a: [totals[0]], b: [totals[1]] }) });
     expect(rows).toMatchObject([{ totals, mean, spread, isHighlighted }]);
   });
 
   test('an unsubmitted score counts nowhere', () => {
-    const [row] = compare({
+    const [row] = createComparison({
       scores: {
         a: [{ values: { aroma: 8 }, descriptors: ['plum'] }],
         b: [{ values: { aroma: 7.5 }, descriptors: ['plum'] }],
@@ -35,8 +35,8 @@ describe('buildComparison', () => {
 
   test('a repeated pack is not reported while the session is concealed', () => {
     const options = { packIds: ['x', 'x'], blind: true, scores: { a: [] } };
-    expect(hasRepeatedPack(compare({ ...options, status: 'open' }))).toBe(false);
-    expect(hasRepeatedPack(compare(options))).toBe(true);
+    expect(hasRepeatedPack(createComparison({ ...options, status: 'open' }))).toBe(false);
+    expect(hasRepeatedPack(createComparison(options))).toBe(true);
   });
 });
 

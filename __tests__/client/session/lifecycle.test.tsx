@@ -96,7 +96,7 @@ test('a correction closes and reopens in one action', async () => {
   await waitFor(() => expect(getSlider(screen, 'Aroma')).toBeEnabled());
 });
 
-test('progress leaves out a removed member and includes a latecomer', async () => {
+test('progress leaves out a removed member and includes an added participant', async () => {
   const { owner, chief, barista } = await createTeam();
   const { session } = await createSession(chief, {
     participants: [barista],

@@ -56,7 +56,7 @@ test('an edit made while the previous one awaits its acknowledgement is sent too
   expect(await readServerNotes(session, owner)).toBe('Second');
 });
 
-test('the last edit arrives through reconnects that flap', async () => {
+test('the last edit arrives despite repeated disconnects', async () => {
   const { owner, session, phone } = await createScoringOwner();
   for (let index = 1; index <= 10; index++) {
     await phone.saveNotes(session, `Edit ${index}`);

@@ -7,7 +7,12 @@ import { LIMITS } from '../../../domain/limits';
 import { REOPEN_POLL_INTERVAL_MS } from '../../../src/data/outbox/reopenRetry';
 import { queryBeanPacks, queryDocument } from '../../../src/data/queries';
 import { saveBean, savePack } from '../../../src/data/writes/inventoryWrites';
-import { cupNewPack, cupPackWithTakenCode, PACK_FIELDS, queueScore } from './support/offlineWork';
+import {
+  queueNewPackCupping,
+  queueTakenCodeCupping,
+  PACK_FIELDS,
+  queueScore,
+} from './support/offlineWork';
 import {
   createSyncPhone,
   enableTimerSkipping,
@@ -115,7 +120,7 @@ describe('a cupping made offline', () => {
     const beanId = randomUUID();
     await phone.network.cut();
     await saveBean(phone.client, owner, beanId, BEAN_FIELDS, false);
-    const { packId, session } = await cupNewPack(phone, owner, beanId);
+    const { packId, session } = await queueNewPackCupping(phone, owner, beanId);
     await phone.restart();
     await phone.network.restore();
     await phone.waitForRefusal();
@@ -130,7 +135,7 @@ describe('a cupping made offline', () => {
   });
 
   test('waits behind a taken pack ID, and syncs when the pack is renamed', async () => {
-    const { owner, bean, packId, session, phone } = await cupPackWithTakenCode();
+    const { owner, bean, packId, session, phone } = await queueTakenCodeCupping();
     expect(phone.refusals).toEqual(Array(4).fill('pack-code-taken'));
 
     const fields = { ...PACK_FIELDS, packCode: 'LOT-2' };
@@ -143,7 +148,7 @@ describe('a cupping made offline', () => {
   });
 
   test('depends on its new pack down to the progress', async () => {
-    const { phone } = await cupPackWithTakenCode();
+    const { phone } = await queueTakenCodeCupping();
     const dependents = phone.client.outbox.getDependents(phone.entries[0]);
     const collections = dependents.map(({ mutation }) => mutation.collection);
     expect(collections).toEqual(['sessions', 'scores', 'participants']);

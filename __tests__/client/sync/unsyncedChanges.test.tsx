@@ -1,7 +1,7 @@
 import { fireEvent, waitFor, within } from '@testing-library/react-native';
 import { pressButton } from '../../support/screenActions';
 import { renderApp } from '../../support/renderApp';
-import { cupPackWithTakenCode, queueScore } from './support/offlineWork';
+import { queueTakenCodeCupping, queueScore } from './support/offlineWork';
 import { readServerNotes } from './support/syncPhone';
 
 /** Replaces the screenless client of `phone` with the app, on the same storage. */
@@ -51,7 +51,7 @@ test.each([
 });
 
 test('changing a taken pack ID syncs the cupping that waited for it', async () => {
-  const { owner, session, phone } = await cupPackWithTakenCode();
+  const { owner, session, phone } = await queueTakenCodeCupping();
   const screen = await launchApp(phone);
   const [packCard] = await openChanges(screen, '3 changes not synced');
   await pressButton(packCard, 'Change pack ID');
@@ -63,7 +63,7 @@ test('changing a taken pack ID syncs the cupping that waited for it', async () =
 });
 
 test('discarding a pack names its dependents, and sends none of them', async () => {
-  const { owner, session, phone } = await cupPackWithTakenCode();
+  const { owner, session, phone } = await queueTakenCodeCupping();
   const screen = await launchApp(phone);
   const [packCard] = await openChanges(screen, '3 changes not synced');
   await pressButton(packCard, 'More actions');

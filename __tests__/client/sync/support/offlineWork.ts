@@ -33,7 +33,7 @@ export async function queueScore() {
 }
 
 /** Adds a pack of `beanId`, then creates, starts, scores and submits a cupping of it. */
-export async function cupNewPack(phone, owner, beanId) {
+export async function queueNewPackCupping(phone, owner, beanId) {
   const { client } = phone;
   const [packId, sessionId] = [randomUUID(), randomUUID()];
   await savePack(client, owner, { beanId, packId }, PACK_FIELDS);
@@ -53,13 +53,13 @@ export async function cupNewPack(phone, owner, beanId) {
   return { packId, session };
 }
 
-export async function cupPackWithTakenCode() {
+export async function queueTakenCodeCupping() {
   const { owner } = await createCompany();
   const bean = await createBean(owner);
   const phone = await createSyncPhone(owner);
   await phone.loadQuery(queryDocument('beans', bean.id));
   await phone.network.cut();
-  const cupping = await cupNewPack(phone, owner, bean.id);
+  const cupping = await queueNewPackCupping(phone, owner, bean.id);
   await createPack(owner, bean, PACK_FIELDS);
   await phone.network.restore();
   await phone.waitForRefusal();

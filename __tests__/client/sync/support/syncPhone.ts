@@ -55,9 +55,9 @@ export async function createSyncPhone(user) {
       await phone.client.outbox.loaded;
     },
     async kill() {
-      const killing = device.kill();
+      const killPromise = device.kill();
       stopClient();
-      await killing;
+      await killPromise;
     },
     async restart() {
       await phone.kill();
