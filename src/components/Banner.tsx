@@ -57,7 +57,7 @@ export function Banner({
       ) : (
         <View style={styles.body}>{body}</View>
       )}
-      {action && <Button {...action} variant="text" color={content} />}
+      {action && <Button {...action} variant="text" color={content} style={styles.action} />}
     </View>
   );
 }
@@ -69,19 +69,23 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingVertical: spacing.sm,
     paddingRight: spacing.xs,
     borderRadius: radius.card,
   },
   // The action wraps to its own line when it would leave the text less than `flexBasis`.
   body: {
     flexGrow: 1,
-    flexBasis: 170,
+    flexBasis: 150,
+    marginVertical: -spacing.sm,
     minHeight: size.touchTarget,
     justifyContent: 'center',
     padding: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
+  // The negative margins offset the banner's padding, and draw a wrapped action up to the text.
+  action: { marginVertical: -spacing.sm },
   pressed: { opacity: opacity.pressed },
   texts: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { Row } from './Row';
 interface SectionHeaderProps {
   title: string;
   hint?: string;
-  action?: Action;
+  action?: Action & { iconPosition?: 'start' | 'end' };
   variant?: 'titleLarge' | 'titleMedium';
 }
 

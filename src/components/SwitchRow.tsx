@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
+import { useAppTheme } from '../theme/useAppTheme';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<
@@ -13,6 +14,7 @@ interface SwitchRowProps extends Pick<
 
 /** The whole row is the switch, for touch and for screen readers. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+  const { colors } = useAppTheme();
   return (
     <ListRow
       {...rowProps}
@@ -21,7 +23,12 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       trailing={
         <View aria-hidden style={styles.indicator}>
-          <Switch value={value} disabled={rowProps.disabled} />
+          <Switch
+            value={value}
+            disabled={rowProps.disabled}
+            thumbColor={value ? colors.primary : colors.outline}
+            trackColor={{ true: colors.inversePrimary, false: colors.outlineVariant }}
+          />
         </View>
       }
     />

@@ -29,59 +29,70 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { tabBarOffset } = useTabBarInset();
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: tabBarOffset }]}>
-      {state.routes.map((route, index) => {
-        const { icon, labelKey } = TABS[route.name as keyof typeof TABS];
-        const isActive = index === state.index;
+    <>
+      <View style={[styles.backdrop, { height: tabBarOffset + size.tabBar / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom: tabBarOffset }]}>
+        {state.routes.map((route, index) => {
+          const { icon, labelKey } = TABS[route.name as keyof typeof TABS];
+          const isActive = index === state.index;
 
-        function handlePress() {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isActive && !event.defaultPrevented) {
-            navigation.navigate(route.name, route.params);
+          function handlePress() {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isActive && !event.defaultPrevented) {
+              navigation.navigate(route.name, route.params);
+            }
           }
-        }
 
-        return (
-          <TouchableRipple
-            key={route.key}
-            borderless
-            role="tab"
-            aria-label={t(labelKey)}
-            aria-selected={isActive}
-            onPress={handlePress}
-            style={[styles.tab, isActive && styles.activeTab]}
-          >
-            <View style={styles.tabContent}>
-              <Icon
-                source={icon}
-                size={size.iconLarge}
-                color={isActive ? colors.primary : colors.onSurfaceVariant}
-              />
-              {isActive && (
-                <AppText
-                  variant="labelLarge"
-                  color="primary"
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                  style={styles.label}
-                >
-                  {t(labelKey)}
-                </AppText>
-              )}
-            </View>
-          </TouchableRipple>
-        );
-      })}
-    </View>
+          return (
+            <TouchableRipple
+              key={route.key}
+              borderless
+              role="tab"
+              aria-label={t(labelKey)}
+              aria-selected={isActive}
+              onPress={handlePress}
+              style={[styles.tab, isActive && styles.activeTab]}
+            >
+              <View style={styles.tabContent}>
+                <Icon
+                  source={icon}
+                  size={size.iconLarge}
+                  color={isActive ? colors.primary : colors.onSurfaceVariant}
+                />
+                {isActive && (
+                  <AppText
+                    variant="labelLarge"
+                    color="primary"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    style={styles.label}
+                  >
+                    {t(labelKey)}
+                  </AppText>
+                )}
+              </View>
+            </TouchableRipple>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Covers the rows that would otherwise show in the strip below the bar.
+  backdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: 'absolute',
     left: spacing.md,

@@ -12,6 +12,8 @@ export const size = {
   avatar: 40,
   tabBar: 64,
   floatingButton: 56,
+  /** A narrower window takes smaller titles. */
+  compactWidth: 360,
   contentMaxWidth: 640,
 } as const;
 

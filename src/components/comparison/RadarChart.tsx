@@ -30,6 +30,8 @@ const LABEL_GAP = 5;
 /** An attribute's name on one line, and its value. */
 const AXIS_END_LABEL_HEIGHT = 30;
 
+export const OWN_SERIES_DASH_PATTERN = '5 3';
+
 const TEXT_ALIGNMENTS = { start: 'left', middle: 'center', end: 'right' } as const;
 
 /** The label's box, relative to the chart's center. */
@@ -92,7 +94,7 @@ export function RadarChart({ attributes, range, means, ownValues }: RadarChartPr
               points={getRadarPolygon(layout, ownValues)}
               fill={colors.tertiary}
               stroke={colors.tertiary}
-              strokeDasharray="5 3"
+              strokeDasharray={OWN_SERIES_DASH_PATTERN}
             />
           )}
         </G>

@@ -51,7 +51,12 @@ export function SampleDetail({ session, comparison, row }: SampleDetailProps) {
       <Card variant="large">
         <Row align="flex-start" gap="md">
           <View style={styles.titles}>
-            <AppText role="heading" variant="titleLarge">
+            <AppText
+              role="heading"
+              variant="titleLarge"
+              numberOfLines={3}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {getSampleName(t, row)}
             </AppText>
             {sample && (

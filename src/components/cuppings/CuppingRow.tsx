@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Session } from '../../../domain/documents';
 import { getMaximumTotal } from '../../../domain/scoring';
@@ -26,9 +26,13 @@ const CAPTION_PROPS = {
   maxFontSizeMultiplier: COMPACT_FONT_SCALE,
 } as const;
 
+/** With less room than this beside the badge, the summary moves below it. */
+const MIN_SUMMARY_WIDTH = 96;
+
 export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps) {
   const { t } = useTranslation();
   const { formatScore, formatShortDate } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const maximumTotal = getMaximumTotal(session);
   const formName = session.form !== 'standard' && t(`forms.${session.form}`);
   const summary = joinDetails(formatShortDate(session.date), detail, formName);
@@ -47,7 +51,11 @@ export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps)
           </AppText>
           <Row wraps style={styles.summary}>
             <StatusBadge status={session.status} />
-            <AppText variant="bodySmall" color="onSurfaceVariant">
+            <AppText
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              style={[styles.summaryText, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+            >
               {summary}
             </AppText>
           </Row>
@@ -74,5 +82,6 @@ export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps)
 const styles = StyleSheet.create({
   description: { flex: 1, gap: spacing.xs },
   summary: { rowGap: spacing.xs },
+  summaryText: { flexGrow: 1, flexShrink: 1 },
   total: { alignItems: 'flex-end' },
 });

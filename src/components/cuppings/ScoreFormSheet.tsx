@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
 import { SCORE_FORMS, type ScoreForm } from '../../../domain/scoring';
@@ -24,7 +24,7 @@ export function ScoreFormSheet({ value, onSelect, ...sheetProps }: ScoreFormShee
             key={form}
             role="radio"
             aria-checked={form === value}
-            icon={form === value ? CircleDot : Circle}
+            icon={form === value ? CircleCheck : Circle}
             title={t(`forms.${form}`)}
             subtitle={t(`cuppings.setup.formDescriptions.${form}`)}
             onPress={() => onSelect(form)}

@@ -1,8 +1,9 @@
+import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import { View } from 'react-native';
 
-import { size } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, size } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { Icon } from '../Icon';
 
@@ -15,12 +16,26 @@ export function SelectionMark({
   isLocked?: boolean;
 }) {
   const { colors } = useAppTheme();
-  const checkBox = isSelected ? SquareCheck : Square;
+  const styles = useStyles();
+  if (isLocked) {
+    return <Icon source={Lock} size={size.iconLarge} color={colors.onSurfaceVariant} />;
+  }
   return (
-    <Icon
-      source={isLocked ? Lock : checkBox}
-      size={size.iconLarge}
-      color={isSelected && !isLocked ? colors.primary : colors.onSurfaceVariant}
-    />
+    <View style={[styles.box, isSelected && styles.selected]}>
+      {isSelected && <Icon source={Check} size={size.iconSmall} color={colors.onPrimary} />}
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    width: size.iconLarge,
+    height: size.iconLarge,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.chip,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

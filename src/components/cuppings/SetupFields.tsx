@@ -37,6 +37,7 @@ export function SetupFields({ hint }: { hint?: string }) {
         action={{
           label: t(`cuppings.setup.formButtons.${form}`),
           icon: ChevronDown,
+          iconPosition: 'end',
           onPress: () => setIsSheetVisible(true),
         }}
       />
