@@ -20,6 +20,8 @@ export interface BrowserPhoneOptions {
   /** The link that the app opens with. */
   initialUrl?: string;
   timezoneId?: string;
+  /** Defaults to the current environment's preview. */
+  previewUrl?: string;
 }
 
 function collectConsoleErrors(page: Page): string[] {
@@ -47,7 +49,7 @@ function routeThroughProxy(route: Route, proxyPorts: EmulatorPorts) {
 /** Opens the preview in a phone-sized browser context with its own storage and network. */
 export async function openBrowserPhone(options: BrowserPhoneOptions = {}) {
   const { width = 390, height = 844, theme = 'light', language = 'en' } = options;
-  const previewUrl = formatUrl(getCurrentPorts().preview);
+  const previewUrl = options.previewUrl ?? formatUrl(getCurrentPorts().preview);
   const browser = await getBrowser();
   const proxy = await startNetworkProxy(getCurrentPorts());
   const context = await browser.newContext({

@@ -8,6 +8,7 @@ import { findChromium } from '../chromium/browser';
 import { getPorts } from '../environments';
 import { runScenario, VARIANTS } from '../screenshots/runScenario';
 import type { Scenario } from '../screenshots/scenario';
+import { serveScreenshotBuild } from '../screenshots/screenshotBuild';
 import { runTeardowns } from '../teardown';
 
 const SCENARIO_DIRECTORY = resolveProjectPath('dev/screenshots/scenarios');
@@ -38,14 +39,17 @@ runCommand(async () => {
     await startEnvironment('test-backend');
   }
 
+  const previewUrl = await serveScreenshotBuild();
+
   const failures: string[] = [];
   for (const { fileName, name, scenario } of scenarios) {
-    for (const variant of VARIANTS) {
-      await runScenario(fileName, scenario, variant).catch(error => {
+    const runs = VARIANTS.map(variant =>
+      runScenario(fileName, scenario, variant, previewUrl).catch(error => {
         console.error(error);
         failures.push(`${fileName}:${name} (${variant.language})`);
-      });
-    }
+      }),
+    );
+    await Promise.all(runs);
   }
   await runTeardowns();
   if (failures.length > 0) throw new Error(`Failed scenarios: ${failures.join(', ')}`);

@@ -2,6 +2,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { resolveProjectPath } from '../backend/paths';
 import { signIn } from '../chromium/actions';
 import { openBrowserPhone } from '../chromium/browserPhone';
+import { createScreenActions } from './screenActions';
 import type { Scenario } from './scenario';
 
 export const VARIANTS = [
@@ -17,8 +18,9 @@ export async function runScenario(
   fileName: string,
   scenario: Scenario,
   variant: (typeof VARIANTS)[number],
+  previewUrl: string,
 ): Promise<void> {
-  const phone = await openBrowserPhone(variant);
+  const phone = await openBrowserPhone({ ...variant, previewUrl });
   const { page, consoleErrors } = phone;
   const t = createI18n(variant.language).getFixedT(variant.language);
   const signInLabels = {
@@ -36,7 +38,14 @@ export async function runScenario(
   }
 
   try {
-    await scenario({ page, phone, t, capture, signIn: user => signIn(page, user, signInLabels) });
+    await scenario({
+      page,
+      phone,
+      t,
+      capture,
+      signIn: user => signIn(page, user, signInLabels),
+      ...createScreenActions(phone, t),
+    });
   } catch (error) {
     await capture(`${scenario.name}-failed`);
     throw error;

@@ -2,8 +2,9 @@ import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 import type { BrowserPhone } from '../chromium/browserPhone';
 import type { Credentials } from '../fixtures/accounts';
+import type { createScreenActions } from './screenActions';
 
-export interface ScenarioContext {
+export interface ScenarioContext extends ReturnType<typeof createScreenActions> {
   /** Shows the preview, signed out and with empty storage. */
   page: Page;
   phone: BrowserPhone;

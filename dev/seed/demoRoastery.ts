@@ -12,6 +12,12 @@ import { createDemoScore } from './demoScores';
 
 type Sources = Record<DemoBeanKey, SampleSource>;
 
+const DISPLAY_NAMES: Record<Role, string> = {
+  owner: 'Head Roaster',
+  chief: 'Quality Lead',
+  barista: 'Morning Barista',
+};
+
 async function createDemoBean(creator: User, { packs: packRows, ...fields }: DemoBean) {
   const bean = await createBean(creator, { region: '', ...fields });
   const packs = await Promise.all(
@@ -53,15 +59,19 @@ async function createDemoCupping(
 
 /** Creates a company with beans, packs and cuppings. Credentials are random unless given. */
 export async function createDemoRoastery(credentials?: Record<Role, Credentials>) {
-  const { company, owner } = await createCompany({ owner: credentials?.owner });
-  const chief = await createMember(company.id, 'chief', credentials?.chief);
-  const barista = await createMember(company.id, 'barista', credentials?.barista);
+  const getUserOptions = (role: Role) => ({
+    ...credentials?.[role],
+    displayName: DISPLAY_NAMES[role],
+  });
+  const { company, owner } = await createCompany({ owner: getUserOptions('owner') });
+  const chief = await createMember(company.id, 'chief', getUserOptions('chief'));
+  const barista = await createMember(company.id, 'barista', getUserOptions('barista'));
   const users = { owner, chief, barista };
 
   const sourceEntries = await Promise.all(
     Object.entries(DEMO_BEANS).map(async ([key, bean]) => [key, await createDemoBean(owner, bean)]),
   );
   const sources: Sources = Object.fromEntries(sourceEntries);
-  for (const cupping of DEMO_CUPPINGS) await createDemoCupping(cupping, users, sources);
+  await Promise.all(DEMO_CUPPINGS.map(cupping => createDemoCupping(cupping, users, sources)));
   return { company, ...users, sources };
 }

@@ -3,44 +3,39 @@ import { createCompany, createTeam } from '../../fixtures/companies';
 import { getDateDaysAgo } from '../../fixtures/documents';
 import { createBean, createBeanWithPack, createPack } from '../../fixtures/inventory';
 import { createSession } from '../../fixtures/sessions';
-import { createDemoRoastery } from '../../seed/demoRoastery';
+import { getDemoRoastery } from '../demoRoastery';
 import type { Scenario, ScenarioContext } from '../scenario';
 
-function createActions({ page, t }: ScenarioContext) {
-  const press = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
-  return {
-    press,
-    openTab: () => page.getByRole('tab', { name: t('tabs.beans') }).click(),
-    openBean: async (name: string) => {
-      await page.getByTestId('bean-row').filter({ hasText: name }).click();
-      await page.getByTestId('bean-hero').waitFor();
-    },
-    scrollDetail: (offset: number) =>
-      page.getByTestId('bean-detail-list').evaluate((list, top) => (list.scrollTop = top), offset),
-    goBack: () => press(t('common.back')),
-  };
+async function openBean({ page }: ScenarioContext, name: string) {
+  await page.getByTestId('bean-row').filter({ hasText: name }).click();
+  await page.getByTestId('bean-hero').waitFor();
+}
+
+function scrollDetail({ page }: ScenarioContext, offset: number) {
+  return page
+    .getByTestId('bean-detail-list')
+    .evaluate((list, top) => (list.scrollTop = top), offset);
 }
 
 export const list: Scenario = async context => {
-  const { page, t, signIn, capture } = context;
-  const { openTab, openBean, press, scrollDetail, goBack } = createActions(context);
-  const { owner } = await createDemoRoastery();
+  const { page, t, signIn, capture, pressButton, goBack, openTab } = context;
+  const { owner } = await getDemoRoastery();
   await signIn(owner);
-  await openTab();
+  await openTab('beans');
   await page.getByTestId('bean-row').first().waitFor();
   await capture('list');
   const searchField = page.getByRole('searchbox');
   await searchField.fill('guji');
-  await openBean('Guji Hambela');
+  await openBean(context, 'Guji Hambela');
   await page.getByText(t('beans.trend.title')).waitFor({ state: 'attached' });
   await capture('detail');
-  await scrollDetail(480);
+  await scrollDetail(context, 480);
   await capture('detail-packs');
-  await press(t('common.moreActions'));
+  await pressButton(t('common.moreActions'));
   await capture('menu');
-  await press(t('beans.actions.delete'));
+  await pressButton(t('beans.actions.delete'));
   await capture('blocked-delete');
-  await press(t('common.cancel'));
+  await pressButton(t('common.cancel'));
   await goBack();
   await searchField.fill('robusta');
   await capture('no-results');
@@ -52,36 +47,34 @@ export const list: Scenario = async context => {
 };
 
 export const firstBean: Scenario = async context => {
-  const { page, phone, t, signIn, capture } = context;
-  const { openTab, press } = createActions(context);
+  const { page, phone, t, signIn, capture, pressButton, openTab } = context;
   const { owner } = await createCompany();
   await signIn(owner);
-  await openTab();
+  await openTab('beans');
   await page.getByText(t('beans.list.emptyTitle')).waitFor();
   await capture('empty');
   await phone.network.cut();
   await page.getByRole('checkbox', { name: t('beans.list.archived') }).click();
   await capture('unavailable');
   await page.getByRole('checkbox', { name: t('beans.list.archived') }).click();
-  await press(t('beans.list.add'));
-  await press(t('common.save'));
+  await pressButton(t('beans.list.add'));
+  await pressButton(t('common.save'));
   await capture('form-errors');
   await page.getByLabel(t('beans.form.name'), { exact: true }).fill('Kayanza');
-  await press(t('beans.form.originCountry'));
+  await pressButton(t('beans.form.originCountry'));
   await capture('countries');
   await page.getByTestId('sheet').getByRole('radio').first().click();
-  await press(t('common.save'));
+  await pressButton(t('common.save'));
   await page.getByTestId('bean-hero').waitFor();
   await capture('detail-new');
-  await press(t('beans.detail.addPack'));
+  await pressButton(t('beans.detail.addPack'));
   await page.getByLabel(t('beans.pack.weight'), { exact: true }).fill('1,000');
-  await press(t('common.save'));
+  await pressButton(t('common.save'));
   await capture('pack-errors');
 };
 
 export const trend: Scenario = async context => {
-  const { page, t, signIn, capture } = context;
-  const { openTab, openBean, press, scrollDetail } = createActions(context);
+  const { page, t, signIn, capture, pressButton, closeSheet, openTab } = context;
   const { owner } = await createCompany();
   const bean = await createBean(owner);
   const packHistories = [
@@ -108,21 +101,20 @@ export const trend: Scenario = async context => {
     }
   }
   await signIn(owner);
-  await openTab();
-  await openBean(bean.name);
-  await scrollDetail(500);
+  await openTab('beans');
+  await openBean(context, bean.name);
+  await scrollDetail(context, 500);
   await page.getByTestId('bean-trend').scrollIntoViewIfNeeded();
   await capture('trend');
-  await press(t('beans.trend.showList'));
+  await pressButton(t('beans.trend.showList'));
   await capture('trend-list');
-  await press(t('common.close'));
-  await scrollDetail(1100);
+  await closeSheet();
+  await scrollDetail(context, 1100);
   await capture('history');
 };
 
 export const longText: Scenario = async context => {
-  const { page, phone, t, signIn, capture } = context;
-  const { openTab, openBean, scrollDetail } = createActions(context);
+  const { page, phone, t, signIn, capture, openTab } = context;
   const { owner, barista } = await createTeam();
   const { bean } = await createBeanWithPack(
     barista,
@@ -143,12 +135,12 @@ export const longText: Scenario = async context => {
     },
   );
   await signIn(owner);
-  await openTab();
+  await openTab('beans');
   await page.getByTestId('bean-row').waitFor();
   await capture('long-list');
-  await openBean(bean.name);
+  await openBean(context, bean.name);
   await capture('long-detail');
-  await scrollDetail(600);
+  await scrollDetail(context, 600);
   await capture('long-packs');
   await page.getByTestId('pack-card').click();
   await phone.network.cut();

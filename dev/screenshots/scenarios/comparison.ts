@@ -16,11 +16,6 @@ async function openComparison({ page, t, signIn }: ScenarioContext, user: User) 
     .click();
 }
 
-async function scrollBy({ page }: ScenarioContext, deltaX: number, deltaY: number) {
-  await page.mouse.move(150, 420);
-  await page.mouse.wheel(deltaX, deltaY);
-}
-
 /** Three cuppers and three samples, of which the first and the last are the same pack. */
 async function createOffers(options: SessionOptions = {}) {
   const { owner } = await createCompany({ owner: { displayName: 'Head Roaster' } });
@@ -73,30 +68,30 @@ async function createOffers(options: SessionOptions = {}) {
 }
 
 export const revealed: Scenario = async context => {
-  const { page, t, capture } = context;
+  const { page, t, capture, scrollBy } = context;
   await openComparison(context, (await createOffers()).owner);
   await page.getByTestId('sample-detail').waitFor();
   await capture('table');
-  await scrollBy(context, 0, 420);
+  await scrollBy(420);
   await capture('radar');
   await page.getByRole('button', { name: t('comparison.showTable') }).click();
   await capture('attributes');
-  await scrollBy(context, 0, 2000);
+  await scrollBy(2000);
   await capture('cuppers');
   await page.getByRole('radio', { name: t('comparison.views.calibration') }).click();
   await capture('calibration');
-  await scrollBy(context, 0, 2000);
+  await scrollBy(2000);
   await capture('calibration-end');
 };
 
 export const large: Scenario = async context => {
-  const { page, capture } = context;
+  const { page, capture, scrollBy } = context;
   const { owner } = await createCompany();
-  await createPanelSession(owner, { sampleCount: 40, cupperCount: 30 }, { title: TITLE });
+  await createPanelSession(owner, { sampleCount: 12, cupperCount: 8 }, { title: TITLE });
   await openComparison(context, owner);
   await page.getByTestId('comparison-table').waitFor();
   await capture('large');
-  await scrollBy(context, 600, 0);
+  await scrollBy(0, 600);
   await page.getByTestId('comparison-row').last().scrollIntoViewIfNeeded();
   await capture('large-scrolled');
   await page
@@ -107,6 +102,7 @@ export const large: Scenario = async context => {
 };
 
 export const longText: Scenario = async context => {
+  const { page, capture, scrollBy } = context;
   const displayName = 'Старший специалист по контролю качества зелёного зерна';
   const { owner } = await createCompany({ owner: { displayName } });
   const name = 'Finca El Paraíso Double Anaerobic Thermal Shock Castillo, competition microlot';
@@ -117,13 +113,14 @@ export const longText: Scenario = async context => {
     scores: { [owner.userId]: [{ values: { aroma: 10, body: 8.5 }, notes: name.repeat(3) }] },
   });
   await openComparison(context, owner);
-  await context.page.getByTestId('sample-detail').waitFor();
-  await context.capture('single');
-  await scrollBy(context, 0, 2000);
-  await context.capture('single-end');
+  await page.getByTestId('sample-detail').waitFor();
+  await capture('single');
+  await scrollBy(2000);
+  await capture('single-end');
 };
 
 export const blind: Scenario = async context => {
+  const { page, capture, scrollBy } = context;
   const { owner } = await createCompany();
   const chief = await createMember(owner.companyId, 'chief');
   await createSession(owner, {
@@ -137,39 +134,38 @@ export const blind: Scenario = async context => {
     },
   });
   await openComparison(context, chief);
-  await context.page.getByTestId('sample-detail').waitFor();
-  await context.capture('blind');
-  await scrollBy(context, 0, 340);
-  await context.capture('blind-radar');
+  await page.getByTestId('sample-detail').waitFor();
+  await capture('blind');
+  await scrollBy(340);
+  await capture('blind-radar');
 };
 
 export const empty: Scenario = async context => {
+  const { page, t, capture } = context;
   await openComparison(context, (await createOffers({ scores: {} })).owner);
-  await context.page.getByText(context.t('comparison.noScores')).waitFor();
-  await context.capture('empty');
+  await page.getByText(t('comparison.noScores')).waitFor();
+  await capture('empty');
 };
 
 export const reopened: Scenario = async context => {
+  const { page, t, capture } = context;
   const { barista, session } = await createOffers();
   await openComparison(context, barista);
-  await context.page.getByTestId('sample-detail').waitFor();
+  await page.getByTestId('sample-detail').waitFor();
   await getAdminFirestore().doc(`sessions/${session.id}`).update({ status: 'open' });
-  await context.page.getByText(context.t('comparison.hidden.title')).waitFor();
-  await context.capture('hidden');
+  await page.getByText(t('comparison.hidden.title')).waitFor();
+  await capture('hidden');
 };
 
 export const member: Scenario = async context => {
-  const { page, phone, t, signIn, capture } = context;
+  const { page, phone, t, signIn, capture, openTab, scrollBy } = context;
   const { owner, chief, barista } = await createOffers();
   await signIn(owner);
-  await page.getByRole('tab', { name: t('tabs.team') }).click();
+  await openTab('team');
   await page.getByText(chief.displayName).waitFor();
-  await capture('team');
   await page.getByText(chief.displayName).click();
   await page.getByTestId('scale-calibration').waitFor();
   await capture('member');
-  await scrollBy(context, 0, 2000);
-  await capture('member-end');
   await page.getByRole('button', { name: t('common.back') }).click();
   await phone.network.cut();
   await page.getByText(barista.displayName).click();

@@ -29,11 +29,12 @@ export const shareBlind: Scenario = context =>
 export const shareEmpty: Scenario = context =>
   captureShareSheet(context, 'share-empty', { scores: {} });
 
-export const company: Scenario = async ({ page, phone, t, signIn, capture }) => {
+export const company: Scenario = async context => {
+  const { page, phone, t, signIn, capture, openTab } = context;
   const { owner } = await createCompany();
   await createPanelSession(owner, { sampleCount: 4, cupperCount: 3 });
   await signIn(owner);
-  await page.getByRole('tab', { name: t('tabs.settings') }).click();
+  await openTab('settings');
   const settingsRow = page.getByRole('button', { name: t('exports.company.title') });
   await settingsRow.scrollIntoViewIfNeeded();
   await capture('settings');

@@ -48,23 +48,21 @@ async function openTable({ page, t, signIn }: ScenarioContext, options: TableOpt
   await page.getByRole('button', { name: session.title }).last().click();
   const screen = page.getByTestId('session-screen');
   await screen.getByTestId('session-status').getByText('·').waitFor();
-  const press = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
-  const dismissTip = () => press(t('tips.dismiss'));
-  return { session, screen, press, dismissTip };
+  return { session, screen };
 }
 
 export const scoring: Scenario = async context => {
-  const { page, phone, t, capture } = context;
-  const { screen, press, dismissTip } = await openTable(context);
+  const { page, phone, t, capture, pressButton, closeSheet, dismissTip } = context;
+  const { screen } = await openTable(context);
   await capture('tip');
   await dismissTip();
   await capture('open');
 
-  await press(t('descriptors.add'));
+  await pressButton(t('descriptors.add'));
   await capture('descriptors');
   await page.getByRole('searchbox').fill('berry jam');
   await capture('descriptors-no-results');
-  await press(t('common.done'));
+  await pressButton(t('common.done'));
   await screen.getByLabel(t('session.notes')).fill('Long finish. '.repeat(160));
   await screen.getByRole('button', { name: t('descriptors.add') }).scrollIntoViewIfNeeded();
   await capture('notes-too-long');
@@ -72,14 +70,14 @@ export const scoring: Scenario = async context => {
 
   await screen.getByTestId('session-status').getByRole('button').first().click();
   await capture('cuppers');
-  await press(t('common.close'));
-  await press(t('session.actions.reveal'));
+  await closeSheet();
+  await pressButton(t('session.actions.reveal'));
   await page.getByTestId('confirm-dialog').waitFor();
   await capture('reveal');
-  await press(t('common.cancel'));
-  await press(t('session.timer.title'));
+  await pressButton(t('common.cancel'));
+  await pressButton(t('session.timer.title'));
   await capture('timer');
-  await press(t('session.timer.start'));
+  await pressButton(t('session.timer.start'));
 
   await phone.network.cut();
   await page.clock.setSystemTime(Date.now() + 4 * 60_000);
@@ -89,8 +87,8 @@ export const scoring: Scenario = async context => {
 };
 
 export const summary: Scenario = async context => {
-  const { t, capture } = context;
-  const { press, dismissTip } = await openTable(context, {
+  const { t, capture, pressButton, dismissTip } = context;
+  await openTable(context, {
     title: 'Pre-shipment samples for the spring espresso blend, second round',
     beanNames: [
       'Huila',
@@ -99,13 +97,13 @@ export const summary: Scenario = async context => {
   });
   await dismissTip();
   await capture('long-names');
-  await press(t('session.submit'));
+  await pressButton(t('session.submit'));
   await capture('summary');
 };
 
 export const blindCva: Scenario = async context => {
-  const { page, t, capture } = context;
-  const { screen, press, dismissTip } = await openTable(context, { form: 'cva', blind: true });
+  const { page, t, capture, pressButton, dismissTip } = context;
+  const { screen } = await openTable(context, { form: 'cva', blind: true });
   await dismissTip();
   await screen
     .getByRole('slider')
@@ -117,37 +115,41 @@ export const blindCva: Scenario = async context => {
   await page.getByText(t('session.defectTypes.potato'), { exact: true }).click();
   await screen.getByLabel(t('session.notes')).scrollIntoViewIfNeeded();
   await capture('cva-marks');
-  await press(t('common.moreActions'));
+  await pressButton(t('common.moreActions'));
   await page.getByText(t('session.blind.showKey')).click();
   await page.getByTestId('sheet').getByText('Huila').waitFor();
   await capture('key');
 };
 
 export const sca2004: Scenario = async context => {
+  const { capture } = context;
   const { screen } = await openTable(context, { form: 'sca2004' });
   await screen.getByTestId('mark-faulty').getByRole('checkbox').nth(2).click();
-  await context.capture('sca2004-marks');
+  await capture('sca2004-marks');
 };
 
 export const draft: Scenario = async context => {
+  const { capture } = context;
   await openTable(context, { status: 'draft', blind: true });
-  await context.capture('draft');
+  await capture('draft');
 };
 
 export const observer: Scenario = async context => {
+  const { page, t, capture } = context;
   const { session, screen } = await openTable(context, { viewer: 'owner' });
   await screen.getByText('Huila').waitFor();
-  await context.capture('observer');
+  await capture('observer');
   await getAdminFirestore().doc(`sessions/${session.id}`).delete();
-  await context.page.getByText(context.t('session.deleted.title')).waitFor();
-  await context.capture('deleted');
+  await page.getByText(t('session.deleted.title')).waitFor();
+  await capture('deleted');
 };
 
 export const revealed: Scenario = async context => {
-  const { press } = await openTable(context, { status: 'revealed' });
-  await context.capture('revealed');
-  await press(context.t('common.moreActions'));
-  await context.capture('menu');
+  const { t, capture, pressButton } = context;
+  await openTable(context, { status: 'revealed' });
+  await capture('revealed');
+  await pressButton(t('common.moreActions'));
+  await capture('menu');
 };
 
 export const lateScore: Scenario = async context => {

@@ -6,7 +6,8 @@ import { createSession } from '../../fixtures/sessions';
 import type { Scenario } from '../scenario';
 
 /** One offline score: waiting, late for the reveal, and left over after a removal. */
-export const changes: Scenario = async ({ page, phone, t, signIn, capture }) => {
+export const changes: Scenario = async context => {
+  const { page, phone, t, signIn, capture, pressButton, goBack } = context;
   const { chief, barista } = await createTeam();
   const { session } = await createSession(chief, {
     title: 'Monday production table, second flight',
@@ -22,7 +23,6 @@ export const changes: Scenario = async ({ page, phone, t, signIn, capture }) => 
       ],
     },
   });
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await signIn(barista);
   await page.getByText(session.title).last().click();
   await page
@@ -31,7 +31,7 @@ export const changes: Scenario = async ({ page, phone, t, signIn, capture }) => 
     .waitFor();
   await phone.network.cut();
   await pressButton(t('session.increase', { name: t('attributes.aroma') }));
-  await pressButton(t('common.back'));
+  await goBack();
   await page.getByText(t('sync.waitingCount', { count: 1 })).waitFor();
   await capture('banner-offline');
   await pressButton(t('sync.view'));

@@ -1,0 +1,27 @@
+import { getDemoRoastery } from '../demoRoastery';
+import type { Scenario } from '../scenario';
+
+/** The main screens of the demo roastery, which the README shows. */
+export const demoRoastery: Scenario = async context => {
+  const { page, t, signIn, capture, pressButton, goBack, dismissTip, openTab } = context;
+  await signIn((await getDemoRoastery()).owner);
+  await page.getByTestId('open-cupping').waitFor();
+  await capture('cuppings');
+  await page.getByTestId('open-cupping').getByRole('button').click();
+  await dismissTip();
+  await page.getByRole('tab', { name: 'Guji Hambela' }).click();
+  await capture('session');
+  await goBack();
+  await page.getByRole('checkbox', { name: t('cuppings.filters.closed') }).click();
+  await page.getByTestId('cupping-row').filter({ hasText: 'Filter menu review' }).click();
+  await pressButton(t('session.compare'));
+  await page.getByTestId('sample-detail').waitFor();
+  await capture('comparison');
+  await goBack();
+  await goBack();
+  await openTab('beans');
+  await page.getByRole('searchbox').fill('guji');
+  await page.getByTestId('bean-row').filter({ hasText: 'Guji Hambela' }).click();
+  await page.getByText(t('beans.trend.title')).waitFor({ state: 'attached' });
+  await capture('bean');
+};
