@@ -32,8 +32,8 @@ export interface PrefillRequest {
 }
 
 export interface CuppingPrefill {
-  /** Absent when the form generates one. */
-  title?: string;
+  /** The draft or the repeated session. Absent when the form generates a title. */
+  source?: Pick<Session, 'title' | 'date'>;
   /** Absent for today. */
   date?: CalendarDate;
   setup: CuppingSetup;
@@ -116,7 +116,7 @@ async function readSessionPrefill(
   ]);
   const isTableLoaded = packIds.length === session.sampleIds.length;
   return {
-    title: session.title,
+    source: session,
     setup: getSessionSetup(session, defaults),
     isSetupFromDefaults: false,
     packIds: isTableLoaded ? packIds : [],

@@ -22,6 +22,19 @@ test('a ratio typed 5,5 is saved as 5.5', async () => {
   expect((await waitForDraft(owner)).ratioGPer100ml).toBe(5.5);
 });
 
+test('the default title follows the date until it is edited', async () => {
+  const { phone, form } = await openSoloForm();
+  await pressButton(form, 'Date');
+  phone.pickDate(new Date(2024, 2, 5));
+  await form.findByDisplayValue('Cupping, 5 Mar 2024');
+
+  fireEvent.changeText(form.getByLabelText('Title'), 'Kenya offers');
+  await pressButton(form, 'Date');
+  phone.pickDate(new Date(2024, 2, 6));
+  await form.findByText('6 Mar 2024');
+  expect(form.getByLabelText('Title')).toHaveDisplayValue('Kenya offers');
+});
+
 test('a double tap on Create makes one cupping with one set of samples', async () => {
   const { owner, phone, form } = await openSoloForm();
   const button = form.getByRole('button', { name: 'Create' });

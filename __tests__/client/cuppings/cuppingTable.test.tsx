@@ -147,6 +147,20 @@ test('Cup again repeats the table, with its empty packs and archived beans', asy
   });
 });
 
+test('Cup again does not repeat the date in a default title', async () => {
+  const { owner } = await createCompany();
+  const title = 'Cupping, 5 Mar 2024';
+  await createSession(owner, { title, date: '2024-03-05', status: 'closed' });
+  const { screen } = await renderSignedInApp(owner);
+
+  fireEvent.press(await screen.findByText(title));
+  await screen.findByTestId('session-screen');
+  await pressButton(screen, 'More actions');
+  fireEvent.press(await screen.findByText('Cup again'));
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue(/^Cupping, \d+ \w+$/);
+});
+
 test('Cup this bean starts from that bean and not from the newest pack', async () => {
   const { owner } = await createCompany();
   await createSources(owner, ['Huila', 'Nyeri']);

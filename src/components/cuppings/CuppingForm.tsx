@@ -40,7 +40,7 @@ export function CuppingForm({ header, ...options }: CuppingFormOptions & { heade
             name="title"
             label={t('cuppings.form.title')}
             returnKeyType="done"
-            selectTextOnFocus={prefill.title === undefined}
+            selectTextOnFocus={prefill.source === undefined}
             style={styles.title}
           />
           <FormDateField

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm, type FieldErrors } from 'react-hook-form';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import type * as z from 'zod/mini';
 
-import { getToday } from '../../../domain/calendarDate';
+import { getToday, type CalendarDate } from '../../../domain/calendarDate';
 import { sessionSchema, type SessionFields } from '../../../domain/formSchemas';
 import { useDataClient } from '../../context/DataClientContext';
 import { useFormatters } from '../../context/LanguageContext';
@@ -32,15 +32,20 @@ export function useCuppingForm({ prefill, draftId, onSaved }: CuppingFormOptions
   const member = useMember();
   const { showMessage } = useToast();
   const [sessionId] = useState(() => draftId ?? createUuid());
-  const [today] = useState(getToday);
+  const [initialDate] = useState(() => prefill.date ?? getToday());
+
+  function formatDefaultTitle(date: CalendarDate): string {
+    return t('cuppings.form.defaultTitle', { date: formatters.formatShortDate(date) });
+  }
+
+  const { source } = prefill;
+  const hasCustomTitle = source && source.title !== formatDefaultTitle(source.date);
   const form = useForm({
     resolver: zodResolver(sessionSchema),
     defaultValues: {
       ...getSetupValues(prefill.setup, formatters),
-      title:
-        prefill.title ??
-        t('cuppings.form.defaultTitle', { date: formatters.formatShortDate(today) }),
-      date: prefill.date ?? today,
+      title: hasCustomTitle ? source.title : formatDefaultTitle(initialDate),
+      date: initialDate,
       packIds: prefill.packIds,
       blind: prefill.blind,
       shared: prefill.shared,
@@ -48,6 +53,17 @@ export function useCuppingForm({ prefill, draftId, onSaved }: CuppingFormOptions
     },
   });
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+
+  // The default title names the date, so it follows `date` until the user edits it.
+  const date = useWatch({ control: form.control, name: 'date' });
+  const previousDateRef = useRef(date);
+  const updateDefaultTitle = useEffectEvent(() => {
+    if (form.getValues('title') === formatDefaultTitle(previousDateRef.current)) {
+      form.setValue('title', formatDefaultTitle(date));
+    }
+    previousDateRef.current = date;
+  });
+  useEffect(() => updateDefaultTitle(), [date]);
 
   async function saveFields(fields: SessionFields) {
     await saveDraft(client, member, sessionId, fields);
