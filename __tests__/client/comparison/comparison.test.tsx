@@ -9,6 +9,7 @@ import { createSession } from '../../../dev/fixtures/sessions';
 import { createClient } from '../../support/callableClient';
 import { getColumnTexts, openOnlyCupping, pressCompare } from '../../support/comparisonScreen';
 import { pressButton } from '../../support/screenActions';
+import { openSoloForm } from '../../support/cuppingActions';
 import { renderSignedInApp } from '../../support/renderApp';
 import { buildTotals } from '../../support/scoredSession';
 
@@ -190,6 +191,17 @@ describe('offline', () => {
 
     await phone.network.restore();
     await waitForColumns(comparison, [['80.00'], ['82.00'], ['84.00']]);
+  });
+
+  test('a personal cupping that was created offline shows its unsent scores', async () => {
+    const { phone, form } = await openSoloForm();
+    await phone.network.cut();
+    await pressButton(form, 'Create');
+    await pressButton(phone.screen, 'Start');
+    await pressButton(phone.screen, 'Submit');
+    await pressButton(phone.screen, 'Close');
+
+    await waitForColumns(await pressCompare(phone), [['48.00']]);
   });
 
   test('an unsent edit does not count until the server accepts it', async () => {

@@ -7,7 +7,7 @@ import { buildDraftSession } from '../../../domain/sessionBuilder';
 import type { SessionAction } from '../../../domain/sessionTransitions';
 import type { DataClient } from '../dataClient';
 import { getSessionId } from '../outbox/mutations';
-import { queryOwnSessionScores } from '../queries';
+import { queryOwnSessionScores, querySessionSamples } from '../queries';
 import { readSampleSource } from '../sampleSources';
 
 /** Creates or replaces a draft. */
@@ -34,6 +34,10 @@ export async function saveDraft(
     isNew: !previous,
   });
   await client.queries.markComplete(queryOwnSessionScores(actor, sessionId));
+  const samplesSpec = querySessionSamples(actor, session);
+  if (samplesSpec) {
+    await client.queries.markComplete(samplesSpec);
+  }
 }
 
 function startSession(client: DataClient, session: Session): Promise<void> {

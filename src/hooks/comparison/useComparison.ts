@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { buildComparison, listCuppers, type Comparison } from '../../../domain/comparison';
 import type { Session } from '../../../domain/documents';
-import { canViewComparison, canViewOtherScores } from '../../../domain/permissions';
+import { canViewComparison, canViewOtherScores, isCreator } from '../../../domain/permissions';
 import { useMember } from '../../context/MemberContext';
 import {
   queryMembers,
@@ -22,25 +22,27 @@ type ComparisonResult =
 /**
  * The scores that the server has accepted and the member may see: everyone's, or only their own
  * for a barista who created `session`. The status is `ready` only once all of them are known.
+ * In their own open personal session, unsent scores count too, so it can be compared offline.
  */
 export function useComparison(session: Session): ComparisonResult {
   const { t } = useTranslation();
   const member = useMember();
   const { userId } = member;
-  const includesOthers = canViewOtherScores(member, session);
+  const isScoringAlone = !session.shared && session.status === 'open' && isCreator(member, session);
+  const includesOthers = !isScoringAlone && canViewOtherScores(member, session);
   const members = useQuery(queryMembers(member));
   const participants = useQuery(queryParticipants(member, session.id));
   const samples = useQuery(querySessionSamples(member, session));
   const scores = useQuery(
     includesOthers
       ? querySubmittedScores(member, session.id)
-      : { ...queryOwnSessionScores(member, session.id), excludesPending: true },
+      : { ...queryOwnSessionScores(member, session.id), excludesPending: !isScoringAlone },
   );
   const status = canViewComparison(member, session)
     ? combineCompleteStatuses([
         scores,
         members,
-        participants,
+        ...(isScoringAlone ? [] : [participants]),
         ...(session.concealed ? [] : [samples]),
       ])
     : 'denied';
