@@ -33,11 +33,11 @@ export function useComparison(session: Session): ComparisonResult {
   const members = useQuery(queryMembers(member));
   const participants = useQuery(queryParticipants(member, session.id));
   const samples = useQuery(querySessionSamples(member, session));
-  const scores = useQuery(
-    includesOthers
-      ? querySubmittedScores(member, session.id)
-      : { ...queryOwnSessionScores(member, session.id), excludesPending: !isScoringAlone },
-  );
+  const ownScoresSpec = queryOwnSessionScores(member, session.id);
+  const acceptedScoresSpec = includesOthers
+    ? querySubmittedScores(member, session.id)
+    : { ...ownScoresSpec, excludesPending: true };
+  const scores = useQuery(isScoringAlone ? ownScoresSpec : acceptedScoresSpec);
   const status = canViewComparison(member, session)
     ? combineCompleteStatuses([
         scores,
