@@ -1,5 +1,4 @@
 import type { DescriptorId } from '../../domain/descriptors';
-import type { DescriptorId } from '../../domain/descriptors';
 import { FORM_DEFINITIONS, type ScoreForm } from '../../domain/scoring';
 import type { ScoreOptions } from '../fixtures/sessions';
 import type { DemoBeanKey } from './demoInventory';
