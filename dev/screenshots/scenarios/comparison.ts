@@ -158,7 +158,7 @@ export const reopened: Scenario = async context => {
 };
 
 export const member: Scenario = async context => {
-  const { page, phone, t, signIn, capture, openTab, scrollBy } = context;
+  const { page, phone, t, signIn, capture, openTab } = context;
   const { owner, chief, barista } = await createOffers();
   await signIn(owner);
   await openTab('team');

@@ -28,7 +28,7 @@ interface TableOptions extends SessionOptions {
 }
 
 /** Opens a chief's session with a barista. The owner is not a participant. */
-async function openTable({ page, t, signIn }: ScenarioContext, options: TableOptions = {}) {
+async function openTable({ page, signIn }: ScenarioContext, options: TableOptions = {}) {
   const { viewer = 'chief', beanNames = BEAN_NAMES, ...sessionOptions } = options;
   const team = await createTeam();
   const { chief, barista } = team;
