@@ -41,6 +41,7 @@ export default defineConfig(
     files: ['*.config.js', '__tests__/**/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['src/i18n/resources/**'], rules: { 'max-lines': 'off' } },
   { files: ['__tests__/**'], languageOptions: { globals: globals.jest } },
   restrictImports(['index.js', 'App.tsx', 'src/**'], ['functions']),
   restrictImports(
