@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   // The action wraps to its own line when it would leave the text less than `flexBasis`.
   body: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexBasis: 170,
     marginVertical: -spacing.sm,
     minHeight: size.touchTarget,
     justifyContent: 'center',

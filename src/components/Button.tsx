@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import { TouchableRipple } from 'react-native-paper';
 
 import type { ColorRole } from '../theme/colors';
-import { radius, size, spacing } from '../theme/tokens';
+import { PROMINENT_FONT_SCALE, radius, size, spacing } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
@@ -73,6 +73,7 @@ export function Button({
         )}
         <AppText
           variant={container ? 'titleSmall' : 'labelLarge'}
+          maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
           style={[styles.label, { color: contentColor }]}
         >
           {label}

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { radius, spacing } from '../theme/tokens';
+import { PROMINENT_FONT_SCALE, radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 
 interface HeroCardProps extends PropsWithChildren {
@@ -28,7 +28,12 @@ export function HeroCard({
             {overline}
           </AppText>
         ) : null}
-        <AppText role="heading" variant={titleVariant} color="onPrimaryContainer">
+        <AppText
+          role="heading"
+          variant={titleVariant}
+          maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
+          color="onPrimaryContainer"
+        >
           {title}
         </AppText>
       </View>

@@ -19,7 +19,11 @@ export function TabHeader({ title, subtitle, trailing }: TabHeaderProps) {
           {title}
         </AppText>
         {subtitle ? (
-          <AppText color="onSurfaceVariant" numberOfLines={2}>
+          <AppText
+            color="onSurfaceVariant"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -48,6 +48,8 @@ export const endedAccess: Scenario = async context => {
   await openTab('team');
   await page.getByText(barista.email).waitFor();
   await capture('team-read-only');
+  await openTab('settings');
+  await capture('settings-barista');
   await getAdminFirestore().doc(`members/${barista.userId}`).delete();
   await page.getByText(t('auth.setup.removedTitle')).waitFor();
   await capture('setup-removed');

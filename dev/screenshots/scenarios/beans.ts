@@ -55,7 +55,7 @@ export const firstBean: Scenario = async context => {
   await capture('empty');
   await phone.network.cut();
   await page.getByRole('checkbox', { name: t('beans.list.archived') }).click();
-  await capture('unavailable');
+  await capture('archive-empty');
   await page.getByRole('checkbox', { name: t('beans.list.archived') }).click();
   await pressButton(t('beans.list.add'));
   await pressButton(t('common.save'));

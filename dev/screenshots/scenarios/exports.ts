@@ -36,8 +36,6 @@ export const company: Scenario = async context => {
   await signIn(owner);
   await openTab('settings');
   const settingsRow = page.getByRole('button', { name: t('exports.company.title') });
-  await settingsRow.scrollIntoViewIfNeeded();
-  await capture('settings');
   await settingsRow.click();
   const heroTitle = page.getByText(t('exports.company.heroTitle'));
   await heroTitle.waitFor();

@@ -41,6 +41,7 @@ export const tabs: Scenario = async context => {
   await signIn(owner);
   await openTab('beans');
   await dismissTip();
+  await page.getByTestId('bean-row').first().waitFor();
   await capture('beans');
   await page.getByTestId('bean-row').first().click();
   await page.getByTestId('bean-hero').waitFor();
@@ -52,6 +53,6 @@ export const tabs: Scenario = async context => {
   await dismissTip();
   await capture('team');
   await openTab('settings');
-  await page.getByText(t('settings.deleteCompany.action')).waitFor();
+  await page.getByText(t('settings.accountSection'), { exact: true }).waitFor();
   await capture('settings');
 };

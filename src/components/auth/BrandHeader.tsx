@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, PROMINENT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import type { IconSource } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -35,7 +35,12 @@ export function BrandHeader({
       >
         {title}
       </AppText>
-      <AppText variant="bodyLarge" color="onSurfaceVariant" style={styles.text}>
+      <AppText
+        variant="bodyLarge"
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
+        style={styles.text}
+      >
         {subtitle}
       </AppText>
     </View>

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -25,8 +27,13 @@ export function BeanNotes({ notes }: { notes: string }) {
           variant="text"
           label={t(isExpanded ? 'beans.detail.showLess' : 'beans.detail.showMore')}
           onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
         />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  toggle: { alignSelf: 'flex-start', margin: -spacing.md },
+});

@@ -37,7 +37,7 @@ export function PackCard({ pack, today }: { pack: Pack; today: CalendarDate }) {
           {canEdit && <Icon source={ChevronRight} size={size.iconSmall} />}
         </Row>
         <Row wraps style={styles.age}>
-          <AppText variant="bodySmall" color="onSurfaceVariant">
+          <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.roastDate}>
             {t('beans.pack.roasted', { date: formatShortDate(pack.roastDate) })}
             {' · '}
             <AppText variant="bodySmall" color="onSurfaceVariant">
@@ -61,5 +61,6 @@ export function PackCard({ pack, today }: { pack: Pack; today: CalendarDate }) {
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
   packCode: { flex: 1 },
+  roastDate: { flexShrink: 1 },
   age: { rowGap: spacing.xs },
 });

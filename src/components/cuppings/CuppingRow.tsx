@@ -46,7 +46,7 @@ export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps)
     <Card onPress={onPress} aria-label={labelParts.join(', ')} testID="cupping-row">
       <Row gap="md">
         <View style={styles.description}>
-          <AppText variant="titleMedium" numberOfLines={2}>
+          <AppText variant="titleMedium" numberOfLines={Math.ceil(2 * fontScale)}>
             {session.title}
           </AppText>
           <Row wraps style={styles.summary}>

@@ -4,7 +4,7 @@ import BeanIcon from 'lucide-react-native/icons/bean';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { SampleAction } from '../../../domain/sampleActions';
 import { useDocument } from '../../hooks/useDocument';
@@ -44,10 +44,12 @@ export function SampleRow({ packId, actions, disabledActions, onAction }: Sample
   const { document: pack, status: packStatus } = useDocument('packs', packId);
   const { document: bean, status: beanStatus } = useDocument('beans', pack?.beanId);
   const status = pack ? beanStatus : packStatus;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIconTile = actions.length === 1 && width / fontScale >= size.compactWidth;
 
   return (
     <Row gap="md" style={styles.row} testID="sample-row">
-      {actions.length === 1 && <IconTile icon={BeanIcon} />}
+      {hasIconTile && <IconTile icon={BeanIcon} />}
       {pack && bean ? (
         <PackDescription bean={bean} pack={pack} />
       ) : (

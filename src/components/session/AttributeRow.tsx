@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
@@ -13,7 +13,7 @@ import { useFormatters } from '../../context/LanguageContext';
 import { useServices } from '../../context/ServicesContext';
 import type { ScoreEditor } from '../../data/scoreEditor';
 import { TRACK_HEIGHT, TRACK_INSET, useSliderGesture } from '../../hooks/session/useSliderGesture';
-import { size, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, PROMINENT_FONT_SCALE, size, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
@@ -41,6 +41,9 @@ export function AttributeRow({ editor, attribute, scale, disabled }: AttributeRo
   const name = t(`attributes.${attribute}`);
   const explanation = t(`session.attributeHints.${attribute}`);
   const valueText = formatScaleValue(value, scale);
+  // Above this scale, a long name would break inside the word.
+  const maxFontScale =
+    useWindowDimensions().width < size.compactWidth ? COMPACT_FONT_SCALE : PROMINENT_FONT_SCALE;
   const activeColor = disabled ? colors.outline : colors.primary;
 
   // Several events can arrive between two renders, so handlers do not use `value`.
@@ -96,13 +99,18 @@ export function AttributeRow({ editor, attribute, scale, disabled }: AttributeRo
             style={styles.slider}
           >
             <Row gap="xs" align="baseline">
-              <AppText color="onSurfaceVariant" style={styles.name}>
+              <AppText
+                color="onSurfaceVariant"
+                maxFontSizeMultiplier={maxFontScale}
+                style={styles.name}
+              >
                 {name}
               </AppText>
               <AppText
                 variant="titleMedium"
                 color={disabled ? 'onSurfaceVariant' : 'onSurface'}
                 isTabular
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {valueText}
               </AppText>
