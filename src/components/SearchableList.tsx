@@ -13,7 +13,10 @@ interface SearchableListProps<Item> extends FlashListProps<Item> {
   noResultsMessage?: string;
 }
 
-/** A search field above a virtualized list, for a full-height sheet. The caller filters `data`. */
+/**
+ * A search field above a virtualized list, for a full-height sheet. The caller filters `data`, without
+ * `useDeferredValue`: FlashList keeps the indexes of a discarded render, and reads past the end.
+ */
 export function SearchableList<Item>({
   searchText,
   onSearchTextChange,

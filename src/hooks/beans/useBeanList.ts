@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { calculateStockByBean } from '../../../domain/beanStock';
 import { useMember } from '../../context/MemberContext';
@@ -10,7 +10,7 @@ export function useBeanList(isArchived: boolean, searchText: string) {
   const member = useMember();
   const beans = useQuery(queryBeans(member, isArchived));
   const packs = useQuery(queryPacksInStock(member));
-  const matchingBeans = useBeanSearch(beans.documents, useDeferredValue(searchText));
+  const matchingBeans = useBeanSearch(beans.documents, searchText);
   const stockByBean = useMemo(() => calculateStockByBean(packs.documents), [packs.documents]);
   return {
     status: beans.status,

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { filterPackOptions, listPackOptions } from '../../../domain/packOptions';
 import { useMember } from '../../context/MemberContext';
@@ -11,7 +11,7 @@ export function usePackOptions(searchText: string) {
   const member = useMember();
   const beans = useQuery(queryBeans(member, false));
   const packs = useQuery(queryPacksInStock(member));
-  const deferredText = useDeferredValue(searchText);
+  const deferredText = searchText;
   const matchingBeans = useBeanSearch(beans.documents, deferredText);
   const allOptions = useMemo(
     () => listPackOptions(beans.documents, packs.documents),
