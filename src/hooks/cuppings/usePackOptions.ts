@@ -11,15 +11,14 @@ export function usePackOptions(searchText: string) {
   const member = useMember();
   const beans = useQuery(queryBeans(member, false));
   const packs = useQuery(queryPacksInStock(member));
-  const deferredText = searchText;
-  const matchingBeans = useBeanSearch(beans.documents, deferredText);
+  const matchingBeans = useBeanSearch(beans.documents, searchText);
   const allOptions = useMemo(
     () => listPackOptions(beans.documents, packs.documents),
     [beans.documents, packs.documents],
   );
   const options = useMemo(
-    () => filterPackOptions(allOptions, matchingBeans, deferredText),
-    [allOptions, matchingBeans, deferredText],
+    () => filterPackOptions(allOptions, matchingBeans, searchText),
+    [allOptions, matchingBeans, searchText],
   );
   return {
     options,
