@@ -9,6 +9,8 @@ interface ChipRowProps extends PropsWithChildren {
   ref?: Ref<ScrollView>;
 }
 
+export const CHIP_GAP = spacing.sm;
+
 export function ChipRow({ isScrollable, ref, children }: ChipRowProps) {
   if (!isScrollable) {
     return <View style={styles.wrapping}>{children}</View>;
@@ -28,7 +30,7 @@ export function ChipRow({ isScrollable, ref, children }: ChipRowProps) {
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CHIP_GAP },
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
-  scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  scrollContent: { gap: CHIP_GAP, paddingHorizontal: spacing.screen },
 });

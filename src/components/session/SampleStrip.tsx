@@ -2,14 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutRectangle, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import type { TableSample } from '../../../domain/tableSamples';
 import type { OwnScoreSummary } from '../../data/ownScores';
 import { getSampleName } from '../../i18n/labels';
 import { size, spacing } from '../../theme/tokens';
 import { Chip } from '../Chip';
-import { ChipRow } from '../ChipRow';
+import { CHIP_GAP, ChipRow } from '../ChipRow';
 
 interface SampleStripProps {
   tableSamples: TableSample[];
@@ -35,16 +35,21 @@ export function SampleStrip({ tableSamples, selectedId, scores, onSelect }: Samp
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const [stripWidth, setStripWidth] = useState(0);
-  const [chipLayouts, setChipLayouts] = useState<Record<string, LayoutRectangle>>({});
-  const selectedLayout = chipLayouts[selectedId];
+  const [chipWidths, setChipWidths] = useState<Record<string, number>>({});
+  const selectedWidth = chipWidths[selectedId];
+  const selectedIndex = tableSamples.findIndex(({ id }) => id === selectedId);
+  // A chip widens when its sample is submitted, which moves all later chips.
+  const selectedOffset = tableSamples
+    .slice(0, selectedIndex)
+    .reduce((offset, { id }) => offset + (chipWidths[id] ?? 0) + CHIP_GAP, 0);
 
   useEffect(() => {
-    if (selectedLayout) {
+    if (selectedWidth !== undefined) {
       // Scrolls as little as shows the selected chip and the start of the next one.
-      const overflow = Math.min(0, selectedLayout.width + size.touchTarget - stripWidth);
-      scrollRef.current?.scrollTo({ x: Math.max(0, selectedLayout.x - spacing.screen + overflow) });
+      const overflow = Math.min(0, selectedWidth + size.touchTarget - stripWidth);
+      scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset + overflow) });
     }
-  }, [selectedLayout, stripWidth]);
+  }, [selectedOffset, selectedWidth, stripWidth]);
 
   return (
     <View
@@ -63,7 +68,7 @@ export function SampleStrip({ tableSamples, selectedId, scores, onSelect }: Samp
             <View
               key={id}
               onLayout={({ nativeEvent: { layout } }) =>
-                setChipLayouts(layouts => ({ ...layouts, [id]: layout }))
+                setChipWidths(widths => ({ ...widths, [id]: layout.width }))
               }
             >
               <Chip
