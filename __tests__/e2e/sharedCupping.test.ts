@@ -18,10 +18,11 @@ async function startSharedCupping(page) {
   await pressButton(page, 'Start');
 }
 
-async function submitAroma(page, fraction, expectedTotal) {
+async function submitAroma(page, fraction, expectedTotal, expectedProgress) {
   await dragSlider(getSlider(page, 'Aroma'), fraction);
   await waitForText(page.getByTestId('live-total'), expectedTotal);
   await pressButton(page, 'Submit');
+  await waitForText(page, `Cuppers finished: ${expectedProgress}`);
   await pressButton(page.getByRole('dialog'), 'Close');
 }
 
@@ -34,12 +35,12 @@ test('a chief and a barista score unseen, compare, and see each status change', 
   const [chiefPage, baristaPage] = phones.map(phone => phone.page);
 
   await startSharedCupping(chiefPage);
-  await submitAroma(chiefPage, 1, '52.00');
+  await submitAroma(chiefPage, 1, '52.00', '1 of 2');
   await pressButton(baristaPage, 'Continue');
   await waitForText(baristaPage, 'Open · 1 of 2 done');
   expect(await baristaPage.getByText('52.00').count()).toBe(0);
   expect(await baristaPage.getByRole('button', { name: /Reveal|Close|Compare/ }).count()).toBe(0);
-  await submitAroma(baristaPage, 0, '42.00');
+  await submitAroma(baristaPage, 0, '42.00', '2 of 2');
   await waitForText(chiefPage, 'Open · 2 of 2 done');
   expect(await chiefPage.getByText('42.00').count()).toBe(0);
 

@@ -6,6 +6,7 @@ import type { TableSample } from '../../../domain/tableSamples';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
 import { queryOwnSessionScores } from '../../data/queries';
+import { useCupperProgress } from '../../hooks/session/useCupperProgress';
 import { useSessionTransition } from '../../hooks/session/useSessionTransition';
 import { useQuery } from '../../hooks/useQuery';
 import { joinDetails } from '../../i18n/labels';
@@ -28,6 +29,7 @@ export function SummarySheet({ session, tableSamples, onSelect, onDismiss }: Sum
   const { formatScore } = useFormatters();
   const { documents: scores } = useQuery(queryOwnSessionScores(useMember(), session.id));
   const reveal = useSessionTransition(session);
+  const cuppers = useCupperProgress(session) ?? [];
 
   return (
     <Sheet
@@ -36,6 +38,14 @@ export function SummarySheet({ session, tableSamples, onSelect, onDismiss }: Sum
       onDismiss={onDismiss}
       footer={
         <>
+          {cuppers.length > 1 && (
+            <AppText aria-live="polite" color="onSurfaceVariant">
+              {t('session.summary.progress', {
+                done: cuppers.filter(cupper => cupper.isDone).length,
+                total: cuppers.length,
+              })}
+            </AppText>
+          )}
           {reveal && (
             <Button
               {...reveal}

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../../domain/documents';
@@ -21,9 +22,14 @@ export function useSessionTransition(session: Session, editor?: ScoreEditor): Ac
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const cuppers = useCupperProgress(session);
+  // Cuppers can finish while Reveal waits for the user's own scores to be sent.
+  const cuppersRef = useRef(cuppers);
+  useEffect(() => {
+    cuppersRef.current = cuppers;
+  });
 
   function getRevealMessage(): string {
-    const unfinishedNames = (cuppers ?? [])
+    const unfinishedNames = (cuppersRef.current ?? [])
       .filter(cupper => !cupper.isDone)
       .map(({ member: { userId, displayName } }) =>
         getMemberLabel(t, displayName, userId === member.userId),

@@ -633,6 +633,7 @@ export const en = {
     summary: {
       action: 'My scores',
       title: 'All samples submitted',
+      progress: 'Cuppers finished: {{done}} of {{total}}',
       canReveal: 'You can change your scores until you reveal the results.',
       awaitsReveal: 'You can change your scores until a chief reveals the results.',
     },
