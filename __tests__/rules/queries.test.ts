@@ -36,6 +36,7 @@ describe.each(['owner', 'chief', 'participant'])('as %s', userId => {
       toSet('beans', bean),
       getPackWrites(createPack('author', bean)),
       getTableWrites(table),
+      getTableWrites(createTable(userId, { status: 'open' })),
       ...session.participantIds.map(participantId => [
         toSet('participants', createParticipant(participantId, session)),
         toSet('scores', createScore(participantId, session)),

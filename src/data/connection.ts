@@ -72,10 +72,16 @@ export class Connection {
     this.subscriptions = [];
   }
 
-  /** Reopens the SDK's streams, which detects a stalled network and skips the SDK's own backoff. */
+  /** Detects a stalled network and skips the SDK's own backoff. Ignores frequent calls. */
   reconnect(): void {
-    const isRecent = Math.abs(Date.now() - this.lastReconnectAt) < MIN_RECONNECT_INTERVAL_MS;
-    if (this.subscriptions.length > 0 && this.state.getState().isNetworkConnected && !isRecent) {
+    if (Math.abs(Date.now() - this.lastReconnectAt) >= MIN_RECONNECT_INTERVAL_MS) {
+      this.reopenStreams();
+    }
+  }
+
+  /** Makes the server answer every running query again. */
+  reopenStreams(): void {
+    if (this.subscriptions.length > 0 && this.state.getState().isNetworkConnected) {
       this.lastReconnectAt = Date.now();
       void disableNetwork(this.firestore);
       void enableNetwork(this.firestore);

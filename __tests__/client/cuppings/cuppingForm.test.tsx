@@ -49,6 +49,7 @@ test('a double tap on Create makes one cupping with one set of samples', async (
 test('a failed save shows a toast and keeps the form for another try', async () => {
   const { owner, phone, form } = await openSoloForm();
   fireEvent.changeText(form.getByLabelText('Title'), 'Kenya offers');
+  await phone.network.cut();
   phone.databases.outbox.isFailingWrites = true;
   await pressButton(form, 'Create');
 
@@ -56,6 +57,7 @@ test('a failed save shows a toast and keeps the form for another try', async () 
   expect(form.getByLabelText('Title')).toHaveDisplayValue('Kenya offers');
 
   phone.databases.outbox.isFailingWrites = false;
+  await phone.network.restore();
   await waitFor(() => expect(form.getByRole('button', { name: 'Create' })).toBeEnabled());
   await pressButton(form, 'Create');
   expect((await waitForDraft(owner)).title).toBe('Kenya offers');

@@ -137,7 +137,7 @@ export class QueryStore {
     if (existingEntry) {
       return existingEntry;
     }
-    const { firebase, userId, cache } = this.options;
+    const { firebase, userId, cache, connection } = this.options;
     const listener = new ServerListener({
       firebase,
       userId,
@@ -146,6 +146,8 @@ export class QueryStore {
       isInLiveResult: documentId =>
         this.getEntries(spec.collection).some(other => other.listener.resultIds.has(documentId)),
       onChange: () => this.notify(entry),
+      // A denial can end a snapshot early and withhold the change that caused it.
+      onAccessLost: () => connection.reopenStreams(),
     });
     const entry: QueryEntry = {
       key,

@@ -19,6 +19,8 @@ interface ServerListenerOptions {
   /** Whether any listener's latest result has the document. */
   isInLiveResult(documentId: string): boolean;
   onChange(): void;
+  /** The server denied a query that it had been answering. */
+  onAccessLost(): void;
 }
 
 /** Keeps the cache equal to the server for one query, and resubscribes after an error. */
@@ -129,6 +131,9 @@ export class ServerListener {
     if (isDenied) {
       this.replaceResult([]);
       cache.markIncomplete(spec);
+      if (this.state === 'live') {
+        this.options.onAccessLost();
+      }
     }
     this.stop();
     this.timer = setTimeout(() => this.start(), getBackoffDelayMs(++this.failureCount));
