@@ -12,10 +12,11 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-function createProject(name, config) {
+/** Each project transforms every module anew, so there is one per environment and no more. */
+function createProject(name, directories, config) {
   return {
     displayName: name,
-    testMatch: [`<rootDir>/__tests__/${name}/**/*.test.{ts,tsx}`],
+    testMatch: directories.map(directory => `<rootDir>/__tests__/${directory}/**/*.test.{ts,tsx}`),
     modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/.dev/'],
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     ...config,
@@ -46,7 +47,7 @@ module.exports = {
   // Workers cannot share a backend. `npm test` starts two, and raises this.
   maxWorkers: 1,
   projects: [
-    ...['domain', 'rules', 'functions', 'e2e'].map(name => createProject(name, nodeConfig)),
-    ...['client', 'acceptance'].map(name => createProject(name, reactNativeConfig)),
+    createProject('node', ['domain', 'rules', 'functions', 'e2e'], nodeConfig),
+    createProject('app', ['client', 'acceptance'], reactNativeConfig),
   ],
 };

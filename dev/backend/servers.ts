@@ -1,7 +1,13 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { type Environment, getPorts, HOST, PROJECT_ID } from '../environments';
+import {
+  type Environment,
+  getPorts,
+  HOST,
+  PROJECT_ID,
+  TEST_WORKER_ENVIRONMENTS,
+} from '../environments';
 import { watchEmulatorProject, writeEmulatorProject } from './emulatorProject';
 import { resolvePackageBinary, resolveProjectPath } from './paths';
 import { isPortListening, requireExecutable, requireFreePorts } from './prerequisites';
@@ -51,6 +57,10 @@ async function startEmulators(environment: Environment) {
       NO_UPDATE_NOTIFIER: '1',
       METADATA_SERVER_DETECTION: 'none',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+      // A test run is too short for Java's optimizing compiler to repay its CPU time.
+      ...(TEST_WORKER_ENVIRONMENTS.includes(environment) && {
+        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+      }),
     },
     logPath: getLogPath(environment, 'emulators'),
     isReady: output => output.includes('All emulators ready'),
