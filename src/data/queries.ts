@@ -80,6 +80,16 @@ export function queryPacksInStock(actor: Actor) {
   });
 }
 
+/** Includes empty packs. */
+export function queryNewestPacks(actor: Actor, limit: number) {
+  return defineQuery({
+    collection: 'packs',
+    filters: [filterByCompany(actor)],
+    orderBy: ['createdAt'],
+    limit,
+  });
+}
+
 export function queryBeanPacks(actor: Actor, beanId: string) {
   return defineQuery({
     collection: 'packs',

@@ -1,10 +1,12 @@
+import { useEffect } from 'react';
+
 import type { Member } from '../../domain/documents';
+import { useDataClient } from '../context/DataClientContext';
+import { startInventoryPrefetch } from '../data/inventoryPrefetch';
 import {
   NO_SESSION_FILTERS,
-  queryBeans,
   queryDocument,
   queryMembers,
-  queryPacksInStock,
   queryPendingInvites,
   querySessions,
   SESSION_PAGE_SIZE,
@@ -14,17 +16,21 @@ import { useQuery } from './useQuery';
 
 /** Caches what the tabs and New cupping need offline, once the first screen has its rows. */
 export function useCompanyPrefetch(member: Member): void {
+  const client = useDataClient();
   const { status } = useQuery(querySessions(member, NO_SESSION_FILTERS, SESSION_PAGE_SIZE));
+  const isListLoading = status === 'loading';
   usePrefetch(
-    status === 'loading'
+    isListLoading
       ? []
       : [
           queryDocument('companies', member.companyId),
           queryDocument('defaults', member.userId),
           queryMembers(member),
           queryPendingInvites(member),
-          queryBeans(member, false),
-          queryPacksInStock(member),
         ],
+  );
+  useEffect(
+    () => (isListLoading ? undefined : startInventoryPrefetch(client, member)),
+    [client, member, isListLoading],
   );
 }

@@ -20,6 +20,7 @@ export function createQueryCases(actor, session, beanId) {
     queryInviteCodes: restrictToOwner([[]]),
     queryBeans: [[false], [true]],
     queryPacksInStock: [[]],
+    queryNewestPacks: [[20]],
     queryBeanPacks: [[beanId]],
     querySessions: SESSION_FILTER_COMBINATIONS.map(filters => [filters, queries.SESSION_PAGE_SIZE]),
     queryOwnOpenSessions: [[20]],
