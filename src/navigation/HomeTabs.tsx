@@ -13,9 +13,9 @@ export function HomeTabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Cuppings" component={CuppingsScreen} />
-      <Tab.Screen name="Beans" component={BeansScreen} />
-      <Tab.Screen name="Team" component={TeamScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Beans" getComponent={() => BeansScreen} />
+      <Tab.Screen name="Team" getComponent={() => TeamScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

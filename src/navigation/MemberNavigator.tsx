@@ -17,27 +17,28 @@ import type { MemberStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<MemberStackParamList>();
 
+/** With Metro's inline requires, `getComponent` keeps a screen's modules unloaded until it opens. */
 export function MemberNavigator() {
   const { navigation } = useAppTheme();
   return (
     <NavigationContainer theme={navigation}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="BeanDetail" component={BeanDetailScreen} />
-        <Stack.Screen name="BeanForm" component={BeanFormScreen} />
-        <Stack.Screen name="PackForm" component={PackFormScreen} />
-        <Stack.Screen name="CuppingForm" component={CuppingFormScreen} />
+        <Stack.Screen name="BeanDetail" getComponent={() => BeanDetailScreen} />
+        <Stack.Screen name="BeanForm" getComponent={() => BeanFormScreen} />
+        <Stack.Screen name="PackForm" getComponent={() => PackFormScreen} />
+        <Stack.Screen name="CuppingForm" getComponent={() => CuppingFormScreen} />
         <Stack.Screen
           name="Session"
-          component={SessionScreen}
+          getComponent={() => SessionScreen}
           // On iOS, a back swipe that can start anywhere would take over slider drags.
           options={{ fullScreenGestureEnabled: false }}
         />
-        <Stack.Screen name="Comparison" component={ComparisonScreen} />
-        <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
-        <Stack.Screen name="Defaults" component={DefaultsScreen} />
-        <Stack.Screen name="CompanyExport" component={CompanyExportScreen} />
-        <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
+        <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />
+        <Stack.Screen name="MemberDetail" getComponent={() => MemberDetailScreen} />
+        <Stack.Screen name="Defaults" getComponent={() => DefaultsScreen} />
+        <Stack.Screen name="CompanyExport" getComponent={() => CompanyExportScreen} />
+        <Stack.Screen name="UnsyncedChanges" getComponent={() => UnsyncedChangesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
