@@ -160,13 +160,12 @@ describe('a sheet', () => {
 
   test('hides the screen and a lower sheet from screen readers', async () => {
     renderScreen(
-      <>
-        <Sheet isVisible title="Lower" onDismiss={jest.fn()} />
+      <Sheet isVisible title="Lower" onDismiss={jest.fn()}>
         <Sheet isVisible title="Upper" onDismiss={jest.fn()} />
-      </>,
+      </Sheet>,
     );
     await screen.findByText('Upper');
-    expect(screen.getAllByRole('heading')).toEqual([screen.getByText('Upper')]);
+    expect(screen.getByRole('heading')).toHaveTextContent('Upper');
   });
 
   test('consumes the Android back button', async () => {

@@ -16,11 +16,11 @@ export function SectionHeader({ title, hint, action, variant = 'titleLarge' }: S
   return (
     <View style={styles.header}>
       <Row wraps align="baseline" gap="xs" style={styles.titles}>
-        <AppText role="heading" variant={variant}>
+        <AppText role="heading" variant={variant} style={styles.text}>
           {title}
         </AppText>
         {hint ? (
-          <AppText variant="bodySmall" color="onSurfaceVariant">
+          <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.text}>
             {hint}
           </AppText>
         ) : null}
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
   },
   titles: { flexShrink: 1, columnGap: spacing.sm },
+  text: { flexShrink: 1 },
   // The margins cancel the button's padding, so its label aligns with the screen margin.
   action: { marginHorizontal: -spacing.md, marginVertical: -spacing.sm },
 });

@@ -1,11 +1,15 @@
 import { getDemoRoastery } from '../demoRoastery';
 import type { Scenario } from '../scenario';
 
-/** The main screens of the demo roastery, which the README shows. */
+/** The main screens of the demo roastery, at one size in both variants, for the README. */
 export const demoRoastery: Scenario = async context => {
   const { page, t, signIn, capture, pressButton, goBack, dismissTip, openTab } = context;
+  await page.setViewportSize({ width: 390, height: 844 });
   await signIn((await getDemoRoastery()).owner);
-  await page.getByTestId('open-cupping').waitFor();
+  await page
+    .getByTestId('open-cupping')
+    .getByText(t('cuppings.hero.progress', { submittedCount: 2, count: 4 }))
+    .waitFor();
   await capture('cuppings');
   await page.getByTestId('open-cupping').getByRole('button').click();
   await dismissTip();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { calculateStockByBean } from '../../../domain/beanStock';
@@ -18,9 +19,13 @@ import { BeanDetailList } from './BeanDetailList';
 import { BeanHero } from './BeanHero';
 import { BeanNotes } from './BeanNotes';
 
+/** Past this scroll offset, the hero's title is out of view and the header shows it. */
+const HERO_TITLE_OFFSET = 72;
+
 export function BeanDetail({ bean }: { bean: Bean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [isScrolled, setIsScrolled] = useState(false);
   const packs = useQuery(queryBeanPacks(useMember(), bean.id));
   const history = useBeanHistory(bean.id, packs.documents);
   const actions = useBeanActions(bean, history.cuppings.length > 0);
@@ -42,12 +47,13 @@ export function BeanDetail({ bean }: { bean: Bean }) {
 
   return (
     <Screen
-      header={<BeanDetailHeader bean={bean} actions={actions} />}
+      header={<BeanDetailHeader bean={bean} actions={actions} hasTitle={isScrolled} />}
       footer={!bean.archived && <Button {...mainAction} />}
       testID="bean-detail"
     >
       <BeanDetailList
         packs={packs}
+        onScroll={offset => setIsScrolled(offset > HERO_TITLE_OFFSET)}
         history={history}
         addPackAction={stock && !bean.archived ? addPackAction : undefined}
         header={

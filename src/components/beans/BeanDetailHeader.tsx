@@ -15,18 +15,25 @@ import { ActionMenu } from '../ActionMenu';
 import { IconButton } from '../IconButton';
 import { StackHeader } from '../StackHeader';
 
-export function BeanDetailHeader({ bean, actions }: { bean: Bean; actions: BeanActions }) {
+interface BeanDetailHeaderProps {
+  bean: Bean;
+  actions: BeanActions;
+  hasTitle: boolean;
+}
+
+export function BeanDetailHeader({ bean, actions, hasTitle }: BeanDetailHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { canEdit, needsConnection } = useInventoryAccess(bean);
   const { toggleArchived, remove } = actions;
+  const title = hasTitle ? bean.name : undefined;
 
   if (!canEdit) {
-    return <StackHeader />;
+    return <StackHeader title={title} />;
   }
   return (
-    <StackHeader>
+    <StackHeader title={title}>
       {(toggleArchived.isBusy || remove.isBusy) && (
         <ActivityIndicator size={size.icon} aria-label={t('common.loading')} />
       )}

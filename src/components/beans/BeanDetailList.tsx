@@ -22,12 +22,19 @@ interface BeanDetailListProps {
   packs: QueryResult<Pack>;
   history: BeanHistory;
   addPackAction: Action | undefined;
+  onScroll(offset: number): void;
 }
 
 const PREVIEW_PACK_COUNT = 4;
 
 /** Packs and cuppings are items of one virtualized list, because either can number hundreds. */
-export function BeanDetailList({ header, packs, history, addPackAction }: BeanDetailListProps) {
+export function BeanDetailList({
+  header,
+  packs,
+  history,
+  addPackAction,
+  onScroll,
+}: BeanDetailListProps) {
   const { t } = useTranslation();
   const today = useToday();
   const { contentInset } = useTabBarInset();
@@ -110,6 +117,7 @@ export function BeanDetailList({ header, packs, history, addPackAction }: BeanDe
         typeof item === 'string' ? item : 'packCode' in item ? 'pack' : 'cupping'
       }
       ListHeaderComponent={<View style={styles.item}>{header}</View>}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
       onEndReached={history.loadNextPage}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: contentInset }}

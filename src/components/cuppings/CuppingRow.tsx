@@ -5,7 +5,7 @@ import type { Session } from '../../../domain/documents';
 import { getMaximumTotal } from '../../../domain/scoring';
 import { useFormatters } from '../../context/LanguageContext';
 import { joinDetails } from '../../i18n/labels';
-import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, PROMINENT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { StatusBadge } from '../Badge';
 import { Card } from '../Card';
@@ -27,14 +27,14 @@ const CAPTION_PROPS = {
 } as const;
 
 /** With less room than this beside the badge, the summary moves below it. */
-const MIN_SUMMARY_WIDTH = 96;
+const MIN_SUMMARY_WIDTH = 84;
 
 export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps) {
   const { t } = useTranslation();
   const { formatScore, formatShortDate } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const maximumTotal = getMaximumTotal(session);
-  const formName = session.form !== 'standard' && t(`forms.${session.form}`);
+  const formName = session.form !== 'standard' && t(`forms.${session.form}`).replace(' ', '\u00A0');
   const summary = joinDetails(formatShortDate(session.date), detail, formName);
   const labelParts = [session.title, t(`statuses.${session.status}`), summary];
   if (total !== null) {
@@ -46,7 +46,11 @@ export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps)
     <Card onPress={onPress} aria-label={labelParts.join(', ')} testID="cupping-row">
       <Row gap="md">
         <View style={styles.description}>
-          <AppText variant="titleMedium" numberOfLines={Math.ceil(2 * fontScale)}>
+          <AppText
+            variant="titleMedium"
+            numberOfLines={Math.ceil(2 * fontScale)}
+            maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
+          >
             {session.title}
           </AppText>
           <Row wraps style={styles.summary}>

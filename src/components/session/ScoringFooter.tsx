@@ -1,11 +1,12 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Session } from '../../../domain/documents';
 import type { ScoreEditor } from '../../data/scoreEditor';
 import { useSubmitScore } from '../../hooks/session/useSubmitScore';
+import { COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Row } from '../Row';
 import { CompareButton } from './CompareButton';
@@ -31,6 +32,8 @@ export function ScoringFooter({
 }: ScoringFooterProps) {
   const { t } = useTranslation();
   const submitScore = useSubmitScore(session, editor, onAdvance);
+  const { fontScale } = useWindowDimensions();
+  const icon = hasNextSample ? ArrowRight : Check;
   const labels = isSubmitted
     ? { next: t('session.nextSample'), last: t('session.summary.action') }
     : { next: t('session.submitAndNext'), last: t('session.submit') };
@@ -44,7 +47,7 @@ export function ScoringFooter({
         <Button
           variant={isSubmitted ? 'tonal' : 'filled'}
           label={hasNextSample ? labels.next : labels.last}
-          icon={hasNextSample ? ArrowRight : Check}
+          icon={fontScale > COMPACT_FONT_SCALE ? undefined : icon}
           iconPosition="end"
           onPress={isSubmitted ? onAdvance : submitScore}
           style={styles.button}

@@ -27,6 +27,8 @@ export function useTableLayout(cupperCount: number) {
     const spreadWidth = SPREAD_WIDTH * fontScale;
     const availableWidth =
       contentWidth + 2 * negativeMargin - MIN_SAMPLE_WIDTH - meanWidth - spreadWidth;
+    // Whole columns only: a score with its last digit cut off reads as another score.
+    const visibleColumnCount = Math.max(1, Math.floor(availableWidth / cupperWidth));
     return {
       scrollX,
       negativeMargin,
@@ -34,8 +36,8 @@ export function useTableLayout(cupperCount: number) {
       cupperWidth,
       meanWidth,
       spreadWidth,
-      viewportWidth: Math.min(cupperCount * cupperWidth, availableWidth),
-      isScrollable: cupperCount * cupperWidth > availableWidth,
+      viewportWidth: Math.min(cupperCount, visibleColumnCount) * cupperWidth,
+      isScrollable: cupperCount > visibleColumnCount,
     };
   }, [contentWidth, fontScale, cupperCount, scrollX]);
 }

@@ -254,7 +254,7 @@ export const ru: Translation<'few' | 'many'> = {
     defaults: 'Параметры по умолчанию',
     defaultsSummary: '{{form}} · {{cups}} · {{ratio}}\u00A0г/100\u00A0мл · {{temperature}}\u00A0°C',
     resetTips: 'Вернуть советы',
-    tipsReset: 'Подсказки появятся снова',
+    tipsReset: 'Советы появятся снова',
     accountSection: 'Аккаунт',
     deleteForever: 'Удалить навсегда',
     signOut: {
