@@ -7,9 +7,11 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useDataClient } from '../../context/DataClientContext';
 import { useFormatters } from '../../context/LanguageContext';
 import { useChangeMenu } from '../../hooks/sync/useChangeMenu';
 import type { UnsyncedChange } from '../../hooks/sync/useUnsyncedChanges';
+import { useDocument } from '../../hooks/useDocument';
 import { spacing } from '../../theme/tokens';
 import { ActionMenu } from '../ActionMenu';
 import { AppText } from '../AppText';
@@ -37,6 +39,10 @@ export function ChangeCard({ change }: { change: UnsyncedChange }) {
   const { entry, refusal } = change;
   const { mutation } = entry;
   const name = getChangeName(t, entry);
+  // A refusal that is older than the user's removal would promise a sync that cannot happen.
+  const membership = useDocument('members', useDataClient().userId);
+  const isRemoved = membership.status === 'ready' && !membership.document;
+  const ownRefusal = isRemoved ? 'not-member' : entry.refusal;
 
   return (
     <Card style={styles.card} testID="unsynced-change">
@@ -57,7 +63,7 @@ export function ChangeCard({ change }: { change: UnsyncedChange }) {
         />
       </Row>
       {refusal && (
-        <AppText>{entry.refusal ? getRefusalText(t, entry.refusal) : t('sync.blocked')}</AppText>
+        <AppText>{ownRefusal ? getRefusalText(t, ownRefusal) : t('sync.blocked')}</AppText>
       )}
       {mutation.collection === 'scores' && <ScoreSummary score={mutation.document} />}
       {suggestedAction && <Button {...suggestedAction} variant="tonal" />}
