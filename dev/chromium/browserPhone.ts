@@ -4,6 +4,7 @@ import { createNetworkControls, startNetworkProxy } from '../backend/networkProx
 import { type EmulatorPorts, formatUrl, HOST } from '../environments';
 import { registerPhone } from '../openPhones';
 import { getBrowser } from './browser';
+import { trackListenChannels } from './listenChannels';
 
 const ACTION_TIMEOUT_MS = 30_000;
 const LOAD_TIMEOUT_MS = 90_000;
@@ -61,9 +62,11 @@ export async function openBrowserPhone(options: BrowserPhoneOptions = {}) {
     // A page that `route.fulfill` served while offline needs this to reach the emulators.
     permissions: ['local-network-access'],
   });
+  const endListenChannels = trackListenChannels(context);
   const close = async () => {
     proxy.close();
     await context.close();
+    await endListenChannels();
   };
   registerPhone({ close });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);

@@ -164,7 +164,7 @@ test('a card warns until the own scores have loaded, and can be scored meanwhile
   await phone.network.cut();
   await phone.kill();
   phone.databases.cache.entries.delete(`v1/${owner.userId}/scores/queries`);
-  await phone.launch();
+  phone.launch();
   const screen = await openSession(phone, session);
 
   await pressButton(screen, 'Increase Aroma');

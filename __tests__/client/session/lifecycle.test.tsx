@@ -108,6 +108,7 @@ test('progress leaves out a removed member and includes an added participant', a
 
   fireEvent.press(await screen.findByText('Open · 1 of 1 submitted'));
   await pressButton(phone.screen, `Add ${owner.displayName}`);
+  await pressButton(phone.screen, 'Close');
   expect(await phone.screen.findByText('Open · 1 of 2 done')).toBeOnTheScreen();
 });
 
