@@ -26,6 +26,6 @@ export const demoRoastery: Scenario = async context => {
   await openTab('beans');
   await page.getByRole('searchbox').fill('guji');
   await page.getByTestId('bean-row').filter({ hasText: 'Guji Hambela' }).click();
-  await page.getByText(t('beans.trend.title')).waitFor({ state: 'attached' });
+  await page.getByTestId('pack-card').filter({ hasText: 'GH-36' }).waitFor();
   await capture('bean');
 };

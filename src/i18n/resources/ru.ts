@@ -613,7 +613,7 @@ export const ru: Translation<'few' | 'many'> = {
       reopen: 'Возобновить',
     },
     progress: {
-      cuppers: 'готовы {{done}} из {{total}}',
+      cuppers: 'готовы\u00A0{{done}}\u00A0из\u00A0{{total}}',
       samples: 'оценено {{done}} из {{total}}',
     },
     sampleStates: {
