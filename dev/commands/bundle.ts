@@ -21,7 +21,8 @@ function assertNoDevSources(sourceMapPath: string) {
   }
 }
 
-async function buildBundle(platform: string) {
+/** Uses the options of the Gradle and Xcode release builds, which leave minifying to Hermes. */
+async function buildBundle(platform: string, extraArgs: string[] = []) {
   const bundlePath = resolveProjectPath('build', `${platform}.bundle`);
   const bytecodePath = resolveProjectPath('build', `${platform}.hbc`);
   const sourceMapPath = `${bundlePath}.map`;
@@ -30,6 +31,7 @@ async function buildBundle(platform: string) {
     args: [
       ...['bundle', '--platform', platform, '--dev', 'false', '--entry-file', 'index.js'],
       ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
+      ...['--minify', 'false', ...extraArgs],
     ],
   });
   assertNoDevSources(sourceMapPath);
@@ -42,6 +44,7 @@ async function buildBundle(platform: string) {
 
 runCommand(async () => {
   mkdirSync(resolveProjectPath('build'), { recursive: true });
-  const sizes = [await buildBundle('android'), await buildBundle('ios')];
+  // Metro's cache is not invalidated by a change to babel.config.js.
+  const sizes = [await buildBundle('android', ['--reset-cache']), await buildBundle('ios')];
   console.log(sizes.join('\n'));
 });

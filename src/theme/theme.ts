@@ -1,21 +1,25 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { darkColors, lightColors, type Colors } from './colors';
 import { typeScale } from './tokens';
 
 export type Tone = 'primary' | 'secondary' | 'tertiary' | 'error' | 'neutral' | 'surface';
 
-export interface AppTheme extends MD3Theme {
+/**
+ * `PaperProvider` supplies the other fields of an `MD3Theme`. Importing `MD3LightTheme` for them
+ * would bundle all of Paper, because its Babel plugin cannot map that export.
+ */
+export interface AppTheme extends Pick<MD3Theme, 'dark' | 'fonts'> {
   colors: Colors;
   /** A container colour and the colour of the text and icons on it. */
   tones: Record<Tone, { container: string; content: string }>;
   navigation: NavigationTheme;
 }
 
-function createTheme(baseTheme: MD3Theme, colors: Colors): AppTheme {
+function createTheme(colors: Colors, dark: boolean): AppTheme {
   return {
-    ...baseTheme,
+    dark,
     colors,
     fonts: configureFonts({ config: typeScale }),
     tones: {
@@ -27,7 +31,7 @@ function createTheme(baseTheme: MD3Theme, colors: Colors): AppTheme {
       surface: { container: colors.surface, content: colors.onSurface },
     },
     navigation: {
-      dark: baseTheme.dark,
+      dark,
       fonts: DefaultTheme.fonts,
       colors: {
         primary: colors.primary,
@@ -41,5 +45,5 @@ function createTheme(baseTheme: MD3Theme, colors: Colors): AppTheme {
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors);
-export const darkTheme = createTheme(MD3DarkTheme, darkColors);
+export const lightTheme = createTheme(lightColors, false);
+export const darkTheme = createTheme(darkColors, true);
