@@ -669,7 +669,7 @@ export const ru: Translation<'few' | 'many'> = {
     summary: {
       action: 'Мои оценки',
       title: 'Все образцы оценены',
-      progress: 'Капперов закончило: {{done}} из {{total}}',
+      progress: 'Закончили оценку: {{done}} из {{total}}',
       canReveal: 'Оценки можно менять, пока вы не откроете результаты.',
       awaitsReveal: 'Оценки можно менять, пока шеф не откроет результаты.',
     },
