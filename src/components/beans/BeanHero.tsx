@@ -61,7 +61,7 @@ export function BeanHero({ bean, remainingG, history }: BeanHeroProps) {
         />
         <StatTile
           value={history.status === 'ready' ? cuppingCount : UNKNOWN_VALUE}
-          label={t('beans.detail.cuppingCount')}
+          label={t('beans.detail.cuppingCount', { count: history.cuppings.length })}
         />
       </Row>
     </HeroCard>
