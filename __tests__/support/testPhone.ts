@@ -113,8 +113,10 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
       act(() => processStore.setState({ services: createServices(launchUrl) })),
     /** Ends the process without warning: only what is already in storage remains. */
     async kill() {
-      proxy.closeConnections();
+      const networkState = proxy.getState();
+      proxy.setState('cut');
       await endProcess();
+      proxy.setState(networkState);
     },
     async restart() {
       await phone.kill();

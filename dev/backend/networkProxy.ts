@@ -62,7 +62,7 @@ export async function startNetworkProxy(targetPorts: EmulatorPorts) {
   return {
     ports,
     setState,
-    closeConnections: () => connections.forEach(({ client }) => client.destroy()),
+    getState: () => state,
     close() {
       setState('cut');
       controller.abort();
