@@ -8,19 +8,14 @@ import type { Connection } from '../connection';
 import { toAppError } from '../firebaseErrors';
 import type { DocumentCache } from '../store/documentCache';
 import { withTimeout } from '../timeout';
-import {
-  getDocumentPath,
-  getMutationPath,
-  getPrerequisitePaths,
-  type DocumentWrite,
-  type Mutation,
-} from './mutations';
+import { getDocumentWrites, getMutationPath, type DocumentWrite, type Mutation } from './mutations';
+import { findNextBatch } from './nextBatch';
 import type { Outbox } from './outbox';
 import type { OutboxEntry } from './outboxStorage';
 import { applyWrite } from './pendingWrites';
-import { sendMutation } from './sendMutation';
+import { commitTogether, sendMutation } from './sendMutation';
 
-const MAX_CONCURRENT_SEND_COUNT = 8;
+const MAX_CONCURRENT_BATCH_COUNT = 4;
 
 /** Failures that say nothing about the mutation, which is sent again after a backoff. */
 const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = [
@@ -47,6 +42,7 @@ export class OutboxSender {
 
   private readonly options: OutboxSenderOptions;
   private readonly sendingPaths = new Set<string>();
+  private sendingBatchCount = 0;
   private backoffTimer?: ReturnType<typeof setTimeout>;
   private failureCount = 0;
 
@@ -123,39 +119,46 @@ export class OutboxSender {
     if (!isStarted || isBackingOff || !connection.state.getState().isNetworkConnected) {
       return;
     }
-    for (const [path, entry] of outbox.entries) {
-      if (this.sendingPaths.size >= MAX_CONCURRENT_SEND_COUNT) {
+    while (this.sendingBatchCount < MAX_CONCURRENT_BATCH_COUNT) {
+      const mutations = findNextBatch(outbox.entries, this.sendingPaths);
+      if (mutations.length === 0) {
         return;
       }
-      const isReady =
-        entry.refusal === null &&
-        !this.sendingPaths.has(path) &&
-        !(entry.mutation.collection === 'packs' && this.isSendingPack()) &&
-        !getPrerequisitePaths(entry.mutation).some(prerequisite =>
-          outbox.entries.has(prerequisite),
-        );
-      if (isReady) {
-        this.sendingPaths.add(path);
-        void this.sendEntry(path, entry.mutation).finally(() => {
-          this.sendingPaths.delete(path);
-          this.sendReadyEntries();
-        });
-      }
+      void this.sendBatch(mutations);
     }
   }
 
-  /** Packs go one at a time, because one may take the code that an earlier one gives up. */
-  private isSendingPack(): boolean {
-    return [...this.sendingPaths].some(path => path.startsWith(getDocumentPath('packs', '')));
+  /** One stale score fails a whole commit, so after a denial each mutation is sent alone. */
+  private async sendBatch(mutations: Mutation[]): Promise<void> {
+    const { firebase, userId } = this.options;
+    const paths = mutations.map(getMutationPath);
+    paths.forEach(path => this.sendingPaths.add(path));
+    this.sendingBatchCount++;
+
+    const jointCommit =
+      mutations.length > 1 && this.runAsUser(() => commitTogether(firebase.firestore, mutations));
+    const send = async (mutation: Mutation) =>
+      (await jointCommit)
+        ? getDocumentWrites(mutation)
+        : this.runAsUser(() => sendMutation(firebase.firestore, userId, mutation));
+    await Promise.all(mutations.map(mutation => this.recordOutcome(mutation, send(mutation))));
+
+    paths.forEach(path => this.sendingPaths.delete(path));
+    this.sendingBatchCount--;
+    this.sendReadyEntries();
   }
 
-  private async sendEntry(path: string, mutation: Mutation): Promise<void> {
+  private async recordOutcome(
+    mutation: Mutation,
+    request: Promise<DocumentWrite[]>,
+  ): Promise<void> {
+    const path = getMutationPath(mutation);
     const { outbox, cache, connection, onCreated } = this.options;
     // An entry that was edited while it was being sent stays, and is sent again.
     const isCurrent = () =>
       this.state.getState().isStarted && outbox.entries.get(path)?.mutation === mutation;
     try {
-      await this.cacheWrites(await withTimeout(this.sendAsUser(mutation)));
+      await this.cacheWrites(await withTimeout(request));
       this.failureCount = 0;
       // The entry stays on disk until the stored cache holds its result.
       await cache.persist();
@@ -185,13 +188,13 @@ export class OutboxSender {
     return this.options.firebase.auth.currentUser?.uid === this.options.userId;
   }
 
-  private async sendAsUser(mutation: Mutation): Promise<DocumentWrite[]> {
+  private async runAsUser<Result>(run: () => Promise<Result>): Promise<Result> {
     const { firebase, userId } = this.options;
     await firebase.auth.authStateReady();
     if (!this.isSignedIn()) {
       throw new AppError('unauthenticated', `User ${userId} is not signed in`);
     }
-    return sendMutation(firebase.firestore, userId, mutation);
+    return run();
   }
 
   private async cacheWrites(writes: DocumentWrite[]): Promise<void> {
