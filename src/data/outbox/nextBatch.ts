@@ -4,6 +4,9 @@ import type { OutboxEntry } from './outboxStorage';
 /** The rules may read 20 documents for one commit, and a score's first write reads its sample. */
 const MAX_SCORE_BATCH_SIZE = 10;
 
+/** Mutations that share one commit. */
+export type Batch = [Mutation, ...Mutation[]];
+
 /**
  * Returns the earliest mutation that can be sent now. A score comes with the next scores of its
  * session, which the rules are likely to accept or refuse alike.
@@ -11,7 +14,7 @@ const MAX_SCORE_BATCH_SIZE = 10;
 export function findNextBatch(
   entries: ReadonlyMap<string, OutboxEntry>,
   sendingPaths: ReadonlySet<string>,
-): Mutation[] {
+): Batch | null {
   // Packs go one at a time, because one may take the code that an earlier one gives up.
   const isSendingPack = [...sendingPaths].some(path =>
     path.startsWith(getDocumentPath('packs', '')),
@@ -26,14 +29,12 @@ export function findNextBatch(
     )
     .map(([, entry]) => entry.mutation);
 
-  const [first] = readyMutations;
+  const [first, ...others] = readyMutations;
   if (first?.collection !== 'scores') {
-    return readyMutations.slice(0, 1);
+    return first ? [first] : null;
   }
-  return readyMutations
-    .filter(
-      other =>
-        other.collection === 'scores' && other.document.sessionId === first.document.sessionId,
-    )
-    .slice(0, MAX_SCORE_BATCH_SIZE);
+  const sessionScores = others.filter(
+    other => other.collection === 'scores' && other.document.sessionId === first.document.sessionId,
+  );
+  return [first, ...sessionScores.slice(0, MAX_SCORE_BATCH_SIZE - 1)];
 }

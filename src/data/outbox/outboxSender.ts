@@ -9,7 +9,7 @@ import { toAppError } from '../firebaseErrors';
 import type { DocumentCache } from '../store/documentCache';
 import { withTimeout } from '../timeout';
 import { getDocumentWrites, getMutationPath, type DocumentWrite, type Mutation } from './mutations';
-import { findNextBatch } from './nextBatch';
+import { findNextBatch, type Batch } from './nextBatch';
 import type { Outbox } from './outbox';
 import type { OutboxEntry } from './outboxStorage';
 import { applyWrite } from './pendingWrites';
@@ -120,52 +120,35 @@ export class OutboxSender {
       return;
     }
     while (this.sendingBatchCount < MAX_CONCURRENT_BATCH_COUNT) {
-      const mutations = findNextBatch(outbox.entries, this.sendingPaths);
-      if (mutations.length === 0) {
+      const batch = findNextBatch(outbox.entries, this.sendingPaths);
+      if (!batch) {
         return;
       }
-      void this.sendBatch(mutations);
+      void this.sendBatch(batch);
     }
   }
 
-  /** One stale score fails a whole commit, so after a denial each mutation is sent alone. */
-  private async sendBatch(mutations: Mutation[]): Promise<void> {
-    const { firebase, userId } = this.options;
-    const paths = mutations.map(getMutationPath);
+  private async sendBatch(batch: Batch): Promise<void> {
+    const paths = batch.map(getMutationPath);
     paths.forEach(path => this.sendingPaths.add(path));
     this.sendingBatchCount++;
-
-    const jointCommit =
-      mutations.length > 1 && this.runAsUser(() => commitTogether(firebase.firestore, mutations));
-    const send = async (mutation: Mutation) =>
-      (await jointCommit)
-        ? getDocumentWrites(mutation)
-        : this.runAsUser(() => sendMutation(firebase.firestore, userId, mutation));
-    await Promise.all(mutations.map(mutation => this.recordOutcome(mutation, send(mutation))));
-
+    await this.commitBatch(batch);
     paths.forEach(path => this.sendingPaths.delete(path));
     this.sendingBatchCount--;
     this.sendReadyEntries();
   }
 
-  private async recordOutcome(
-    mutation: Mutation,
-    request: Promise<DocumentWrite[]>,
-  ): Promise<void> {
-    const path = getMutationPath(mutation);
+  private async commitBatch(batch: Batch): Promise<void> {
     const { outbox, cache, connection, onCreated } = this.options;
-    // An entry that was edited while it was being sent stays, and is sent again.
-    const isCurrent = () =>
-      this.state.getState().isStarted && outbox.entries.get(path)?.mutation === mutation;
     try {
-      await this.cacheWrites(await withTimeout(request));
+      await this.cacheWrites(await withTimeout(this.sendAsUser(batch)));
       this.failureCount = 0;
-      // The entry stays on disk until the stored cache holds its result.
+      // The entries stay on disk until the stored cache holds their result.
       await cache.persist();
-      if (isCurrent()) {
-        void outbox.removeEntries([path]);
-      }
-      if ('isNew' in mutation && mutation.isNew) {
+      void outbox.removeEntries(
+        batch.filter(mutation => this.isCurrent(mutation)).map(getMutationPath),
+      );
+      if (batch.some(mutation => 'isNew' in mutation && mutation.isNew)) {
         onCreated();
       }
       if (!connection.isOnline) {
@@ -175,12 +158,29 @@ export class OutboxSender {
       const { code } = toAppError(error);
       if (TRANSIENT_ERROR_CODES.includes(code) || !this.isSignedIn()) {
         this.handleTransientFailure(code);
-      } else if (isCurrent()) {
-        // Progress is derived from the scores, so a refused one holds nothing to recover.
-        void (mutation.collection === 'participants'
-          ? outbox.removeEntries([path])
-          : outbox.setRefusal(path, code));
+      } else if (batch.length > 1) {
+        // One stale score fails the whole commit.
+        await Promise.all(batch.map(mutation => this.commitBatch([mutation])));
+      } else {
+        this.recordRefusal(batch[0], code);
       }
+    }
+  }
+
+  /** An entry that was edited while it was being sent stays, and is sent again. */
+  private isCurrent(mutation: Mutation): boolean {
+    const entry = this.options.outbox.entries.get(getMutationPath(mutation));
+    return this.state.getState().isStarted && entry?.mutation === mutation;
+  }
+
+  private recordRefusal(mutation: Mutation, code: ErrorCode): void {
+    const { outbox } = this.options;
+    const path = getMutationPath(mutation);
+    if (this.isCurrent(mutation)) {
+      // Progress is derived from the scores, so a refused one holds nothing to recover.
+      void (mutation.collection === 'participants'
+        ? outbox.removeEntries([path])
+        : outbox.setRefusal(path, code));
     }
   }
 
@@ -188,20 +188,25 @@ export class OutboxSender {
     return this.options.firebase.auth.currentUser?.uid === this.options.userId;
   }
 
-  private async runAsUser<Result>(run: () => Promise<Result>): Promise<Result> {
+  private async sendAsUser(batch: Batch): Promise<DocumentWrite[]> {
     const { firebase, userId } = this.options;
     await firebase.auth.authStateReady();
     if (!this.isSignedIn()) {
       throw new AppError('unauthenticated', `User ${userId} is not signed in`);
     }
-    return run();
+    return batch.length > 1
+      ? commitTogether(firebase.firestore, batch)
+      : sendMutation(firebase.firestore, userId, batch[0]);
   }
 
   private async cacheWrites(writes: DocumentWrite[]): Promise<void> {
-    for (const { collection, document } of writes) {
-      const cache = await this.options.cache.loadCollection(collection);
-      const merged = applyWrite(cache.documents.get(document.id), document);
-      cache.putDocuments(merged ? [merged] : []);
+    for (const name of new Set(writes.map(write => write.collection))) {
+      const cache = await this.options.cache.loadCollection(name);
+      cache.putDocuments(
+        writes
+          .filter(write => write.collection === name)
+          .flatMap(({ document }) => applyWrite(cache.documents.get(document.id), document) ?? []),
+      );
     }
   }
 

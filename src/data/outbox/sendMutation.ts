@@ -101,15 +101,13 @@ export async function sendMutation(
   throw new AppError('invalid-data', message);
 }
 
-/** Commits all of `mutations` in one request. Returns false, with none written, on a denial. */
+/** Commits all of `mutations` or none, in one request, and does not diagnose a denial. */
 export async function commitTogether(
   firestore: Firestore,
   mutations: readonly Mutation[],
-): Promise<boolean> {
-  const result = await catchDenial(
-    runServerTransaction(firestore, transaction =>
-      Promise.all(mutations.map(mutation => commitMutation(transaction, mutation))),
-    ),
+): Promise<DocumentWrite[]> {
+  const writes = await runServerTransaction(firestore, transaction =>
+    Promise.all(mutations.map(mutation => commitMutation(transaction, mutation))),
   );
-  return result !== 'denied';
+  return writes.flat();
 }
