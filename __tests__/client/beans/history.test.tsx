@@ -69,7 +69,7 @@ test("the history shows neither another cupper's total nor a concealed sample", 
   await waitFor(() =>
     expect(detail.getByTestId('cupping-row')).toHaveTextContent(/Revealed table.*48\.00/),
   );
-  expect(detail.getByTestId('bean-hero')).toHaveTextContent(/g\s?In stock1Cuppings/);
+  expect(detail.getByTestId('bean-hero')).toHaveTextContent(/g\s?In stock1Cupping$/);
   expect(detail.queryByText('52.00')).not.toBeOnTheScreen();
 });
 
