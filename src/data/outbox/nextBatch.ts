@@ -2,7 +2,7 @@ import { getDocumentPath, getPrerequisitePaths, type Mutation } from './mutation
 import type { OutboxEntry } from './outboxStorage';
 
 /** The rules may read 20 documents for one commit, and a score's first write reads its sample. */
-const MAX_SCORE_BATCH_SIZE = 10;
+const MAX_SCORE_BATCH_SIZE = 14;
 
 /** Mutations that share one commit. */
 export type Batch = [Mutation, ...Mutation[]];
