@@ -8,7 +8,7 @@ import type { Connection } from '../connection';
 import { toAppError } from '../firebaseErrors';
 import type { DocumentCache } from '../store/documentCache';
 import { withTimeout } from '../timeout';
-import { getDocumentWrites, getMutationPath, type DocumentWrite, type Mutation } from './mutations';
+import { getMutationPath, type DocumentWrite, type Mutation } from './mutations';
 import { findNextBatch, type Batch } from './nextBatch';
 import type { Outbox } from './outbox';
 import type { OutboxEntry } from './outboxStorage';
