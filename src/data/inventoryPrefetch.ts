@@ -1,6 +1,7 @@
 import type { Actor } from '../../domain/permissions';
 import type { Unsubscribe } from '../platform/services';
 import type { DataClient } from './dataClient';
+import { waitForIdle } from './idle';
 import { queryBeans, queryNewestPacks, queryPacksInStock } from './queries';
 import { matchesQuery } from './store/localQuery';
 import { getQueryKey, type QuerySpec } from './store/querySpec';
@@ -28,8 +29,11 @@ export function startInventoryPrefetch(client: DataClient, actor: Actor): Unsubs
     { fullSpec: beansSpec, newestSpec: { ...beansSpec, limit: MAX_PREFETCH_COUNT } },
     { fullSpec: queryPacksInStock(actor), newestSpec: queryNewestPacks(actor, MAX_PREFETCH_COUNT) },
   ];
-  const subscriptions = prefetches.map(async ({ fullSpec, newestSpec }) =>
-    client.queries.subscribe((await isLargeResultCached(client, fullSpec)) ? newestSpec : fullSpec),
-  );
+  const subscriptions = prefetches.map(async ({ fullSpec, newestSpec }) => {
+    // Reading a large inventory from storage would delay the first screen.
+    await waitForIdle();
+    const isLarge = await isLargeResultCached(client, fullSpec);
+    return client.queries.subscribe(isLarge ? newestSpec : fullSpec);
+  });
   return () => subscriptions.forEach(async subscription => (await subscription)());
 }

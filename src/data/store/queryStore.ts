@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { AnyDocument, CollectionName, DocumentsByCollection } from '../../../domain/documents';
 import type { FirebaseServices, Unsubscribe } from '../../platform/services';
 import type { Connection } from '../connection';
+import { waitForIdle } from '../idle';
 import type { Outbox } from '../outbox/outbox';
 import { applyPendingWrites, applyWrite, type PendingWrites } from '../outbox/pendingWrites';
 import { evictDocuments, MAX_CACHED_DOCUMENT_COUNTS } from './cacheEviction';
@@ -52,7 +53,7 @@ export class QueryStore {
   start(): void {
     this.isStarted = true;
     for (const entry of this.entries.values()) {
-      void this.startListener(entry);
+      void this.scheduleListener(entry);
       this.scheduleRelease(entry);
     }
   }
@@ -71,7 +72,7 @@ export class QueryStore {
     clearTimeout(entry.releaseTimer);
     entry.subscribers.add(onChange);
     if (entry.subscribers.size === 1 && !entry.listener.isRunning) {
-      void this.startListener(entry);
+      void this.scheduleListener(entry);
     }
     return () => {
       entry.subscribers.delete(onChange);
@@ -186,6 +187,17 @@ export class QueryStore {
     const status = documents.length > 0 ? 'ready' : completeStatus;
     const result = { documents, status, completeStatus, isLive };
     return isEqual(result, previous) ? previous : result;
+  }
+
+  /** A cached result is drawn first, because starting a listener blocks the thread. */
+  private async scheduleListener(entry: QueryEntry): Promise<void> {
+    const cache = await this.options.cache.loadCollection(entry.spec.collection);
+    if (cache.completeQueries.has(entry.key)) {
+      await waitForIdle();
+    }
+    if (!entry.listener.isRunning) {
+      await this.startListener(entry);
+    }
   }
 
   private async startListener(entry: QueryEntry): Promise<void> {
