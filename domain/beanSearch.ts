@@ -1,7 +1,10 @@
 import type { Bean } from './documents';
 import { createSearchMatcher, normalizeSearchText } from './searchText';
 
-/** Returns a filter that normalizes a bean's text on its first search and reuses it afterwards. */
+/**
+ * Returns a filter for the first `limit` beans that match `query`. It normalizes a bean's text on
+ * its first comparison and reuses it afterwards.
+ */
 export function createBeanFilter(getCountryName: (countryCode: string) => string) {
   const searchTextByBean = new WeakMap<Bean, string>();
 
@@ -15,11 +18,17 @@ export function createBeanFilter(getCountryName: (countryCode: string) => string
     return searchText;
   }
 
-  return (beans: readonly Bean[], query: string): readonly Bean[] => {
+  return (beans: readonly Bean[], query: string, limit = Infinity): Bean[] => {
     if (query.trim() === '') {
-      return beans;
+      return beans.slice(0, limit);
     }
     const isMatch = createSearchMatcher(query);
-    return beans.filter(bean => isMatch(getSearchText(bean)));
+    const matches: Bean[] = [];
+    for (const bean of beans) {
+      if (matches.length < limit && isMatch(getSearchText(bean))) {
+        matches.push(bean);
+      }
+    }
+    return matches;
   };
 }

@@ -17,10 +17,15 @@ describe('createBeanFilter', () => {
     expect(createBeanFilter(getCountryName)(BEANS, query)).toEqual([BEANS[expectedIndex]]);
   });
 
+  test.each(['', 'a'])('%j returns at most `limit` beans', query => {
+    const beans = [BEANS[0], { ...BEANS[0] }, { ...BEANS[0] }];
+    expect(createBeanFilter(getCountryName)(beans, query, 2)).toHaveLength(2);
+  });
+
   test('reads no bean before the first query, and each bean once afterwards', () => {
     const getCountryNameSpy = jest.fn(getCountryName);
     const filterBeans = createBeanFilter(getCountryNameSpy);
-    expect(filterBeans(BEANS, ' ')).toBe(BEANS);
+    expect(filterBeans(BEANS, ' ')).toEqual(BEANS);
     expect(getCountryNameSpy).not.toHaveBeenCalled();
 
     ['t', 'ta', 'tar'].forEach(query => filterBeans(BEANS, query));

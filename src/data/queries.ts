@@ -5,6 +5,7 @@ import { defineQuery, type Filter, type QuerySpec } from './store/querySpec';
 // Security rules are not filters, so each query carries the filters that its rule tests.
 
 export const SESSION_PAGE_SIZE = 20;
+export const BEAN_PAGE_SIZE = 50;
 export const BEAN_SAMPLE_PAGE_SIZE = 20;
 
 export interface SessionFilters {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,18 +27,13 @@ export function BeansScreen() {
   const today = useToday();
   const { floatingButtonInset } = useTabBarInset();
   const listRef = useRef<FlashListRef<Bean>>(null);
-  const [isArchived, setIsArchived] = useState(false);
-  const [searchText, setSearchText] = useState('');
-  const { status, beanCount, matchingBeans, stockByBean, isStockKnown } = useBeanList(
-    isArchived,
-    searchText,
-  );
+  const list = useBeanList();
+  const { status, beanCount, matchingBeans, isArchived, searchText, toggleArchived } = list;
   const isEmpty = status === 'ready' && beanCount === 0;
   const isFiltered = beanCount > 0 && matchingBeans.length === 0;
-  const toggleArchived = () => setIsArchived(!isArchived);
 
   function handleSearch(text: string): void {
-    setSearchText(text);
+    list.setSearchText(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -91,11 +86,13 @@ export function BeansScreen() {
         renderItem={({ item: bean }) => (
           <BeanRow
             bean={bean}
-            stock={stockByBean.get(bean.id)}
-            isStockKnown={isStockKnown}
+            stock={list.stockByBean.get(bean.id)}
+            isStockKnown={list.isStockKnown}
             today={today}
           />
         )}
+        onEndReached={list.loadNextPage}
+        onEndReachedThreshold={1}
         ListHeaderComponent={
           isArchived || searchText ? null : <TipCard tipId="beans" style={styles.tip} />
         }
