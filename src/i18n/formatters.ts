@@ -24,7 +24,8 @@ function roundToHundredths(value: number): number {
   return Math.round(Number((Math.abs(value) * 100).toFixed(6))) / 100;
 }
 
-function getCountryNames(language: Language): Record<string, string> {
+function buildCountryNames(language: Language): Record<string, string> {
+  registerLocale(LANGUAGES[language].countries);
   const names = getNames(language);
   const allNames = getNames(language, { select: 'all' });
   for (const code of SHORT_NAME_COUNTRY_CODES) {
@@ -35,14 +36,18 @@ function getCountryNames(language: Language): Record<string, string> {
 }
 
 export function createFormatters(language: Language) {
-  const { resources, dateLocale, countries } = LANGUAGES[language];
+  const { resources, dateLocale } = LANGUAGES[language];
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
   const decimalSeparator = numberFormat.format(0.5).charAt(1);
   const dateOptions = { locale: dateLocale };
-  registerLocale(countries);
-  const countryNames = getCountryNames(language);
+  let countryNames: Record<string, string> | undefined;
   let sortedCountries: Country[] | undefined;
   let collator: Intl.Collator | undefined;
+
+  function getCountryNames(): Record<string, string> {
+    countryNames ??= buildCountryNames(language);
+    return countryNames;
+  }
 
   /** Reuses one collator, because Hermes creates a native one for each `localeCompare` call. */
   function compareNames(first: string, second: string): number {
@@ -84,10 +89,10 @@ export function createFormatters(language: Language) {
         ? resources.common.today
         : formatShortDate(calendarDate),
     compareNames,
-    getCountryName: (countryCode: string) => countryNames[countryCode] ?? countryCode,
+    getCountryName: (countryCode: string) => getCountryNames()[countryCode] ?? countryCode,
     listCountries(): Country[] {
       if (!sortedCountries) {
-        sortedCountries = Object.entries(countryNames)
+        sortedCountries = Object.entries(getCountryNames())
           .map(([code, name]) => ({ code, name }))
           .sort((first, second) => compareNames(first.name, second.name));
       }
