@@ -26,9 +26,10 @@ export interface CompanySource {
 
 /** The most values that a Firestore `in` filter accepts. */
 export const MAX_FILTER_VALUE_COUNT = 30;
-export const SERVER_PAGE_SIZE = 500;
+/** The SDK processes a page in one task, which blocks the JavaScript thread. */
+export const SERVER_PAGE_SIZE = 200;
 
-/** A full page of scores can exceed 1 MB, so the usual request timeout is too short. */
+/** A full page of scores can exceed 400 kB, so the usual request timeout is too short. */
 const READ_TIMEOUT_MS = 60_000;
 
 function awaitRead<Result>(request: Promise<Result>): Promise<Result> {
