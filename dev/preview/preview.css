@@ -22,6 +22,15 @@ body {
   outline: none;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. The web navigators use `display: none`, where a
+ * FlashList measures every row as zero high and mounts hundreds of them.
+ */
+#root [style*='display: none']:is([hidden], [aria-hidden='true']) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #root * {
   scrollbar-width: none;
 }
