@@ -1,5 +1,5 @@
-import { type BeanCupping } from './beanHistory';
-import type { CalendarDate } from './calendarDate';
+import type { BeanCupping } from './beanHistory';
+import { countDaysBetween, type CalendarDate } from './calendarDate';
 import { groupItems } from './groupItems';
 import { getPackAge } from './packAge';
 import { calculateMean, calculateMeanTotal } from './statistics';
@@ -41,9 +41,13 @@ export interface BeanTrend {
   bestAge: BestAge | null;
 }
 
+/** A roast date entered in a time zone to the east can be one day after the session's date. */
+const MIN_AGE_DAYS = -1;
+
+/** Skips a sample cupped before its roast date, because its real age is unknown. */
 function listPoints({ sessionId, date, samples }: BeanCupping): TrendPoint[] {
   const scoredSamples = samples.flatMap(({ score, ...sample }) =>
-    score ? [{ ...sample, score }] : [],
+    score && countDaysBetween(sample.roastDate, date) >= MIN_AGE_DAYS ? [{ ...sample, score }] : [],
   );
   return groupItems(scoredSamples, sample => sample.packId).map(packSamples => {
     const [{ id, packId, packCode, roastDate, score }] = packSamples;
