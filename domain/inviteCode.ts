@@ -3,12 +3,15 @@ export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
 
 const LINK_CODE_PATTERN = /(?:\/invite\/|[?&]code=)([a-z0-9-]+)/i;
+/** The output of `formatInviteCode`, within a line copied from an e-mail or a message. */
+const FORMATTED_CODE_PATTERN = /(?:^|\s)([A-Z0-9]{4}-[A-Z0-9]{4})(?![\w-])/;
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015-]/g;
 const CODE_PATTERN = new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`);
 
-/** Reads a code typed in any case, with spaces or dashes, or contained in an invite link. */
+/** Reads a code typed in any case, with spaces or dashes, or contained in a link or a sentence. */
 export function parseInviteCode(text: string): string | null {
-  const candidate = LINK_CODE_PATTERN.exec(text)?.[1] ?? text;
+  const candidate =
+    (LINK_CODE_PATTERN.exec(text) ?? FORMATTED_CODE_PATTERN.exec(text))?.[1] ?? text;
   const code = candidate.replace(SEPARATOR_PATTERN, '').toUpperCase();
   return CODE_PATTERN.test(code) ? code : null;
 }
