@@ -14,7 +14,7 @@ const AGREEMENT_TOLERANCE = 0.25;
 /** Means of thirds leave a binary rounding error where the exact result is 0. */
 const EPSILON = 1e-9;
 
-export interface SessionScores {
+interface SessionScores {
   session: Session;
   samples: readonly Sample[];
   scores: readonly Score[];

@@ -3,18 +3,20 @@ import { MAX_PARTICIPANT_COUNT } from './limits';
 import { isParticipant, type Actor } from './permissions';
 import { STANDARD_ATTRIBUTES } from './scoring';
 
-/** The first of `sessions` that `actor` cupped and whose beans are not a secret. */
+/** The first of `sessions` that `actor` cupped and that is not concealed. */
 export function findLastSession(actor: Actor, sessions: readonly Session[]): Session | undefined {
   return sessions.find(session => isParticipant(actor, session) && !session.concealed);
 }
 
 /** The pack of each sample, in table order; by name while concealed, so that the order stays secret. */
 export function getTablePackIds(session: Session, samples: readonly Sample[]): string[] {
+  const collator = new Intl.Collator();
   return samples
     .filter(sample => session.sampleIds.includes(sample.id))
     .sort((first, second) =>
       session.concealed
-        ? first.beanName.localeCompare(second.beanName) || first.packId.localeCompare(second.packId)
+        ? collator.compare(first.beanName, second.beanName) ||
+          collator.compare(first.packId, second.packId)
         : first.position - second.position,
     )
     .map(sample => sample.packId);

@@ -2,7 +2,7 @@ import { countDaysBetween, type CalendarDate } from './calendarDate';
 
 export type PackAgeLabel = 'resting' | 'aged';
 
-export interface PackAge {
+interface PackAge {
   dayCount: number;
   label: PackAgeLabel | null;
 }

@@ -13,7 +13,7 @@ export interface RadarRange {
   max: number;
 }
 
-export interface RadarLayout {
+interface RadarLayout {
   attributes: readonly Attribute[];
   range: RadarRange;
   radius: number;
@@ -51,8 +51,8 @@ function scalePoint({ x, y }: Point, factor: number): Point {
  */
 export function getRadarRange(form: ScoreForm, series: readonly AttributeValues[]): RadarRange {
   const { min, max } = FORM_DEFINITIONS[form].scale;
-  const lowestValue = Math.min(max, ...series.flatMap(values => Object.values(values)));
-  return { min: Math.max(min, Math.min(Math.floor(lowestValue) - 1, max - MIN_RANGE_SPAN)), max };
+  const minValue = Math.min(max, ...series.flatMap(values => Object.values(values)));
+  return { min: Math.max(min, Math.min(Math.floor(minValue) - 1, max - MIN_RANGE_SPAN)), max };
 }
 
 /** The first axis points up, and the others follow clockwise. */

@@ -9,7 +9,7 @@ export interface SampleSource {
   pack: Pack;
 }
 
-export interface SessionWithSamples {
+interface SessionWithSamples {
   session: Session;
   samples: Sample[];
 }

@@ -4,7 +4,7 @@ export const TIMER_CUES = [
   { id: 'taste', seconds: 10 * 60 },
 ] as const;
 
-export type TimerCue = (typeof TIMER_CUES)[number];
+type TimerCue = (typeof TIMER_CUES)[number];
 
 export const CUP_VOLUME_ML = 150;
 

@@ -15,6 +15,7 @@ import { applySessionAction, deleteSession } from '../../data/writes/sessionWrit
 import { useAsyncAction } from '../useAsyncAction';
 import { useCloseScreen } from '../useCloseScreen';
 import { useIsOnline } from '../useIsOnline';
+import { useConfirmReopen } from './useConfirmReopen';
 
 export function useSessionMenuActions(session: Session): (MenuAction | false)[] {
   const { t } = useTranslation();
@@ -23,15 +24,11 @@ export function useSessionMenuActions(session: Session): (MenuAction | false)[] 
   const client = useDataClient();
   const member = useMember();
   const confirm = useConfirm();
+  const confirmReopen = useConfirmReopen();
   const isOnline = useIsOnline();
 
   const correction = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('session.reopen.title'),
-      message: t('session.reopen.message'),
-      confirmLabel: t('session.actions.reopen'),
-    });
-    if (isConfirmed) {
+    if (await confirmReopen()) {
       await applySessionAction(client, session, 'close');
       await applySessionAction(client, session, 'reopen');
     }

@@ -6,7 +6,7 @@ import { useDataClient } from '../../context/DataClientContext';
 import type { DataClient } from '../../data/dataClient';
 import { getSessionId } from '../../data/outbox/mutations';
 
-export type SyncStatus = 'saved' | 'savedLocally' | 'notSynced';
+type SyncStatus = 'saved' | 'savedLocally' | 'notSynced';
 
 /** Online, a write is shown as saved for this long, so that the status does not flicker. */
 const SEND_GRACE_PERIOD_MS = 5000;

@@ -12,6 +12,7 @@ import { applySessionAction, flushSession } from '../../data/writes/sessionWrite
 import { getMemberLabel } from '../../i18n/labels';
 import { useAsyncAction } from '../useAsyncAction';
 import { useIsOnline } from '../useIsOnline';
+import { useConfirmReopen } from './useConfirmReopen';
 import { useCupperProgress } from './useCupperProgress';
 
 /** The button for the session's next status, or undefined if the user may not change it. */
@@ -20,6 +21,7 @@ export function useSessionTransition(session: Session, editor?: ScoreEditor): Ac
   const client = useDataClient();
   const member = useMember();
   const confirm = useConfirm();
+  const confirmReopen = useConfirmReopen();
   const isOnline = useIsOnline();
   const cuppers = useCupperProgress(session);
   // Cuppers can finish while Reveal waits for the user's own scores to be sent.
@@ -41,24 +43,16 @@ export function useSessionTransition(session: Session, editor?: ScoreEditor): Ac
   }
 
   async function confirmAction(action: SessionAction): Promise<boolean> {
-    const confirmLabel = t(`session.actions.${action}`);
     if (action === 'reveal') {
       editor?.saveInput();
       await flushSession(client, session.id);
       return confirm({
         title: t('session.reveal.title'),
         message: getRevealMessage(),
-        confirmLabel,
+        confirmLabel: t('session.actions.reveal'),
       });
     }
-    if (action === 'reopen') {
-      return confirm({
-        title: t('session.reopen.title'),
-        message: t('session.reopen.message'),
-        confirmLabel,
-      });
-    }
-    return true;
+    return action === 'reopen' ? confirmReopen() : true;
   }
 
   const transition = useAsyncAction(async (action: SessionAction) => {
