@@ -24,14 +24,3 @@ export function listPackOptions(beans: readonly Bean[], packs: readonly Pack[]):
     .map(bean => ({ bean, pack: null }));
   return [...stockedOptions, ...unstockedOptions];
 }
-
-/** The options whose bean is one of `matchingBeans`, or whose pack code contains `searchText`. */
-export function filterPackOptions(
-  options: readonly PackOption[],
-  matchingBeans: readonly Bean[],
-  searchText: string,
-): PackOption[] {
-  const beans = new Set(matchingBeans);
-  const codeText = searchText.trim().toUpperCase();
-  return options.filter(({ bean, pack }) => beans.has(bean) || pack?.packCode.includes(codeText));
-}

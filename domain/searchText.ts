@@ -15,3 +15,31 @@ export function createSearchMatcher(query: string): (normalizedText: string) => 
   const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
   return normalizedText => words.every(word => normalizedText.includes(word));
 }
+
+/**
+ * Returns a filter for the first `limit` items whose text contains every word of `query`. It
+ * normalizes an item's text on its first comparison and reuses it afterwards.
+ */
+export function createSearchFilter<Item extends object>(getText: (item: Item) => string) {
+  const normalizedTexts = new WeakMap<Item, string>();
+
+  function getNormalizedText(item: Item): string {
+    const text = normalizedTexts.get(item) ?? normalizeSearchText(getText(item));
+    normalizedTexts.set(item, text);
+    return text;
+  }
+
+  return (items: readonly Item[], query: string, limit = Infinity): Item[] => {
+    if (query.trim() === '') {
+      return items.slice(0, limit);
+    }
+    const isMatch = createSearchMatcher(query);
+    const matches: Item[] = [];
+    for (const item of items) {
+      if (matches.length < limit && isMatch(getNormalizedText(item))) {
+        matches.push(item);
+      }
+    }
+    return matches;
+  };
+}

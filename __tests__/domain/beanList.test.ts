@@ -1,4 +1,4 @@
-import { createBeanFilter } from '../../domain/beanSearch';
+import { createBeanFilter, createPackOptionFilter } from '../../domain/beanSearch';
 import { calculateStockByBean } from '../../domain/beanStock';
 
 describe('createBeanFilter', () => {
@@ -31,6 +31,13 @@ describe('createBeanFilter', () => {
     ['t', 'ta', 'tar'].forEach(query => filterBeans(BEANS, query));
     expect(getCountryNameSpy).toHaveBeenCalledTimes(BEANS.length);
   });
+});
+
+test('createPackOptionFilter finds a pack by its bean and its ID together', () => {
+  const bean = { name: 'Guji', originCountry: 'ET', region: '', lot: '' };
+  const options = ['LOT-101', 'LOT-102'].map(packCode => ({ bean, pack: { packCode } }));
+  const filterOptions = createPackOptionFilter(() => 'Ethiopia');
+  expect(filterOptions(options, 'guji lot-101')).toEqual([options[0]]);
 });
 
 test('calculateStockByBean sums the grams and picks the freshest pack that has coffee', () => {

@@ -1,14 +1,16 @@
 import { useMemo, useState } from 'react';
 
+import { createBeanFilter } from '../../../domain/beanSearch';
 import { calculateStockByBean } from '../../../domain/beanStock';
+import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
 import { BEAN_PAGE_SIZE, queryBeans, queryPacksInStock } from '../../data/queries';
 import { useQuery } from '../useQuery';
-import { useBeanSearch } from './useBeanSearch';
 
 /** FlashList lays out every item of its data, so `matchingBeans` grows a page at a time. */
 export function useBeanList() {
   const member = useMember();
+  const { getCountryName } = useFormatters();
   const [{ isArchived, searchText, limit }, setRequest] = useState({
     isArchived: false,
     searchText: '',
@@ -16,7 +18,11 @@ export function useBeanList() {
   });
   const beans = useQuery(queryBeans(member, isArchived));
   const packs = useQuery(queryPacksInStock(member));
-  const matchingBeans = useBeanSearch(beans.documents, searchText, limit);
+  const filterBeans = useMemo(() => createBeanFilter(getCountryName), [getCountryName]);
+  const matchingBeans = useMemo(
+    () => filterBeans(beans.documents, searchText, limit),
+    [filterBeans, beans.documents, searchText, limit],
+  );
   const stockByBean = useMemo(() => calculateStockByBean(packs.documents), [packs.documents]);
 
   function setSearchText(text: string) {

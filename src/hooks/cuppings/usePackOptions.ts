@@ -1,24 +1,26 @@
 import { useMemo } from 'react';
 
-import { filterPackOptions, listPackOptions } from '../../../domain/packOptions';
+import { createPackOptionFilter } from '../../../domain/beanSearch';
+import { listPackOptions } from '../../../domain/packOptions';
+import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
 import { queryBeans, queryPacksInStock } from '../../data/queries';
-import { useBeanSearch } from '../beans/useBeanSearch';
 import { useQuery } from '../useQuery';
 
 /** The pack picker's rows that match `searchText`. */
 export function usePackOptions(searchText: string) {
   const member = useMember();
+  const { getCountryName } = useFormatters();
   const beans = useQuery(queryBeans(member, false));
   const packs = useQuery(queryPacksInStock(member));
-  const matchingBeans = useBeanSearch(beans.documents, searchText);
+  const filterOptions = useMemo(() => createPackOptionFilter(getCountryName), [getCountryName]);
   const allOptions = useMemo(
     () => listPackOptions(beans.documents, packs.documents),
     [beans.documents, packs.documents],
   );
   const options = useMemo(
-    () => filterPackOptions(allOptions, matchingBeans, searchText),
-    [allOptions, matchingBeans, searchText],
+    () => filterOptions(allOptions, searchText),
+    [filterOptions, allOptions, searchText],
   );
   return {
     options,
