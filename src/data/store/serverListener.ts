@@ -3,6 +3,7 @@ import type { FirestoreError } from 'firebase/firestore';
 import type { AnyDocument } from '../../../domain/documents';
 import type { FirebaseServices, Unsubscribe } from '../../platform/services';
 import { getBackoffDelayMs } from '../backoff';
+import { queryDocument } from '../queries';
 import { REQUEST_TIMEOUT_MS } from '../timeout';
 import type { CollectionCache } from './collectionCache';
 import { compareDocuments, matchesQuery } from './localQuery';
@@ -16,7 +17,7 @@ interface ServerListenerOptions {
   userId: string;
   spec: QuerySpec;
   cache: CollectionCache;
-  /** Whether any listener's latest result has the document. */
+  /** Whether any running listener's latest result has the document, also while it reconnects. */
   isInLiveResult(documentId: string): boolean;
   onChange(): void;
   /** The server denied a query that it had been answering. */
@@ -29,7 +30,7 @@ export class ServerListener {
   resultIds = new Set<string>();
 
   private readonly options: ServerListenerOptions;
-  /** The cached matches when the connection began. The first snapshot may show that they are gone. */
+  /** Cached matches that are not in `resultIds`. The next snapshot may show that they are gone. */
   private unconfirmedDocuments: AnyDocument[] = [];
   private unsubscribe?: Unsubscribe;
   private timer?: ReturnType<typeof setTimeout>;
@@ -49,9 +50,14 @@ export class ServerListener {
 
   /** Restarts a running listener. The cache must be loaded. */
   start(): void {
+    const { firebase, cache, spec } = this.options;
     this.stop();
+    // Only a new listener's first snapshot is certain to be newer than the whole cache.
+    this.unconfirmedDocuments = [...cache.documents.values()].filter(document =>
+      matchesQuery(spec, document),
+    );
     this.awaitFirstSnapshot();
-    this.unsubscribe = listenToServer(this.options.firebase.firestore, this.options.spec, {
+    this.unsubscribe = listenToServer(firebase.firestore, spec, {
       onServerSnapshot: snapshot => this.applySnapshot(snapshot),
       onDisconnect: () => this.handleDisconnect(),
       onError: error => this.handleError(error),
@@ -69,10 +75,6 @@ export class ServerListener {
   }
 
   private awaitFirstSnapshot(): void {
-    const { cache, spec } = this.options;
-    this.unconfirmedDocuments = [...cache.documents.values()].filter(document =>
-      matchesQuery(spec, document),
-    );
     this.timer = setTimeout(() => this.setState('timedOut'), REQUEST_TIMEOUT_MS);
     if (!this.hasFailed) {
       this.setState('connecting');
@@ -91,30 +93,39 @@ export class ServerListener {
     this.setState('live');
   }
 
-  /** Removes the cached documents that `documentIds` should have included and did not. */
   private replaceResult(documentIds: string[]): void {
     const { cache, spec, isInLiveResult } = this.options;
-    // A document that the outbox wrote since the connection began can be newer than the snapshot.
+    const missingDocuments = this.findMissingDocuments(documentIds);
+    this.resultIds = new Set(documentIds);
+    // Another listener may be about to receive a version that no longer matches `spec`.
+    this.unconfirmedDocuments = missingDocuments.filter(({ id }) => isInLiveResult(id));
+
+    const removedIds = missingDocuments.map(({ id }) => id).filter(id => !isInLiveResult(id));
+    if (spec.documentId === undefined) {
+      // A document that leaves a list may still exist, so its own query is no longer answered.
+      removedIds.forEach(id => cache.markIncomplete(queryDocument(spec.collection, id)));
+    }
+    cache.removeDocuments(removedIds);
+  }
+
+  /** The cached documents that `documentIds` should have included and did not. */
+  private findMissingDocuments(documentIds: string[]): AnyDocument[] {
+    const { cache, spec } = this.options;
+    // A document that the outbox wrote since the listener started can be newer than the snapshot.
     const unchangedIds = this.unconfirmedDocuments
       .filter(document => cache.documents.get(document.id) === document)
       .map(({ id }) => id);
-    const candidateIds = [...unchangedIds, ...this.resultIds];
-    this.unconfirmedDocuments = [];
-    this.resultIds = new Set(documentIds);
-
+    const includedIds = new Set(documentIds);
     const lastId = documentIds.length === spec.limit ? documentIds.at(-1) : undefined;
     const lastDocument = lastId === undefined ? undefined : cache.documents.get(lastId);
-    cache.removeDocuments(
-      candidateIds.filter(id => {
-        const document = this.resultIds.has(id) ? undefined : cache.documents.get(id);
-        return (
-          document !== undefined &&
+    return [...unchangedIds, ...this.resultIds]
+      .filter(id => !includedIds.has(id))
+      .flatMap(id => cache.documents.get(id) ?? [])
+      .filter(
+        document =>
           matchesQuery(spec, document) &&
-          (!lastDocument || compareDocuments(spec, document, lastDocument) < 0) &&
-          !isInLiveResult(id)
-        );
-      }),
-    );
+          (!lastDocument || compareDocuments(spec, document, lastDocument) < 0),
+      );
   }
 
   private handleDisconnect(): void {
