@@ -70,8 +70,10 @@ describe('a score queued offline', () => {
     phone.client.sender.stop();
     await phone.network.restore();
     await phone.loadQuery(queryDocument('sessions', session.id));
-    const [path] = phone.client.outbox.entries.keys();
-    await phone.client.outbox.setRefusal(path, 'session-not-open');
+    await phone.client.outbox.setRefusal(
+      [...phone.client.outbox.entries.keys()],
+      'session-not-open',
+    );
     expect(phone.refusals).toEqual([null]);
     phone.client.sender.start();
     await phone.waitForSync();
@@ -149,7 +151,7 @@ describe('a cupping made offline', () => {
 
   test('depends on its new pack down to the progress', async () => {
     const { phone } = await queueTakenCodeCupping();
-    const dependents = phone.client.outbox.getDependents(phone.entries[0]);
+    const dependents = phone.client.outbox.getDependents([phone.entries[0]]);
     const collections = dependents.map(({ mutation }) => mutation.collection);
     expect(collections).toEqual(['sessions', 'scores', 'participants']);
   });

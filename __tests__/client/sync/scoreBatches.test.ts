@@ -1,7 +1,9 @@
 import { createCompany } from '../../../dev/fixtures/companies';
+import { writeDocuments } from '../../../dev/fixtures/documents';
 import { createBeanWithPack } from '../../../dev/fixtures/inventory';
 import { createSession } from '../../../dev/fixtures/sessions';
-import * as sending from '../../../src/data/outbox/sendMutation';
+import { queryDocument } from '../../../src/data/queries';
+import * as sendMutationModule from '../../../src/data/outbox/sendMutation';
 import { createSyncPhone, readServerNotes } from './support/syncPhone';
 
 async function queueScores(sampleCount) {
@@ -16,28 +18,61 @@ async function queueScores(sampleCount) {
   return { owner, session, phone, readAllNotes };
 }
 
+async function saveFromOtherPhone(owner, session, notes, sampleIndex) {
+  const otherPhone = await createSyncPhone(owner);
+  otherPhone.client.clock.getTime = () => Date.now() + 60_000;
+  await otherPhone.saveNotes(session, notes, sampleIndex);
+  await otherPhone.waitForSync();
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test('the rules accept full batches of new scores, so that none is sent alone', async () => {
   const { phone, readAllNotes } = await queueScores(20);
-  const sendAlone = jest.spyOn(sending, 'sendMutation');
+  const sendMutationSpy = jest.spyOn(sendMutationModule, 'sendMutation');
 
   await phone.network.restore();
   await phone.waitForSync();
 
   expect(await readAllNotes()).toEqual(Array(20).fill('Queued'));
-  expect(sendAlone).not.toHaveBeenCalled();
+  expect(sendMutationSpy).not.toHaveBeenCalled();
 });
 
 test('a stale score does not hold back the rest of its batch', async () => {
   const { owner, session, phone, readAllNotes } = await queueScores(3);
-  const otherPhone = await createSyncPhone(owner);
-  otherPhone.client.clock.getTime = () => Date.now() + 60_000;
-  await otherPhone.saveNotes(session, 'Newer', 1);
-  await otherPhone.waitForSync();
+  await saveFromOtherPhone(owner, session, 'Newer', 1);
 
   await phone.network.restore();
   await phone.waitForSync();
 
   expect(await readAllNotes()).toEqual(['Queued', 'Newer', 'Queued']);
+});
+
+test('a score that is discarded while its batch is denied is not sent again', async () => {
+  const { owner, session, phone, readAllNotes } = await queueScores(3);
+  await saveFromOtherPhone(owner, session, 'Newer', 1);
+  await phone.network.stall();
+
+  await phone.client.outbox.discardEntries(
+    ({ document }) => document.sampleId === session.sampleIds[2],
+  );
+  await phone.network.restore();
+  await phone.waitForSync();
+
+  expect(await readAllNotes()).toEqual(['Queued', 'Newer', undefined]);
+});
+
+test('the scores that missed the reveal share a batch after Reopen', async () => {
+  const { session, phone, readAllNotes } = await queueScores(3);
+  await writeDocuments({ sessions: [{ ...session, status: 'revealed' }] });
+  await phone.network.restore();
+  await phone.waitForRefusal();
+  await phone.loadQuery(queryDocument('sessions', session.id));
+  const sendMutationSpy = jest.spyOn(sendMutationModule, 'sendMutation');
+
+  await writeDocuments({ sessions: [session] });
+  await phone.waitForSync();
+
+  expect(await readAllNotes()).toEqual(Array(3).fill('Queued'));
+  expect(sendMutationSpy).not.toHaveBeenCalled();
 });

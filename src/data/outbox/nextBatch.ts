@@ -1,4 +1,4 @@
-import { getDocumentPath, getPrerequisitePaths, type Mutation } from './mutations';
+import { getDocumentPath, getPrerequisitePaths, getSessionId, type Mutation } from './mutations';
 import type { OutboxEntry } from './outboxStorage';
 
 /** The rules may read 20 documents for one commit, and a score's first write reads its sample. */
@@ -7,10 +7,12 @@ const MAX_SCORE_BATCH_SIZE = 14;
 /** Mutations that share one commit. */
 export type Batch = [Mutation, ...Mutation[]];
 
-/**
- * Returns the earliest mutation that can be sent now. A score comes with the next scores of its
- * session, which the rules are likely to accept or refuse alike.
- */
+/** The rules are likely to accept or refuse the scores of one session alike. */
+function canShareCommit(first: Mutation, other: Mutation): boolean {
+  return other.collection === 'scores' && getSessionId(other) === getSessionId(first);
+}
+
+/** Returns the earliest mutation that can be sent now; a score with the next ones of its session. */
 export function findNextBatch(
   entries: ReadonlyMap<string, OutboxEntry>,
   sendingPaths: ReadonlySet<string>,
@@ -19,22 +21,21 @@ export function findNextBatch(
   const isSendingPack = [...sendingPaths].some(path =>
     path.startsWith(getDocumentPath('packs', '')),
   );
-  const readyMutations = [...entries]
-    .filter(
-      ([path, { mutation, refusal }]) =>
-        refusal === null &&
-        !sendingPaths.has(path) &&
-        !(mutation.collection === 'packs' && isSendingPack) &&
-        !getPrerequisitePaths(mutation).some(prerequisite => entries.has(prerequisite)),
-    )
-    .map(([, entry]) => entry.mutation);
+  const isReady = (path: string, { mutation, refusal }: OutboxEntry) =>
+    refusal === null &&
+    !sendingPaths.has(path) &&
+    !(mutation.collection === 'packs' && isSendingPack) &&
+    !getPrerequisitePaths(mutation).some(prerequisite => entries.has(prerequisite));
 
-  const [first, ...others] = readyMutations;
-  if (first?.collection !== 'scores') {
-    return first ? [first] : null;
+  const batch: Mutation[] = [];
+  for (const [path, entry] of entries) {
+    if ((!batch[0] || canShareCommit(batch[0], entry.mutation)) && isReady(path, entry)) {
+      batch.push(entry.mutation);
+      if (entry.mutation.collection !== 'scores' || batch.length === MAX_SCORE_BATCH_SIZE) {
+        break;
+      }
+    }
   }
-  const sessionScores = others.filter(
-    other => other.collection === 'scores' && other.document.sessionId === first.document.sessionId,
-  );
-  return [first, ...sessionScores.slice(0, MAX_SCORE_BATCH_SIZE - 1)];
+  const [first, ...others] = batch;
+  return first ? [first, ...others] : null;
 }

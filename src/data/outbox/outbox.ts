@@ -9,7 +9,12 @@ import {
   mergeMutations,
   type Mutation,
 } from './mutations';
-import { OUTBOX_FORMAT_VERSION, type OutboxEntry, type OutboxStorage } from './outboxStorage';
+import {
+  getEntryPath,
+  OUTBOX_FORMAT_VERSION,
+  type OutboxEntry,
+  type OutboxStorage,
+} from './outboxStorage';
 import { collectPendingWrites, type PendingWrites } from './pendingWrites';
 import type { ScoreLabel } from './scoreLabel';
 
@@ -21,6 +26,11 @@ export interface OutboxState {
   unstoredPaths: ReadonlySet<string>;
   /** Storage could not be read, or holds an entry that could not be parsed. */
   hasReadError: boolean;
+}
+
+/** The server already has an edited bean or pack, so no other write needs the edit itself. */
+function isRequiredByDependents(mutation: Mutation): boolean {
+  return (mutation.collection !== 'beans' && mutation.collection !== 'packs') || mutation.isNew;
 }
 
 /** The user's writes that the server has not accepted yet. `OutboxSender` sends them. */
@@ -64,25 +74,24 @@ export class Outbox {
 
   /** The refusal of `entry`, or of a prerequisite that holds it back. */
   getRefusal(entry: OutboxEntry): ErrorCode | null {
-    const prerequisites = getPrerequisitePaths(entry.mutation).flatMap(
-      path => this.entries.get(path) ?? [],
-    );
+    const prerequisites = this.getPrerequisites(entry.mutation);
     return (
       entry.refusal ?? prerequisites.map(other => this.getRefusal(other)).find(Boolean) ?? null
     );
   }
 
-  /** The entries that cannot be sent once `entry` is discarded, in replay order. */
-  getDependents(entry: OutboxEntry): OutboxEntry[] {
-    // The server already has an edited bean or pack, so nothing needs the edit itself.
-    const isRequired = ({ mutation }: OutboxEntry) =>
-      (mutation.collection !== 'beans' && mutation.collection !== 'packs') || mutation.isNew;
-    const path = getMutationPath(entry.mutation);
-    const dependents = [...this.entries.values()].filter(
-      other => isRequired(entry) && getPrerequisitePaths(other.mutation).includes(path),
+  /** The other entries that cannot be sent once `entries` are discarded, in replay order. */
+  getDependents(entries: readonly OutboxEntry[]): OutboxEntry[] {
+    const discardedPaths = new Set(entries.map(getEntryPath));
+    const isDependent = ({ mutation }: OutboxEntry): boolean =>
+      this.getPrerequisites(mutation).some(
+        other =>
+          isRequiredByDependents(other.mutation) &&
+          (discardedPaths.has(getEntryPath(other)) || isDependent(other)),
+      );
+    return [...this.entries.values()].filter(
+      entry => !discardedPaths.has(getEntryPath(entry)) && isDependent(entry),
     );
-    const all = new Set(dependents.flatMap(other => [other, ...this.getDependents(other)]));
-    return [...all].sort((first, second) => first.sequence - second.sequence);
   }
 
   /**
@@ -94,49 +103,42 @@ export class Outbox {
       await this.loaded;
     }
     const previous = this.entries.get(getMutationPath(mutation));
-    await this.putEntry({
-      version: OUTBOX_FORMAT_VERSION,
-      sequence: previous?.sequence ?? this.nextSequence++,
-      mutation: previous ? mergeMutations(previous.mutation, mutation) : mutation,
-      refusal: null,
-      label: mutation.collection === 'scores' ? this.findLabel(mutation.document) : null,
-    });
+    await this.putEntries([
+      {
+        version: OUTBOX_FORMAT_VERSION,
+        sequence: previous?.sequence ?? this.nextSequence++,
+        mutation: previous ? mergeMutations(previous.mutation, mutation) : mutation,
+        refusal: null,
+        label: mutation.collection === 'scores' ? this.findLabel(mutation.document) : null,
+      },
+    ]);
   }
 
-  async putEntry(entry: OutboxEntry): Promise<void> {
-    const path = getMutationPath(entry.mutation);
-    const write = this.storage.writeEntry(path, entry);
-    this.replaceEntries([path], entry);
-    try {
-      await write;
-      this.setUnstored(path, false);
-    } catch (error) {
-      this.setUnstored(path, this.entries.has(path));
-      throw new AppError('storage-failed', `Could not store ${path}: ${String(error)}`);
-    }
+  /** Puts `entries` in one update, so that the sender can batch them. */
+  async putEntries(entries: readonly OutboxEntry[]): Promise<void> {
+    const writes = entries.map(entry => this.storeEntry(entry));
+    this.updateEntries([], entries);
+    await Promise.all(writes);
   }
 
-  /** A null `refusal` makes the entry eligible for sending again. */
-  async setRefusal(path: string, refusal: ErrorCode | null): Promise<void> {
-    const entry = this.entries.get(path);
-    if (entry) {
-      // `unstoredPaths` reports the failure.
-      await this.putEntry({ ...entry, refusal }).catch(() => {});
-    }
+  /** A null `refusal` makes the entries eligible for sending again. */
+  async setRefusal(paths: readonly string[], refusal: ErrorCode | null): Promise<void> {
+    const entries = this.getEntries(paths).map(entry => ({ ...entry, refusal }));
+    // `unstoredPaths` reports the failure.
+    await this.putEntries(entries).catch(() => {});
   }
 
   /** Repeats the storage writes that failed. */
   async storeUnstoredEntries(): Promise<void> {
-    const { unstoredPaths } = this.state.getState();
-    const entries = [...unstoredPaths].flatMap(path => this.entries.get(path) ?? []);
+    const entries = this.getEntries([...this.state.getState().unstoredPaths]);
     // `unstoredPaths` reports another failure.
-    await Promise.allSettled(entries.map(entry => this.putEntry(entry)));
+    await Promise.allSettled(entries.map(entry => this.storeEntry(entry)));
   }
 
-  /** Removes them in one update, so that no dependent is sent after its prerequisite is gone. */
+  /** Removes `paths` in one update, so that no dependent is sent after its prerequisite is gone. */
   async removeEntries(paths: readonly string[]): Promise<void> {
     const removals = paths.map(path => this.storage.removeEntry(path));
-    this.replaceEntries(paths, null);
+    this.updateEntries(paths, []);
     paths.forEach(path => this.setUnstored(path, false));
     // An entry left in storage is replayed on the next launch, which is idempotent.
     await Promise.allSettled(removals);
@@ -170,20 +172,37 @@ export class Outbox {
     });
   }
 
-  /** A null `entry` removes the entries at `paths`. */
-  private replaceEntries(paths: readonly string[], entry: OutboxEntry | null): void {
-    const entries = new Map(this.entries);
-    for (const path of paths) {
-      for (const changed of [entries.get(path), entry]) {
-        const writes = changed ? getDocumentWrites(changed.mutation) : [];
-        writes.forEach(({ collection }) => this.pendingWrites.delete(collection));
-      }
-      if (entry) {
-        entries.set(path, entry);
-      } else {
-        entries.delete(path);
-      }
+  private getEntries(paths: readonly string[]): OutboxEntry[] {
+    return paths.flatMap(path => this.entries.get(path) ?? []);
+  }
+
+  private getPrerequisites(mutation: Mutation): OutboxEntry[] {
+    return this.getEntries(getPrerequisitePaths(mutation));
+  }
+
+  private async storeEntry(entry: OutboxEntry): Promise<void> {
+    const path = getEntryPath(entry);
+    try {
+      await this.storage.writeEntry(path, entry);
+      this.setUnstored(path, false);
+    } catch (error) {
+      this.setUnstored(path, this.entries.has(path));
+      throw new AppError('storage-failed', `Could not store ${path}: ${String(error)}`);
     }
+  }
+
+  private updateEntries(removedPaths: readonly string[], putEntries: readonly OutboxEntry[]): void {
+    const previousEntries = this.getEntries([...removedPaths, ...putEntries.map(getEntryPath)]);
+    const changedEntries = [...previousEntries, ...putEntries];
+    if (changedEntries.length === 0) {
+      return;
+    }
+    changedEntries
+      .flatMap(({ mutation }) => getDocumentWrites(mutation))
+      .forEach(({ collection }) => this.pendingWrites.delete(collection));
+    const entries = new Map(this.entries);
+    removedPaths.forEach(path => entries.delete(path));
+    putEntries.forEach(entry => entries.set(getEntryPath(entry), entry));
     this.state.setState({ entries });
   }
 

@@ -13,7 +13,7 @@ import { findNextBatch, type Batch } from './nextBatch';
 import type { Outbox } from './outbox';
 import type { OutboxEntry } from './outboxStorage';
 import { applyWrite } from './pendingWrites';
-import { commitTogether, sendMutation } from './sendMutation';
+import { commitMutations, sendMutation } from './sendMutation';
 
 const MAX_CONCURRENT_BATCH_COUNT = 4;
 
@@ -85,7 +85,7 @@ export class OutboxSender {
     }
     // A later write of the same document is not undone.
     if (outbox.entries.get(path)?.mutation.document === mutation.document) {
-      await (previous ? outbox.putEntry(previous) : outbox.removeEntries([path]));
+      await (previous ? outbox.putEntries([previous]) : outbox.removeEntries([path]));
     }
     throw new AppError(errorCode, `Could not save ${path}`);
   }
@@ -145,9 +145,7 @@ export class OutboxSender {
       this.failureCount = 0;
       // The entries stay on disk until the stored cache holds their result.
       await cache.persist();
-      void outbox.removeEntries(
-        batch.filter(mutation => this.isCurrent(mutation)).map(getMutationPath),
-      );
+      void outbox.removeEntries(this.filterCurrent(batch).map(getMutationPath));
       if (batch.some(mutation => 'isNew' in mutation && mutation.isNew)) {
         onCreated();
       }
@@ -160,28 +158,28 @@ export class OutboxSender {
         this.handleTransientFailure(code);
       } else if (batch.length > 1) {
         // One stale score fails the whole commit.
-        await Promise.all(batch.map(mutation => this.commitBatch([mutation])));
+        await Promise.all(this.filterCurrent(batch).map(mutation => this.commitBatch([mutation])));
       } else {
-        this.recordRefusal(batch[0], code);
+        this.filterCurrent(batch).forEach(mutation => this.recordRefusal(mutation, code));
       }
     }
   }
 
-  /** An entry that was edited while it was being sent stays, and is sent again. */
-  private isCurrent(mutation: Mutation): boolean {
-    const entry = this.options.outbox.entries.get(getMutationPath(mutation));
-    return this.state.getState().isStarted && entry?.mutation === mutation;
+  /** Omits the mutations that were edited or discarded while `batch` was being sent. */
+  private filterCurrent(batch: Batch): Mutation[] {
+    const { entries } = this.options.outbox;
+    return this.state.getState().isStarted
+      ? batch.filter(mutation => entries.get(getMutationPath(mutation))?.mutation === mutation)
+      : [];
   }
 
   private recordRefusal(mutation: Mutation, code: ErrorCode): void {
     const { outbox } = this.options;
-    const path = getMutationPath(mutation);
-    if (this.isCurrent(mutation)) {
-      // Progress is derived from the scores, so a refused one holds nothing to recover.
-      void (mutation.collection === 'participants'
-        ? outbox.removeEntries([path])
-        : outbox.setRefusal(path, code));
-    }
+    const paths = [getMutationPath(mutation)];
+    // Progress is derived from the scores, so a refused one holds nothing to recover.
+    void (mutation.collection === 'participants'
+      ? outbox.removeEntries(paths)
+      : outbox.setRefusal(paths, code));
   }
 
   private isSignedIn(): boolean {
@@ -195,7 +193,7 @@ export class OutboxSender {
       throw new AppError('unauthenticated', `User ${userId} is not signed in`);
     }
     return batch.length > 1
-      ? commitTogether(firebase.firestore, batch)
+      ? commitMutations(firebase.firestore, batch)
       : sendMutation(firebase.firestore, userId, batch[0]);
   }
 

@@ -16,6 +16,10 @@ export interface OutboxEntry {
   label: ScoreLabel | null;
 }
 
+export function getEntryPath(entry: OutboxEntry): string {
+  return getMutationPath(entry.mutation);
+}
+
 export interface UserChangeEntry extends OutboxEntry {
   mutation: Exclude<Mutation, { collection: 'participants' }>;
 }
@@ -35,8 +39,7 @@ interface StoredOutbox {
 function parseEntry(path: string, json: string | null): OutboxEntry | null {
   try {
     const entry = JSON.parse(json ?? '') as OutboxEntry;
-    const isValid =
-      entry.version === OUTBOX_FORMAT_VERSION && getMutationPath(entry.mutation) === path;
+    const isValid = entry.version === OUTBOX_FORMAT_VERSION && getEntryPath(entry) === path;
     return isValid ? entry : null;
   } catch {
     return null;

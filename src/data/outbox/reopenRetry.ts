@@ -5,10 +5,21 @@ import { queryDocument } from '../queries';
 import type { QueryStore } from '../store/queryStore';
 import { getSessionId } from './mutations';
 import type { Outbox } from './outbox';
+import { getEntryPath, type OutboxEntry } from './outboxStorage';
 import { readDocument } from './sendMutation';
 
 /** A listener can go silent without an error, so each session is also read at this interval. */
 export const REOPEN_POLL_INTERVAL_MS = 30_000;
+
+function isAwaitingReopen(entry: OutboxEntry): boolean {
+  return entry.refusal === 'session-not-open';
+}
+
+function findPathsAwaitingReopen(outbox: Outbox, sessionId: string): string[] {
+  return [...outbox.entries.values()]
+    .filter(entry => isAwaitingReopen(entry) && getSessionId(entry.mutation) === sessionId)
+    .map(getEntryPath);
+}
 
 /**
  * Listens to each session that refused a score for not being open. The score is sent again when the
@@ -23,35 +34,37 @@ export function startReopenRetry(
   // A listener can lag behind a refusal, so a score is retried once for each version of its session.
   const retriedVersions = new Map<string, number | 'deleted'>();
 
-  function retryScore(path: string, sessionId: string): void {
-    const spec = queryDocument('sessions', sessionId);
-    if (!subscriptions.has(sessionId)) {
-      subscriptions.set(
-        sessionId,
-        queries.subscribe(spec, () => retryScores()),
-      );
-    }
-    const { documents, isLive } = queries.getResult(spec);
+  function retryScores(sessionId: string): void {
+    const { documents, isLive } = queries.getResult(queryDocument('sessions', sessionId));
     const [session] = documents;
-    const version = session?.updatedAt ?? 'deleted';
-    const isRetryable = isLive && (!session || session.status === 'open');
-    if (isRetryable && retriedVersions.get(path) !== version) {
-      retriedVersions.set(path, version);
-      void outbox.setRefusal(path, null);
+    if (isLive && (!session || session.status === 'open')) {
+      const version = session?.updatedAt ?? 'deleted';
+      const paths = findPathsAwaitingReopen(outbox, sessionId).filter(
+        path => retriedVersions.get(path) !== version,
+      );
+      paths.forEach(path => retriedVersions.set(path, version));
+      void outbox.setRefusal(paths, null);
     }
   }
 
-  function retryScores(): void {
+  /** A subscription lasts until its session has no entry left, since a retry can be refused too. */
+  function updateSubscriptions(): void {
     const pendingSessionIds = new Set<string | null>();
-    for (const [path, { mutation, refusal }] of outbox.entries) {
-      const sessionId = getSessionId(mutation);
+    for (const entry of outbox.entries.values()) {
+      const sessionId = getSessionId(entry.mutation);
       pendingSessionIds.add(sessionId);
-      if (sessionId && refusal === 'session-not-open') {
-        retryScore(path, sessionId);
+      if (sessionId && isAwaitingReopen(entry) && !subscriptions.has(sessionId)) {
+        const spec = queryDocument('sessions', sessionId);
+        subscriptions.set(
+          sessionId,
+          queries.subscribe(spec, () => retryScores(sessionId)),
+        );
       }
     }
     subscriptions.forEach((unsubscribe, sessionId) => {
-      if (!pendingSessionIds.has(sessionId)) {
+      if (pendingSessionIds.has(sessionId)) {
+        retryScores(sessionId);
+      } else {
         subscriptions.delete(sessionId);
         unsubscribe();
       }
@@ -60,19 +73,17 @@ export function startReopenRetry(
 
   async function pollSession(sessionId: string): Promise<void> {
     const session = await readDocument(firestore, 'sessions', sessionId).catch(() => undefined);
-    for (const [path, { mutation, refusal }] of session?.status === 'open' ? outbox.entries : []) {
-      if (refusal === 'session-not-open' && getSessionId(mutation) === sessionId) {
-        void outbox.setRefusal(path, null);
-      }
+    if (session?.status === 'open') {
+      await outbox.setRefusal(findPathsAwaitingReopen(outbox, sessionId), null);
     }
   }
 
-  retryScores();
+  updateSubscriptions();
   const pollTimer = setInterval(
     () => subscriptions.forEach((_, sessionId) => void pollSession(sessionId)),
     REOPEN_POLL_INTERVAL_MS,
   );
-  const unsubscribeFromOutbox = outbox.state.subscribe(retryScores);
+  const unsubscribeFromOutbox = outbox.state.subscribe(updateSubscriptions);
   return () => {
     clearInterval(pollTimer);
     unsubscribeFromOutbox();

@@ -102,7 +102,7 @@ export async function sendMutation(
 }
 
 /** Commits all of `mutations` or none, in one request, and does not diagnose a denial. */
-export async function commitTogether(
+export async function commitMutations(
   firestore: Firestore,
   mutations: readonly Mutation[],
 ): Promise<DocumentWrite[]> {

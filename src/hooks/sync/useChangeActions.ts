@@ -5,8 +5,7 @@ import { useConfirm } from '../../context/ConfirmContext';
 import { useDataClient } from '../../context/DataClientContext';
 import { useFormatters } from '../../context/LanguageContext';
 import { useServices } from '../../context/ServicesContext';
-import { getMutationPath } from '../../data/outbox/mutations';
-import { isUserChange, type UserChangeEntry } from '../../data/outbox/outboxStorage';
+import { getEntryPath, isUserChange, type UserChangeEntry } from '../../data/outbox/outboxStorage';
 import { useAsyncAction } from '../useAsyncAction';
 
 const MAX_LISTED_NAME_COUNT = 8;
@@ -31,9 +30,7 @@ export function useChangeActions() {
   }
 
   const discardChanges = useAsyncAction(async (entries: readonly UserChangeEntry[]) => {
-    const discarded = [
-      ...new Set(entries.flatMap(entry => [entry, ...outbox.getDependents(entry)])),
-    ];
+    const discarded = [...entries, ...outbox.getDependents(entries)];
     const changes = discarded.filter(isUserChange);
     const hasDependents = changes.length > entries.length;
     const message = t(hasDependents ? 'sync.discard.dependentsMessage' : 'sync.discard.message');
@@ -44,7 +41,7 @@ export function useChangeActions() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await outbox.removeEntries(discarded.map(({ mutation }) => getMutationPath(mutation)));
+      await outbox.removeEntries(discarded.map(getEntryPath));
     }
   });
 
@@ -53,8 +50,7 @@ export function useChangeActions() {
   );
 
   const retryChanges = useAsyncAction(async (entries: readonly UserChangeEntry[]) => {
-    const paths = entries.map(({ mutation }) => getMutationPath(mutation));
-    await Promise.all(paths.map(path => outbox.setRefusal(path, null)));
+    await outbox.setRefusal(entries.map(getEntryPath), null);
     client.retry();
   });
 
