@@ -27,10 +27,7 @@ const nodeConfig = {
   testEnvironment: 'node',
   transform: { '\\.(js|ts|tsx)$': 'babel-jest' },
   setupFiles: ['<rootDir>/__tests__/support/setupEnvironment.ts'],
-  setupFilesAfterEnv: [
-    '<rootDir>/__tests__/support/setupTeardown.ts',
-    '<rootDir>/__tests__/support/setupRetries.ts',
-  ],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupTeardown.ts'],
 };
 
 const reactNativeConfig = {

@@ -1,6 +1,6 @@
 import { configure } from '@testing-library/react-native';
-import { setLogLevel } from 'firebase/firestore';
 import '@shopify/flash-list/jestSetup';
+import { captureFirestoreLog } from './firestoreLog';
 
 jest.mock('react-native-safe-area-context', () => {
   return jest.requireActual('react-native-safe-area-context/jest/mock').default;
@@ -9,8 +9,7 @@ jest.mock('react-native-safe-area-context', () => {
 // `findBy*` and `waitFor` wait for the emulators, where a function's first call starts a process.
 configure({ asyncUtilTimeout: 20_000 });
 
-// Firestore logs an error for each connection that a test cuts.
-setLogLevel('silent');
+captureFirestoreLog();
 
 // Snapshots arrive from the emulators at any time, so updates outside `act` are expected.
 beforeEach(() => {

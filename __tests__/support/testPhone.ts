@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { signInWithEmailAndPassword } from 'firebase/auth';
+import { disableNetwork, doc, enableNetwork, getDocFromServer } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 import { getCurrentPorts } from '../../dev/backend/currentEnvironment';
 import { createNetworkControls, startNetworkProxy } from '../../dev/backend/networkProxy';
@@ -11,8 +12,8 @@ import { registerPhone } from '../../dev/openPhones';
 import { createFirebaseServices } from '../../src/platform/firebaseServices';
 import type { Services } from '../../src/platform/services';
 import { closeFirebase } from './firebaseClient';
+import { streamCorruptions } from './firestoreLog';
 import { createMemoryDatabase } from './memoryStorage';
-
 import {
   createEmitter,
   createRecordingServices,
@@ -88,6 +89,15 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
     await sleep(SOCKET_CLOSE_DELAY_MS);
   }
 
+  // After a corrupt frame, the SDK would wait about a minute before it listens again.
+  const unsubscribeFromCorruptions = streamCorruptions.subscribe(() => {
+    const firestore = processStore.getState().services?.firebase.firestore;
+    if (firestore && isConnected) {
+      void disableNetwork(firestore);
+      void enableNetwork(firestore);
+    }
+  });
+
   const phone = {
     id,
     databases,
@@ -104,6 +114,13 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
     /** Queries limited to this phone's app. */
     get screen() {
       return within(screen.getByTestId(id));
+    },
+    /**
+     * Resolves once the emulator has registered the listeners started so far, which it does in
+     * order. A listener can miss a commit that lands during its registration.
+     */
+    async waitForListeners() {
+      await getDocFromServer(doc(phone.services.firebase.firestore, 'beans', randomUUID()));
     },
     setForeground: (isForeground: boolean) => act(() => foregroundChanges.emit(isForeground)),
     openLink: (url: string) => act(() => openedLinks.emit(url)),
@@ -123,6 +140,7 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
       phone.launch();
     },
     async close() {
+      unsubscribeFromCorruptions();
       // Ending the streams cleanly spares the next test the error described in `writeDocuments`.
       proxy.setState('open');
       await endProcess();

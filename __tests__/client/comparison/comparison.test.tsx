@@ -32,6 +32,7 @@ async function openComparison(user) {
   await openOnlyCupping(phone);
   const comparison = await pressCompare(phone);
   await comparison.findByTestId('comparison-table');
+  await phone.waitForListeners();
   return { phone, comparison };
 }
 

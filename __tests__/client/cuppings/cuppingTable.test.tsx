@@ -95,6 +95,8 @@ test('samples can be reordered and repeated', async () => {
 
 test('a pack deleted under the open form is marked, and blocks Create', async () => {
   const { owner, phone, form, sources } = await openSoloForm();
+  await form.findByText('Huila');
+  await phone.waitForListeners();
   await getAdminFirestore().doc(`packs/${sources[0].pack.id}`).delete();
   await form.findByText(/This pack was deleted/);
   await pressButton(form, 'Create');

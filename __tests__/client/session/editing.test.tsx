@@ -99,11 +99,12 @@ test.each(SCORE_FORMS)(
 );
 
 test('a snapshot applies to every field but the dragged slider and the typed notes', async () => {
-  const { owner, session, screen } = await openSoloSession();
+  const { owner, session, phone, screen } = await openSoloSession();
   const drag = startDrag(getSlider(screen, 'Aroma'), 9);
   fireEvent.changeText(screen.getByLabelText('Notes'), 'Plum');
   await waitForScore(owner, session.sampleIds[0], { notes: 'Plum', values: { aroma: 6 } });
 
+  await phone.waitForListeners();
   await writeScoreFromOtherPhone(session, owner, { aroma: 3, body: 4 }, 'Cocoa');
   await screen.findByText('4.00');
   expect(getSlider(screen, 'Aroma')).toHaveAccessibilityValue({ text: '9.00' });
@@ -184,6 +185,7 @@ test('a score that missed the reveal is not counted until the session reopens', 
   await screen.findByText('Not counted');
   await waitForSyncStatus(screen, 'Not synced');
 
+  await phone.waitForListeners();
   await writeDocuments({ sessions: [{ ...session, updatedAt: Date.now() }] });
   await waitForScore(owner, session.sampleIds[0], { submitted: true });
   await waitForSyncStatus(screen, 'Saved');

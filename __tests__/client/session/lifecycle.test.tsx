@@ -146,6 +146,7 @@ test('a demoted chief loses access to a session that they do not cup', async () 
   const { session } = await createSession(owner);
   const phone = await renderSignedInApp(chief);
   await openSession(phone, session);
+  await phone.waitForListeners();
   await getAdminFirestore().doc(`members/${chief.userId}`).update({ role: 'barista' });
   expect(await phone.screen.findByText('No access')).toBeOnTheScreen();
 });
@@ -160,6 +161,7 @@ test('deleting a session returns to the list', async () => {
 
 test('a session that is deleted elsewhere says so', async () => {
   const { session, phone } = await openSoloSession();
+  await phone.waitForListeners();
   await getAdminFirestore().doc(`sessions/${session.id}`).delete();
   expect(await phone.screen.findByText('This cupping was deleted')).toBeOnTheScreen();
 });

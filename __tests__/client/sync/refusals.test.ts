@@ -59,6 +59,7 @@ describe('a score queued offline', () => {
     await phone.network.restore();
     await phone.waitForRefusal();
     await phone.restart();
+    await phone.loadQuery(queryDocument('sessions', session.id));
     await callAsOwner('closeSession');
     await callAsOwner('reopenSession');
     await phone.waitForSync();
