@@ -3,8 +3,8 @@ import { httpsCallable } from 'firebase/functions';
 import type { CallableName, CallableRequests, CallableResult } from '../../domain/callables';
 import { AppError } from '../../domain/errors';
 import type { FirebaseServices } from '../platform/services';
-import { refreshSignIn } from './account';
 import type { Connection } from './connection';
+import { recoverFromFailure } from './failureRecovery';
 import { toAppError } from './firebaseErrors';
 import { REQUEST_TIMEOUT_MS, withTimeout } from './timeout';
 
@@ -25,20 +25,14 @@ export function createFunctionCaller(
     const callable = httpsCallable<CallableRequests[Name], CallableResult<Name>>(
       firebase.functions,
       name,
-      {
-        timeout: REQUEST_TIMEOUT_MS,
-      },
+      { timeout: REQUEST_TIMEOUT_MS },
     );
     try {
       // The SDK's own timeout starts only after it has an ID token.
       return (await withTimeout(callable(request))).data;
     } catch (cause) {
       const error = toAppError(cause);
-      if (error.code === 'unauthenticated') {
-        void refreshSignIn(firebase.auth);
-      } else if (error.code === 'timeout' || error.code === 'unreachable') {
-        connection.reconnect();
-      }
+      recoverFromFailure(error.code, firebase.auth, connection);
       throw error;
     }
   };

@@ -1,9 +1,9 @@
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
-import { AppError } from '../../domain/errors';
 import type { Language } from '../i18n/languages';
 import type { KeyValueStorage } from '../platform/services';
+import { awaitStorageWrite } from './storageWrite';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
@@ -24,15 +24,12 @@ export interface PreferencesState {
 
 export type PreferencesStore = ReturnType<typeof createPreferencesStore>;
 
+const STORAGE_KEY = 'preferences';
 const FORMAT_VERSION = 1;
 
 /** `write` is the result of `set`, which the `persist` middleware settles with the storage write. */
-async function waitForWrite(write: unknown): Promise<void> {
-  try {
-    await write;
-  } catch (error) {
-    throw new AppError('storage-failed', `Could not store the preferences: ${String(error)}`);
-  }
+function waitForWrite(write: unknown): Promise<void> {
+  return awaitStorageWrite(STORAGE_KEY, write);
 }
 
 /** Holds the defaults until `persist.rehydrate()` resolves, and keeps them if it cannot read. */
@@ -49,7 +46,7 @@ export function createPreferencesStore(storage: KeyValueStorage) {
         resetTips: () => waitForWrite(set({ tipsSeen: [] })),
       }),
       {
-        name: 'preferences',
+        name: STORAGE_KEY,
         version: FORMAT_VERSION,
         storage: createJSONStorage(() => storage),
         skipHydration: true,

@@ -1,5 +1,5 @@
-import { AppError } from '../../domain/errors';
 import type { KeyValueStorage } from '../platform/services';
+import { awaitStorageWrite } from './storageWrite';
 
 /** A JSON value that belongs to one user and never leaves the phone. */
 export interface StoredValue<Value> {
@@ -30,14 +30,10 @@ export function createStoredValue<Value>(
         .getItem(key)
         .then(json => JSON.parse(json ?? 'null') as Value | null)
         .catch(() => null),
-    async write(value) {
-      try {
-        await (value === null
-          ? storage.removeItem(key)
-          : storage.setItem(key, JSON.stringify(value)));
-      } catch (error) {
-        throw new AppError('storage-failed', `Could not store ${key}: ${String(error)}`);
-      }
-    },
+    write: value =>
+      awaitStorageWrite(
+        key,
+        value === null ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(value)),
+      ),
   };
 }

@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { CollectionName, Score } from '../../../domain/documents';
-import { AppError, type ErrorCode } from '../../../domain/errors';
+import type { ErrorCode } from '../../../domain/errors';
+import { awaitStorageWrite } from '../storageWrite';
 import {
   getDocumentWrites,
   getMutationPath,
@@ -183,11 +184,11 @@ export class Outbox {
   private async storeEntry(entry: OutboxEntry): Promise<void> {
     const path = getEntryPath(entry);
     try {
-      await this.storage.writeEntry(path, entry);
+      await awaitStorageWrite(path, this.storage.writeEntry(path, entry));
       this.setUnstored(path, false);
     } catch (error) {
       this.setUnstored(path, this.entries.has(path));
-      throw new AppError('storage-failed', `Could not store ${path}: ${String(error)}`);
+      throw error;
     }
   }
 

@@ -2,9 +2,9 @@ import { createStore } from 'zustand/vanilla';
 
 import { AppError, getErrorCode, type ErrorCode } from '../../../domain/errors';
 import type { FirebaseServices } from '../../platform/services';
-import { refreshSignIn } from '../account';
 import { getBackoffDelayMs } from '../backoff';
 import type { Connection } from '../connection';
+import { recoverFromFailure } from '../failureRecovery';
 import { toAppError } from '../firebaseErrors';
 import type { DocumentCache } from '../store/documentCache';
 import { withTimeout } from '../timeout';
@@ -215,11 +215,7 @@ export class OutboxSender {
     }
     this.backoffTimer = setTimeout(() => this.endBackoff(), getBackoffDelayMs(++this.failureCount));
     this.state.setState({ isBackingOff: true });
-    if (code === 'unauthenticated') {
-      void refreshSignIn(this.options.firebase.auth);
-    } else if (code === 'timeout' || code === 'unreachable') {
-      this.options.connection.reconnect();
-    }
+    recoverFromFailure(code, this.options.firebase.auth, this.options.connection);
   }
 
   private endBackoff(): void {
