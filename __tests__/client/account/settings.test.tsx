@@ -89,7 +89,16 @@ test("a company's only member deletes it after typing its name", async () => {
   expect(await readDocument('companies', company.id)).toBeUndefined();
 });
 
-test("deleting an account needs its password and clears only that user's stored data", async () => {
+test('deleting an account needs its password', async () => {
+  const phone = await renderSettingsScreen((await createTeam()).barista);
+  await pressEnabledButton(phone.screen, 'Delete account');
+
+  await confirmAccountDeletion(phone, 'incorrect');
+
+  expect(await phone.screen.findByText('Wrong password.')).toBeOnTheScreen();
+});
+
+test("deleting an account clears only that user's stored data", async () => {
   const { barista } = await createTeam();
   const phone = await renderSettingsScreen(barista);
   const { cache, outbox, settings } = phone.databases;
@@ -99,8 +108,6 @@ test("deleting an account needs its password and clears only that user's stored 
   settings.entries.set(`v1/${barista.userId}/recentDescriptors`, '[]');
   settings.entries.set('v1/other-user/recentDescriptors', '[]');
 
-  await confirmAccountDeletion(phone, 'incorrect');
-  expect(await phone.screen.findByText('Wrong password.')).toBeOnTheScreen();
   await confirmAccountDeletion(phone, barista.password);
 
   await expectAccountDeleted(phone, barista);

@@ -30,6 +30,17 @@ async function renderTeamWithInvite(fields = {}) {
   return { phone, invite, code, card: await findWithin(phone, `invite-${invite.email}`) };
 }
 
+async function openBaristaMenu() {
+  const { owner, barista } = await createTeam();
+  const ownerPhone = await createTestPhone({ user: owner });
+  const baristaPhone = await createTestPhone({ user: barista });
+  renderApp(ownerPhone, baristaPhone);
+  await baristaPhone.screen.findByText('No cuppings yet');
+  await openTab(ownerPhone, 'Team');
+  await pressButton(ownerPhone.screen, 'Manage Barista');
+  return { ownerPhone, baristaPhone };
+}
+
 describe('an invite code', () => {
   test('from a cold-start link survives a restart and registration', async () => {
     const { owner } = await createCompany();
@@ -91,14 +102,18 @@ describe('an invite code', () => {
 });
 
 describe('an owner', () => {
-  test('resends and shares the same code', async () => {
-    const { phone, invite, code, card } = await renderTeamWithInvite();
-    expect(card.getByText('Barista · expires in 6 days')).toBeOnTheScreen();
-
+  test('resends the same code', async () => {
+    const { invite, code, card } = await renderTeamWithInvite();
     await pressButton(card, 'Resend');
-    await pressButton(card, 'Share code');
 
     expect((await waitForEmail(invite.email)).text).toContain(formatInviteCode(code));
+  });
+
+  test('shares the code of a pending invite', async () => {
+    const { phone, code, card } = await renderTeamWithInvite();
+    expect(card.getByText('Barista · expires in 6 days')).toBeOnTheScreen();
+    await pressEnabledButton(card, 'Share code');
+
     expect(phone.recorded.texts).toEqual([expect.stringContaining(formatInviteCode(code))]);
   });
 
@@ -161,21 +176,18 @@ describe('an owner', () => {
     expect(await phone.screen.findByRole('button', { name: /Make chief/ })).toBeDisabled();
   });
 
-  test("changes a role and removes a member, which reaches that member's open screen", async () => {
-    const { owner, barista } = await createTeam();
-    const ownerPhone = await createTestPhone({ user: owner });
-    const baristaPhone = await createTestPhone({ user: barista });
-    renderApp(ownerPhone, baristaPhone);
-    await baristaPhone.screen.findByText('No cuppings yet');
-    await openTab(ownerPhone, 'Team');
-
-    await pressButton(ownerPhone.screen, 'Manage Barista');
+  test("changes a role, which reaches that member's open screen", async () => {
+    const { ownerPhone, baristaPhone } = await openBaristaMenu();
     await pressEnabledButton(ownerPhone.screen, /Make chief/);
-    expect(await baristaPhone.screen.findByText('You are now a chief')).toBeOnTheScreen();
 
-    await pressButton(ownerPhone.screen, 'Manage Barista');
+    expect(await baristaPhone.screen.findByText('You are now a chief')).toBeOnTheScreen();
+  });
+
+  test("removes a member, which reaches that member's open screen", async () => {
+    const { ownerPhone, baristaPhone } = await openBaristaMenu();
     await pressEnabledButton(ownerPhone.screen, 'Remove from company');
     await answerDialog(ownerPhone, 'Remove');
+
     expect(await baristaPhone.screen.findByText(/no longer a member/)).toBeOnTheScreen();
     expect(baristaPhone.screen.getByRole('button', { name: 'Create company' })).toBeOnTheScreen();
   });

@@ -74,7 +74,7 @@ describe('beans', () => {
     expect(await findDocuments('packs', { beanId: bean.id })).toEqual([]);
   });
 
-  test('a blocked delete offers archiving, and the bean can be restored', async () => {
+  test('a blocked delete offers archiving', async () => {
     const { owner } = await createCompany();
     const [{ bean }] = (await createSession(owner)).sources;
     const phone = await renderSignedInApp(owner);
@@ -86,9 +86,15 @@ describe('beans', () => {
     await waitFor(async () =>
       expect(await readDocument('beans', bean.id)).toMatchObject({ archived: true }),
     );
+  });
 
-    await pressButton(phone.screen, 'Back');
+  test('an archived bean is listed only on request, and can be restored', async () => {
+    const { owner } = await createCompany();
+    const bean = await createBean(owner, { archived: true });
+    await createBean(owner, { name: 'Huila' });
+    const phone = await renderSignedInApp(owner);
     const list = await openBeansTab(phone);
+    await list.findByText('Huila');
     expect(list.queryByText(bean.name)).not.toBeOnTheScreen();
     fireEvent.press(list.getByRole('checkbox', { name: 'Archived' }));
     fireEvent.press(await list.findByText(bean.name));

@@ -107,11 +107,16 @@ describe('table', () => {
     expect(await sheet.findByText('Lot 39')).toBeOnTheScreen();
   });
 
-  test('a removed member keeps their name, and a deleted account leaves no column', async () => {
-    const { owner, chief, barista } = await createScoredTable();
+  test('a removed member keeps their name', async () => {
+    const { owner, chief } = await createScoredTable();
     await callAs(owner, 'removeMember', { userId: chief.userId });
     const { comparison } = await openComparison(owner);
     expect(comparison.getByText('C Chief')).toBeOnTheScreen();
+  });
+
+  test('a deleted account leaves no column', async () => {
+    const { owner, barista } = await createScoredTable();
+    const { comparison } = await openComparison(owner);
 
     await callAs(barista, 'deleteAccount', null);
 

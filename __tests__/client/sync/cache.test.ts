@@ -15,10 +15,10 @@ import { getBucketIndex } from '../../../src/data/store/cacheStorage';
 import { REQUEST_TIMEOUT_MS } from '../../../src/data/timeout';
 import { saveDefaults } from '../../../src/data/writes/profileWrites';
 import { createClient } from '../../support/callableClient';
+import { enableTimerSkipping } from '../../support/timers';
 import {
   createScoringOwner,
   createSyncPhone,
-  enableTimerSkipping,
   readServerNotes,
   waitUntil,
 } from './support/syncPhone';
@@ -131,12 +131,16 @@ describe('with failing storage', () => {
     expect(phone.entries).toMatchObject([{ mutation: { document: { notes: 'Plum' } } }]);
   });
 
-  test('a form fails offline, and succeeds when the server accepts it', async () => {
+  test('a form succeeds when the server accepts it', async () => {
     const { owner, phone } = await createScoringOwner();
     phone.databases.outbox.isFailingWrites = true;
     await saveDefaults(phone.client, INITIAL_DEFAULTS);
     expect(await readDocument('defaults', owner.userId)).toMatchObject(INITIAL_DEFAULTS);
+  });
 
+  test('a form fails offline', async () => {
+    const { phone } = await createScoringOwner();
+    phone.databases.outbox.isFailingWrites = true;
     await phone.network.cut();
     await expect(saveDefaults(phone.client, INITIAL_DEFAULTS)).rejects.toMatchObject({
       code: 'storage-failed',

@@ -4,10 +4,10 @@ import { readDocument } from '../../../dev/fixtures/admin';
 import { writeDocuments } from '../../../dev/fixtures/documents';
 import { queryDocument, queryOwnSessionScores } from '../../../src/data/queries';
 import { REQUEST_TIMEOUT_MS } from '../../../src/data/timeout';
+import { enableTimerSkipping } from '../../support/timers';
 import {
   createScoringOwner,
   createSyncPhone,
-  enableTimerSkipping,
   readServerNotes,
   waitUntil,
 } from './support/syncPhone';
@@ -112,9 +112,9 @@ describe('two phones', () => {
   /** Runs `operation` while the system clock is wrong by `skewMs`. */
   async function runWithClockSkew(skewMs, operation) {
     const getTime = Date.now;
-    const spy = jest.spyOn(Date, 'now').mockImplementation(() => getTime() + skewMs);
+    const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => getTime() + skewMs);
     await operation();
-    spy.mockRestore();
+    clockSpy.mockRestore();
   }
 
   test.each([
@@ -126,14 +126,14 @@ describe('two phones', () => {
     const { owner, session, phone } = await createScoringOwner();
     const phones = [phone, await createSyncPhone(owner)];
     for (const [index, notes] of ['Older', 'Newer'].entries()) {
-      const current = phones[index];
-      await waitUntil(() => current.databases.settings.entries.has(CLOCK_OFFSET_KEY));
-      await runWithClockSkew(skewMs[index], () => current.client.clock.measureOffset());
-      await current.network.cut();
-      await current.restart();
+      const editingPhone = phones[index];
+      await waitUntil(() => editingPhone.databases.settings.entries.has(CLOCK_OFFSET_KEY));
+      await runWithClockSkew(skewMs[index], () => editingPhone.client.clock.measureOffset());
+      await editingPhone.network.cut();
+      await editingPhone.restart();
       // The newer edit is a minute later, which exceeds the error of the measured offsets.
       await runWithClockSkew(skewMs[index] + index * 60_000, () =>
-        current.saveNotes(session, notes),
+        editingPhone.saveNotes(session, notes),
       );
     }
 
@@ -182,10 +182,10 @@ test('a callable that times out and later succeeds is shown, and is safe to repe
   const getSession = phone.watchQuery(queryDocument('sessions', session.id));
   await phone.network.holdResponses();
   enableTimerSkipping();
-  const outcome = phone.client.callFunction('revealSession', request).catch(error => error.code);
+  const errorCode = phone.client.callFunction('revealSession', request).catch(error => error.code);
   await waitUntil(async () => (await readDocument('sessions', session.id)).status === 'revealed');
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
-  expect(await outcome).toBe('timeout');
+  expect(await errorCode).toBe('timeout');
 
   await phone.network.restore();
   await waitUntil(() => getSession().documents[0].status === 'revealed');

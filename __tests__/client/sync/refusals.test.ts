@@ -7,18 +7,14 @@ import { LIMITS } from '../../../domain/limits';
 import { REOPEN_POLL_INTERVAL_MS } from '../../../src/data/outbox/reopenRetry';
 import { queryBeanPacks, queryDocument } from '../../../src/data/queries';
 import { saveBean, savePack } from '../../../src/data/writes/inventoryWrites';
+import { enableTimerSkipping } from '../../support/timers';
 import {
   queueNewPackCupping,
   queueTakenCodeCupping,
   PACK_FIELDS,
   queueScore,
 } from './support/offlineWork';
-import {
-  createSyncPhone,
-  enableTimerSkipping,
-  readServerNotes,
-  waitUntil,
-} from './support/syncPhone';
+import { createSyncPhone, readServerNotes, waitUntil } from './support/syncPhone';
 
 const BEAN_FIELDS = {
   name: 'Huila',

@@ -21,16 +21,6 @@ export async function waitUntil(isSatisfied) {
   }
 }
 
-afterEach(() => jest.useRealTimers());
-
-/** Timeouts still elapse in real time, and `jest.advanceTimersByTime` skips ahead. */
-export function enableTimerSkipping() {
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: ['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
-  });
-}
-
 /** A test phone that runs the real data client without screens. */
 export async function createSyncPhone(user) {
   let stopClient = () => {};
