@@ -12,6 +12,7 @@ import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useTabBarInset } from '../hooks/useTabBarInset';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { size, spacing } from '../theme/tokens';
+import { ScreenFooter } from './ScreenFooter';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -70,11 +71,7 @@ export function Screen({
         ) : (
           <View style={[styles.content, contentStyle]}>{children}</View>
         )}
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-            {footer}
-          </View>
-        ) : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
         {floatingButton}
       </View>
     </KeyboardAvoidingView>
@@ -90,12 +87,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.screen,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.screen,
-    borderTopWidth: 1,
-    borderTopColor: colors.outlineVariant,
   },
 }));

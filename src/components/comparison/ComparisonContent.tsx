@@ -8,10 +8,10 @@ import { useDataClient } from '../../context/DataClientContext';
 import { useComparison } from '../../hooks/comparison/useComparison';
 import { spacing } from '../../theme/tokens';
 import { SessionCalibration } from '../calibration/SessionCalibration';
+import { ContentScrollView } from '../ContentScrollView';
 import { EmptyState } from '../EmptyState';
 import { QueryFallback } from '../QueryFallback';
 import { SegmentedControl } from '../SegmentedControl';
-import { ContentScrollView } from './ContentScrollView';
 import { ScoresView } from './ScoresView';
 import { SessionSummary } from './SessionSummary';
 

@@ -8,7 +8,7 @@ import { useTableLayout } from '../../hooks/comparison/useTableLayout';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { ContentScrollView } from './ContentScrollView';
+import { ContentScrollView } from '../ContentScrollView';
 import { SampleDetail } from './SampleDetail';
 import { SampleSheet } from './SampleSheet';
 import { TableBody } from './TableBody';

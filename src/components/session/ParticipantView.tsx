@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Session } from '../../../domain/documents';
 import { useKeepAwake } from '../../hooks/session/useKeepAwake';
 import { useOwnScoreSummary } from '../../hooks/session/useOwnScoreSummary';
+import { ContentScrollView } from '../ContentScrollView';
 import { Screen } from '../Screen';
 import { SkeletonList } from '../SkeletonList';
 import { ScoringView } from './ScoringView';
@@ -22,24 +23,29 @@ export function ParticipantView({ session, sampleId, onSelectSample }: Participa
   const isOpen = session.status === 'open';
   useKeepAwake(isOpen);
 
-  if (initialSampleId === undefined) {
-    if (scores.completeStatus !== 'loading') {
-      const unsubmittedId = session.sampleIds.find(id => !scores.submittedIds.includes(id));
-      setInitialSampleId((isOpen && unsubmittedId) || session.sampleIds[0]);
-    }
-    return (
-      <Screen isScrollable header={<SessionHeader session={session} />}>
-        <SkeletonList />
-      </Screen>
-    );
+  if (initialSampleId === undefined && scores.completeStatus !== 'loading') {
+    const unsubmittedId = session.sampleIds.find(id => !scores.submittedIds.includes(id));
+    setInitialSampleId((isOpen && unsubmittedId) || session.sampleIds[0]);
   }
 
+  // Both states share one header, so its menu stays open when the scores load.
   return (
-    <ScoringView
-      session={session}
-      scores={scores}
-      sampleId={session.sampleIds.find(id => id === sampleId) ?? initialSampleId}
-      onSelectSample={onSelectSample}
-    />
+    <Screen
+      header={<SessionHeader session={session} />}
+      testID={initialSampleId ? 'session-screen' : 'session-skeleton'}
+    >
+      {initialSampleId ? (
+        <ScoringView
+          session={session}
+          scores={scores}
+          sampleId={session.sampleIds.find(id => id === sampleId) ?? initialSampleId}
+          onSelectSample={onSelectSample}
+        />
+      ) : (
+        <ContentScrollView>
+          <SkeletonList />
+        </ContentScrollView>
+      )}
+    </Screen>
   );
 }

@@ -10,13 +10,12 @@ import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useTableSamples } from '../../hooks/useTableSamples';
 import { spacing } from '../../theme/tokens';
 import { Row } from '../Row';
-import { Screen } from '../Screen';
+import { ScreenFooter } from '../ScreenFooter';
 import { TipCard } from '../TipCard';
 import { SampleCardBody } from './SampleCardBody';
 import { SampleCardHeader } from './SampleCardHeader';
 import { SampleStrip } from './SampleStrip';
 import { ScoringFooter } from './ScoringFooter';
-import { SessionHeader } from './SessionHeader';
 import { SessionStatusBar } from './SessionStatusBar';
 import { SummarySheet } from './SummarySheet';
 import { TableTimer } from './TableTimer';
@@ -30,7 +29,7 @@ interface ScoringViewProps {
 
 const STICKY_HEADER_INDICES = [1];
 
-/** A started session as a participant sees it. `sampleId` is one of `session.sampleIds`. */
+/** The scoring card and its footer, for a `Screen`. `sampleId` is one of `session.sampleIds`. */
 export function ScoringView({ session, scores, sampleId, onSelectSample }: ScoringViewProps) {
   const tableSamples = useTableSamples(session);
   const editor = useScoreEditor(session, sampleId);
@@ -59,18 +58,7 @@ export function ScoringView({ session, scores, sampleId, onSelectSample }: Scori
   }
 
   return (
-    <Screen
-      header={<SessionHeader session={session} />}
-      footer={
-        <ScoringFooter
-          {...cardProps}
-          isSubmitted={isSubmitted}
-          hasNextSample={nextSampleId !== undefined}
-          onAdvance={handleAdvance}
-        />
-      }
-      testID="session-screen"
-    >
+    <>
       <ScrollView
         {...scrollProps}
         ref={scrollRef}
@@ -94,6 +82,14 @@ export function ScoringView({ session, scores, sampleId, onSelectSample }: Scori
         <View>{tableSample && <SampleCardHeader {...cardProps} tableSample={tableSample} />}</View>
         <SampleCardBody key={sampleId} {...cardProps} scores={scores} sampleId={sampleId} />
       </ScrollView>
+      <ScreenFooter>
+        <ScoringFooter
+          {...cardProps}
+          isSubmitted={isSubmitted}
+          hasNextSample={nextSampleId !== undefined}
+          onAdvance={handleAdvance}
+        />
+      </ScreenFooter>
       {isSummaryOpen && (
         <SummarySheet
           session={session}
@@ -102,7 +98,7 @@ export function ScoringView({ session, scores, sampleId, onSelectSample }: Scori
           onDismiss={() => setIsSummaryOpen(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
 

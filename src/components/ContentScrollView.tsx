@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
-import { useTabBarInset } from '../../hooks/useTabBarInset';
-import { spacing } from '../../theme/tokens';
+import { useTabBarInset } from '../hooks/useTabBarInset';
+import { spacing } from '../theme/tokens';
 
 /** A ScrollView with the screen's margins and no gap, for a `Screen` that is not scrollable. */
 export function ContentScrollView({ contentContainerStyle, ...props }: ScrollViewProps) {
