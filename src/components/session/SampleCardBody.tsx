@@ -32,7 +32,7 @@ export function SampleCardBody({
   const fieldProps = { editor, disabled: isLocked };
   return (
     <View style={styles.body}>
-      <ScoreNotice status={session.status} scores={scores} sampleId={sampleId} />
+      <ScoreNotice session={session} scores={scores} sampleId={sampleId} />
       <View style={styles.attributes}>
         {session.attributes.map(attribute => (
           <AttributeRow key={attribute} {...fieldProps} attribute={attribute} scale={scale} />

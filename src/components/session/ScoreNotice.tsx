@@ -3,19 +3,22 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import type { SessionStatus } from '../../../domain/documents';
+import type { Session } from '../../../domain/documents';
+import { isActionPermitted } from '../../../domain/sessionTransitions';
+import { useMember } from '../../context/MemberContext';
 import type { OwnScoreSummary } from '../../data/ownScores';
 import { Banner } from '../Banner';
 
 interface ScoreNoticeProps {
-  status: SessionStatus;
+  session: Session;
   scores: OwnScoreSummary;
   sampleId: string;
 }
 
 /** Says that a score was refused, may be missing from this phone, or is locked. */
-export function ScoreNotice({ status, scores, sampleId }: ScoreNoticeProps) {
+export function ScoreNotice({ session, scores, sampleId }: ScoreNoticeProps) {
   const { t } = useTranslation();
+  const member = useMember();
   const refusal = scores.refusals[sampleId];
   if (refusal) {
     const isLate = refusal === 'session-not-open';
@@ -29,7 +32,7 @@ export function ScoreNotice({ status, scores, sampleId }: ScoreNoticeProps) {
     );
   }
   const isLoaded = scores.completeStatus === 'ready';
-  if (status === 'open') {
+  if (session.status === 'open') {
     return isLoaded ? null : (
       <Banner
         icon={CloudOff}
@@ -38,14 +41,22 @@ export function ScoreNotice({ status, scores, sampleId }: ScoreNoticeProps) {
       />
     );
   }
-  const missingState = isLoaded ? 'unsubmitted' : 'notLoaded';
-  const state = scores.submittedIds.includes(sampleId) ? 'submitted' : missingState;
+  const lockedStatus = session.status === 'closed' ? 'closed' : 'revealed';
+  function getLockedMessage(): string {
+    if (!scores.submittedIds.includes(sampleId)) {
+      return t(isLoaded ? 'session.locked.unsubmitted' : 'session.locked.notLoaded');
+    }
+    return isActionPermitted(member, session, 'reopen')
+      ? t(`session.locked.reopenHints.${lockedStatus}`)
+      : t('session.locked.submitted');
+  }
+
   return (
     <Banner
       tone="neutral"
       icon={Lock}
-      title={t(status === 'closed' ? 'session.locked.closed' : 'session.locked.revealed')}
-      message={t(`session.locked.${state}`)}
+      title={t(`session.locked.${lockedStatus}`)}
+      message={getLockedMessage()}
     />
   );
 }

@@ -32,7 +32,7 @@ export const en = {
       },
       denied: {
         title: 'No access',
-        message: 'This was deleted or is not shared with you. Ask a chief or the owner.',
+        message: 'This was deleted or is not shared with you. Ask a chief or an owner.',
       },
       error: {
         title: 'Could not load',
@@ -601,7 +601,11 @@ export const en = {
     locked: {
       revealed: 'Locked: the results are revealed',
       closed: 'Locked: this cupping is closed',
-      submitted: 'A chief or the owner can reopen it.',
+      submitted: 'A chief or an owner can reopen it.',
+      reopenHints: {
+        revealed: 'To change a score, reopen the cupping from its menu.',
+        closed: 'To change a score, tap Reopen.',
+      },
       notLoaded: 'Your score is not on this phone yet. It will load when you are back online.',
       unsubmitted: 'You did not submit this sample, so it does not count.',
     },
@@ -931,11 +935,11 @@ export const en = {
     },
     refusals: {
       'session-not-open':
-        'The cupping was no longer open when this score arrived, so it is not counted. It will go in by itself if a chief or the owner reopens the cupping.',
+        'The cupping was no longer open when this score arrived, so it is not counted. It will go in by itself if a chief or an owner reopens the cupping.',
       'session-deleted': 'The cupping was deleted. This score is only on this phone.',
       'session-state-changed': 'This cupping was started or changed on another phone.',
       'not-member': 'You are no longer in this company. This is only on this phone.',
-      'not-permitted': 'Your role no longer allows this. Ask the owner, then try again.',
+      'not-permitted': 'Your role no longer allows this. Ask an owner, then try again.',
       'pack-code-taken': 'Another pack of this bean got this ID first. Give yours a new one.',
       'invalid-data': 'The server did not accept these details. They are kept on this phone.',
     },
