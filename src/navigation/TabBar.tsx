@@ -4,7 +4,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { AppText } from '../components/AppText';
@@ -27,6 +27,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { colors } = useAppTheme();
   const styles = useStyles();
   const { tabBarOffset } = useTabBarInset();
+  const { width, fontScale } = useWindowDimensions();
+  // On a narrow screen, an enlarged label fits only without the icon.
+  const hasActiveIcon = width >= size.compactWidth || fontScale <= 1;
 
   return (
     <>
@@ -58,11 +61,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               style={[styles.tab, isActive && styles.activeTab]}
             >
               <View style={styles.tabContent}>
-                <Icon
-                  source={icon}
-                  size={size.iconLarge}
-                  color={isActive ? colors.primary : colors.onSurfaceVariant}
-                />
+                {(!isActive || hasActiveIcon) && (
+                  <Icon
+                    source={icon}
+                    size={size.iconLarge}
+                    color={isActive ? colors.primary : colors.onSurfaceVariant}
+                  />
+                )}
                 {isActive && (
                   <AppText
                     variant="labelLarge"
