@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDataClient } from '../context/DataClientContext';
 import { EmptyState } from './EmptyState';
 import { SkeletonList } from './SkeletonList';
 
@@ -8,11 +9,13 @@ const ILLUSTRATIONS = { unavailable: 'offline', denied: 'locked', error: 'error'
 interface QueryFallbackProps {
   /** `unavailable` means offline with nothing cached. */
   status: 'loading' | keyof typeof ILLUSTRATIONS;
+  /** Defaults to restarting the failed queries. */
   onRetry?(): void;
 }
 
 export function QueryFallback({ status, onRetry }: QueryFallbackProps) {
   const { t } = useTranslation();
+  const { retry } = useDataClient();
   if (status === 'loading') {
     return <SkeletonList />;
   }
@@ -22,7 +25,7 @@ export function QueryFallback({ status, onRetry }: QueryFallbackProps) {
       title={t(`common.fallback.${status}.title`)}
       message={t(`common.fallback.${status}.message`)}
       action={
-        onRetry && status !== 'denied' ? { label: t('common.retry'), onPress: onRetry } : undefined
+        status === 'denied' ? undefined : { label: t('common.retry'), onPress: onRetry ?? retry }
       }
     />
   );

@@ -7,14 +7,12 @@ import { ShareCuppingButton } from '../components/exports/ShareCuppingButton';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
 import { StackHeader } from '../components/StackHeader';
-import { useDataClient } from '../context/DataClientContext';
 import { useMember } from '../context/MemberContext';
 import { useDocument } from '../hooks/useDocument';
 import type { ScreenProps } from '../navigation/types';
 
 export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
   const { t } = useTranslation();
-  const { retry } = useDataClient();
   const member = useMember();
   const { document: session, status } = useDocument('sessions', route.params.sessionId);
 
@@ -25,7 +23,7 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
         header={<StackHeader title={t('comparison.title')} />}
         testID="comparison"
       >
-        <QueryFallback status={status === 'ready' ? 'denied' : status} onRetry={retry} />
+        <QueryFallback status={status === 'ready' ? 'denied' : status} />
       </Screen>
     );
   }

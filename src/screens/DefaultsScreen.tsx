@@ -10,7 +10,7 @@ import { useDocument } from '../hooks/useDocument';
 
 export function DefaultsScreen() {
   const { t } = useTranslation();
-  const { userId, retry } = useDataClient();
+  const { userId } = useDataClient();
   const { document: defaults, status } = useDocument('defaults', userId);
   const header = <StackHeader title={t('cuppings.defaults.title')} />;
 
@@ -19,7 +19,7 @@ export function DefaultsScreen() {
   }
   return (
     <Screen isScrollable header={header}>
-      <QueryFallback status={status} onRetry={retry} />
+      <QueryFallback status={status} />
     </Screen>
   );
 }

@@ -8,7 +8,6 @@ import { HeroCard } from '../components/HeroCard';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
 import { StackHeader } from '../components/StackHeader';
-import { useDataClient } from '../context/DataClientContext';
 import { useMember } from '../context/MemberContext';
 import { queryMembers } from '../data/queries';
 import { useQuery } from '../hooks/useQuery';
@@ -17,7 +16,6 @@ import type { ScreenProps } from '../navigation/types';
 export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
   const { userId } = route.params;
   const { t } = useTranslation();
-  const { retry } = useDataClient();
   const viewer = useMember();
   const { documents: members, completeStatus } = useQuery(queryMembers(viewer));
   const member = members.find(item => item.userId === userId);
@@ -31,7 +29,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
           message={t('insights.memberLeft.message')}
         />
       ) : (
-        <QueryFallback status={completeStatus} onRetry={retry} />
+        <QueryFallback status={completeStatus} />
       );
     }
     return (

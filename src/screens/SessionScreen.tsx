@@ -8,7 +8,6 @@ import { DraftView } from '../components/session/DraftView';
 import { ObserverView } from '../components/session/ObserverView';
 import { ParticipantView } from '../components/session/ParticipantView';
 import { StackHeader } from '../components/StackHeader';
-import { useDataClient } from '../context/DataClientContext';
 import { useMember } from '../context/MemberContext';
 import { useDocument } from '../hooks/useDocument';
 import type { ScreenProps } from '../navigation/types';
@@ -16,7 +15,6 @@ import type { ScreenProps } from '../navigation/types';
 export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
   const { t } = useTranslation();
   const member = useMember();
-  const { retry } = useDataClient();
   const { document: session, status } = useDocument('sessions', route.params.sessionId);
 
   if (!session || !canViewSession(member, session)) {
@@ -30,7 +28,7 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
             action={{ label: t('session.deleted.action'), onPress: navigation.goBack }}
           />
         ) : (
-          <QueryFallback status={status === 'ready' ? 'denied' : status} onRetry={retry} />
+          <QueryFallback status={status === 'ready' ? 'denied' : status} />
         )}
       </Screen>
     );

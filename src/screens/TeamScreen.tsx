@@ -9,7 +9,6 @@ import { Screen } from '../components/Screen';
 import { TabHeader } from '../components/TabHeader';
 import { InviteSheet } from '../components/team/InviteSheet';
 import { TeamList } from '../components/team/TeamList';
-import { useDataClient } from '../context/DataClientContext';
 import { useMember } from '../context/MemberContext';
 import { useTeam } from '../hooks/team/useTeam';
 import { useDocument } from '../hooks/useDocument';
@@ -18,7 +17,6 @@ import { joinDetails } from '../i18n/labels';
 
 export function TeamScreen() {
   const { t } = useTranslation();
-  const { retry } = useDataClient();
   const member = useMember();
   const isOnline = useIsOnline();
   const companyName = useDocument('companies', member.companyId).document?.name ?? '';
@@ -48,7 +46,7 @@ export function TeamScreen() {
       {status === 'ready' ? (
         <TeamList items={items} members={members} companyName={companyName} />
       ) : (
-        <QueryFallback status={status} onRetry={retry} />
+        <QueryFallback status={status} />
       )}
       <InviteSheet
         isVisible={isInviting && canInvite}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useDataClient } from '../../context/DataClientContext';
 import type { QueryStatus } from '../../data/store/queryResult';
 import { EmptyState } from '../EmptyState';
 import { QueryFallback } from '../QueryFallback';
@@ -17,7 +16,6 @@ interface MissingDocumentScreenProps {
 export function MissingDocumentScreen({ kind, status }: MissingDocumentScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { retry } = useDataClient();
   return (
     <Screen isScrollable header={<StackHeader />}>
       {status === 'ready' ? (
@@ -28,7 +26,7 @@ export function MissingDocumentScreen({ kind, status }: MissingDocumentScreenPro
           action={{ label: t('beans.missing.action'), onPress: navigation.goBack }}
         />
       ) : (
-        <QueryFallback status={status} onRetry={retry} />
+        <QueryFallback status={status} />
       )}
     </Screen>
   );

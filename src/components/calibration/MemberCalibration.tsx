@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CALIBRATION_SESSION_COUNT } from '../../../domain/calibration';
 import { getScaleKey } from '../../../domain/totalScale';
-import { useDataClient } from '../../context/DataClientContext';
 import { useMemberCalibration } from '../../hooks/calibration/useMemberCalibration';
 import { EmptyState } from '../EmptyState';
 import { QueryFallback } from '../QueryFallback';
@@ -11,11 +10,10 @@ import { ScaleCalibrationSection } from './ScaleCalibrationSection';
 
 export function MemberCalibration({ userId }: { userId: string }) {
   const { t } = useTranslation();
-  const { retry } = useDataClient();
   const { status, scales } = useMemberCalibration(userId);
 
   if (status !== 'ready') {
-    return <QueryFallback status={status} onRetry={retry} />;
+    return <QueryFallback status={status} />;
   }
   if (scales.length === 0) {
     return (

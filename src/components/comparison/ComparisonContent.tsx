@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { hasRepeatedPack } from '../../../domain/comparison';
 import type { Session } from '../../../domain/documents';
-import { useDataClient } from '../../context/DataClientContext';
 import { useComparison } from '../../hooks/comparison/useComparison';
 import { spacing } from '../../theme/tokens';
 import { SessionCalibration } from '../calibration/SessionCalibration';
@@ -19,14 +18,13 @@ const VIEWS = ['scores', 'calibration'] as const;
 
 export function ComparisonContent({ session }: { session: Session }) {
   const { t } = useTranslation();
-  const { retry } = useDataClient();
   const { status, comparison } = useComparison(session);
   const [view, setView] = useState<(typeof VIEWS)[number]>('scores');
 
   if (status !== 'ready') {
     return (
       <ContentScrollView>
-        <QueryFallback status={status} onRetry={retry} />
+        <QueryFallback status={status} />
       </ContentScrollView>
     );
   }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_SAMPLE_COUNT } from '../../../domain/limits';
 import type { PackOption } from '../../../domain/packOptions';
-import { useDataClient } from '../../context/DataClientContext';
 import { usePackOptions } from '../../hooks/cuppings/usePackOptions';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../EmptyState';
@@ -23,7 +22,6 @@ export interface PackOptionListProps {
 
 export function PackOptionList({ packIds, onChange, onNewPack }: PackOptionListProps) {
   const { t } = useTranslation();
-  const { retry } = useDataClient();
   const [searchText, setSearchText] = useState('');
   const { options, hasBeans, status } = usePackOptions(searchText);
   const isAtLimit = packIds.length >= MAX_SAMPLE_COUNT;
@@ -64,7 +62,7 @@ export function PackOptionList({ packIds, onChange, onNewPack }: PackOptionListP
   if (status !== 'ready') {
     return (
       <View style={styles.fallback}>
-        <QueryFallback status={status} onRetry={retry} />
+        <QueryFallback status={status} />
       </View>
     );
   }

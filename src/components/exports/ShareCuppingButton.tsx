@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../../domain/documents';
-import { useDataClient } from '../../context/DataClientContext';
 import { useComparison } from '../../hooks/comparison/useComparison';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
@@ -27,10 +26,9 @@ export function ShareCuppingButton({ session }: { session: Session }) {
 
 function ShareSheetContent({ session }: { session: Session }) {
   const { t } = useTranslation();
-  const { retry } = useDataClient();
   const { status, comparison } = useComparison(session);
   if (status !== 'ready') {
-    return <QueryFallback status={status} onRetry={retry} />;
+    return <QueryFallback status={status} />;
   }
   if (comparison.rows.every(row => row.mean === null)) {
     return (

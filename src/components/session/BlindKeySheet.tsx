@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../../domain/documents';
 import { getTableSamples } from '../../../domain/tableSamples';
-import { useDataClient } from '../../context/DataClientContext';
 import { useMember } from '../../context/MemberContext';
 import { queryCreatorSamples } from '../../data/queries';
 import { useQuery } from '../../hooks/useQuery';
@@ -16,7 +15,6 @@ import { Sheet } from '../Sheet';
 /** Shows the creator which pack each code stands for. Mount it only while it is shown. */
 export function BlindKeySheet({ session, onDismiss }: { session: Session; onDismiss(): void }) {
   const { t } = useTranslation();
-  const { retry } = useDataClient();
   const { documents, status } = useQuery(queryCreatorSamples(useMember(), session));
   const tableSamples = getTableSamples({ ...session, concealed: false }, documents);
 
@@ -47,7 +45,7 @@ export function BlindKeySheet({ session, onDismiss }: { session: Session; onDism
           )}
         </Card>
       ) : (
-        <QueryFallback status={status} onRetry={retry} />
+        <QueryFallback status={status} />
       )}
     </Sheet>
   );
