@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getInitials } from '../i18n/labels';
 import type { Tone } from '../theme/theme';
 import { radius, size as sizes } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
@@ -9,16 +10,6 @@ interface AvatarProps {
   name: string;
   tone?: Tone;
   size?: number;
-}
-
-export function getInitials(name: string): string {
-  return name
-    .split(/[\s._-]+/)
-    .filter(Boolean)
-    .slice(0, 2)
-    .map(word => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
 }
 
 export function Avatar({ name, tone = 'primary', size = sizes.avatar }: AvatarProps) {

@@ -6,6 +6,8 @@ import { FORM_DEFINITIONS } from '../../domain/scoring';
 import type { TableSample } from '../../domain/tableSamples';
 import type { TotalScale } from '../../domain/totalScale';
 
+export const HIGH_SPREAD_MARK = '▲';
+
 export function getDescriptorLabel(t: TFunction, descriptor: Descriptor): string {
   return descriptor.kind === 'listed' ? t(`descriptors.names.${descriptor.id}`) : descriptor.text;
 }
@@ -24,6 +26,16 @@ export function listCupMarkLabels(t: TFunction, { form, cups }: Score): string[]
     const count = cups[mark]?.length;
     return count ? `${t(`session.marks.${mark}`)}: ${t('counts.cups', { count })}` : [];
   });
+}
+
+export function getInitials(name: string): string {
+  return name
+    .split(/[\s._-]+/)
+    .filter(Boolean)
+    .slice(0, 2)
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
 }
 
 export function getMemberLabel(t: TFunction, name: string, isSelf: boolean): string {

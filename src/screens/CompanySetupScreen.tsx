@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountLinks } from '../components/auth/AccountLinks';
 import { BrandHeader } from '../components/auth/BrandHeader';
-import { DisplayNameField } from '../components/auth/DisplayNameField';
 import { EntryScreen } from '../components/auth/EntryScreen';
 import { InviteCodeField } from '../components/auth/InviteCodeField';
-import { OnlineButton } from '../components/auth/OnlineButton';
-import { RefusalBanner } from '../components/auth/RefusalBanner';
 import { Banner } from '../components/Banner';
+import { DisplayNameField } from '../components/form/DisplayNameField';
 import { FormTextField } from '../components/form/FormTextField';
+import { OnlineButton } from '../components/form/OnlineButton';
+import { RefusalBanner } from '../components/form/RefusalBanner';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { NonMemberSyncBanner } from '../components/sync/NonMemberSyncBanner';
 import { useAccountState } from '../context/AccountContext';

@@ -4,13 +4,13 @@ import { BackHandler, View } from 'react-native';
 
 import { LIMITS } from '../../domain/limits';
 import { BrandHeader } from '../components/auth/BrandHeader';
-import { EMAIL_INPUT_PROPS } from '../components/auth/emailInputProps';
 import { EntryScreen } from '../components/auth/EntryScreen';
 import { InviteCodeButton } from '../components/auth/InviteCodeButton';
-import { RefusalBanner } from '../components/auth/RefusalBanner';
 import { SignInNotices } from '../components/auth/SignInNotices';
 import { Button } from '../components/Button';
+import { EMAIL_INPUT_PROPS } from '../components/form/emailInputProps';
 import { FormTextField } from '../components/form/FormTextField';
+import { RefusalBanner } from '../components/form/RefusalBanner';
 import { useAccountState } from '../context/AccountContext';
 import { usePendingInvite } from '../context/PendingInviteContext';
 import { useSignInForm } from '../hooks/auth/useSignInForm';

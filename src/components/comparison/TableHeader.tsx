@@ -6,7 +6,7 @@ import { useMember } from '../../context/MemberContext';
 import type { TableLayout } from '../../hooks/comparison/useTableLayout';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/tokens';
-import { listColumnLabels } from './labels';
+import { listColumnLabels } from './columnLabels';
 import { TableText } from './TableText';
 
 export function TableHeader({ cuppers, layout }: { cuppers: Cupper[]; layout: TableLayout }) {

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { HIGH_SPREAD_THRESHOLD, type Comparison } from '../../../domain/comparison';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
-import { getMemberLabel } from '../../i18n/labels';
+import { getMemberLabel, HIGH_SPREAD_MARK } from '../../i18n/labels';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { listColumnLabels } from './columnLabels';
 import { InlineList } from './InlineList';
-import { HIGH_SPREAD_MARK, listColumnLabels } from './labels';
 
 export function TableLegend({ comparison: { cuppers, rows } }: { comparison: Comparison }) {
   const { t } = useTranslation();

@@ -6,10 +6,9 @@ import { TouchableRipple } from 'react-native-paper';
 import type { ComparisonRow } from '../../../domain/comparison';
 import { useFormatters } from '../../context/LanguageContext';
 import type { TableLayout } from '../../hooks/comparison/useTableLayout';
-import { getSampleName } from '../../i18n/labels';
+import { getSampleName, HIGH_SPREAD_MARK } from '../../i18n/labels';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/tokens';
-import { HIGH_SPREAD_MARK } from './labels';
 import { TableText } from './TableText';
 
 interface TableRowProps {

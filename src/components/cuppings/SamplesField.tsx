@@ -14,8 +14,8 @@ import { FieldMessage } from '../form/FieldMessage';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { SectionHeader } from '../SectionHeader';
+import { EditableSampleList } from './EditableSampleList';
 import { PackPickerSheet } from './PackPickerSheet';
-import { SampleList } from './SampleList';
 
 export function SamplesField({ isTableMissing }: { isTableMissing: boolean }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function SamplesField({ isTableMissing }: { isTableMissing: boolean }) {
       />
       <View>
         {packIds.length > 0 ? (
-          <SampleList packIds={packIds} isBlind={isBlind} onChange={onChange} />
+          <EditableSampleList packIds={packIds} isBlind={isBlind} onChange={onChange} />
         ) : (
           <Card variant="list">
             <ListRow

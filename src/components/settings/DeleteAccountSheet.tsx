@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteAccountForm } from '../../hooks/settings/useDeleteAccountForm';
 import { AppText } from '../AppText';
-import { OnlineButton } from '../auth/OnlineButton';
-import { RefusalBanner } from '../auth/RefusalBanner';
 import { FormTextField } from '../form/FormTextField';
+import { OnlineButton } from '../form/OnlineButton';
+import { RefusalBanner } from '../form/RefusalBanner';
 import { Sheet } from '../Sheet';
 
 interface DeleteAccountSheetProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Company } from '../../../domain/documents';
 import { useDeleteCompanyForm } from '../../hooks/settings/useDeleteCompanyForm';
 import { AppText } from '../AppText';
-import { OnlineButton } from '../auth/OnlineButton';
+import { OnlineButton } from '../form/OnlineButton';
 import { TextField } from '../form/TextField';
 import { Sheet } from '../Sheet';
 

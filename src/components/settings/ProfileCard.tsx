@@ -14,10 +14,10 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { DisplayNameField } from '../auth/DisplayNameField';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { DisplayNameField } from '../form/DisplayNameField';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
 

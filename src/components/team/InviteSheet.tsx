@@ -6,11 +6,11 @@ import { INVITE_ROLES } from '../../../domain/documents';
 import { inviteSchema } from '../../../domain/formSchemas';
 import { useFormRequest } from '../../hooks/auth/useFormRequest';
 import { useInviteDelivery } from '../../hooks/team/useInviteDelivery';
-import { EMAIL_INPUT_PROPS } from '../auth/emailInputProps';
-import { OnlineButton } from '../auth/OnlineButton';
-import { RefusalBanner } from '../auth/RefusalBanner';
+import { EMAIL_INPUT_PROPS } from '../form/emailInputProps';
 import { FormChoiceField } from '../form/FormChoiceField';
 import { FormTextField } from '../form/FormTextField';
+import { OnlineButton } from '../form/OnlineButton';
+import { RefusalBanner } from '../form/RefusalBanner';
 import { Sheet } from '../Sheet';
 
 interface InviteFormProps {

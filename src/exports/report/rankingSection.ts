@@ -1,7 +1,7 @@
 import { HIGH_SPREAD_THRESHOLD } from '../../../domain/comparison';
 import { html, type Markup } from '../../../domain/html';
 import type { RankedRow } from '../../../domain/ranking';
-import { getSampleName, joinDetails } from '../../i18n/labels';
+import { getProcessLabel, getSampleName, HIGH_SPREAD_MARK, joinDetails } from '../../i18n/labels';
 import type { ReportContext } from './reportContext';
 
 export function formatOrigin({ t, formatters }: ReportContext, { sample }: RankedRow): string {
@@ -9,7 +9,7 @@ export function formatOrigin({ t, formatters }: ReportContext, { sample }: Ranke
     ? joinDetails(
         formatters.getCountryName(sample.originCountry),
         sample.region,
-        t(`processes.${sample.process}`),
+        getProcessLabel(t, sample.process),
       )
     : '';
 }
@@ -20,7 +20,8 @@ export function formatRank({ rank }: RankedRow): string {
 
 function renderRankingRow(context: ReportContext, row: RankedRow): Markup {
   const { t, formatters, session } = context;
-  const spread = `${row.isHighlighted ? '▲ ' : ''}${formatters.formatScore(row.spread)}`;
+  const spreadText = formatters.formatScore(row.spread);
+  const spread = row.isHighlighted ? `${HIGH_SPREAD_MARK} ${spreadText}` : spreadText;
   return html`<tr>
     <td class="position">${formatRank(row)}</td>
     <td>

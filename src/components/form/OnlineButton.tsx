@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../Button';
-import { FieldMessage } from '../form/FieldMessage';
+import { FieldMessage } from './FieldMessage';
 
 /** A button for a callable. Offline, it is disabled with a note that says why. */
 export function OnlineButton(props: Omit<ComponentProps<typeof Button>, 'disabled'>) {

@@ -1,7 +1,5 @@
 import type { Cupper } from '../../../domain/comparison';
-import { getInitials } from '../Avatar';
-
-export const HIGH_SPREAD_MARK = '▲';
+import { getInitials } from '../../i18n/labels';
 
 /** The initials of each of `cuppers`, numbered where several have the same ones. */
 export function listColumnLabels(cuppers: readonly Cupper[]): string[] {

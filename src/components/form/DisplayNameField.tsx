@@ -2,7 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { BoundFieldProps } from '../../hooks/useBoundField';
-import { FormTextField } from '../form/FormTextField';
+import { FormTextField } from './FormTextField';
 
 export function DisplayNameField<Values extends FieldValues, Output>({
   onSubmit,

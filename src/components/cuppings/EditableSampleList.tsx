@@ -12,14 +12,14 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { SampleRow } from './SampleRow';
 
-interface SampleListProps {
+interface EditableSampleListProps {
   packIds: readonly string[];
   /** A blind table is shuffled when it is saved, so it cannot be reordered. */
   isBlind: boolean;
   onChange(packIds: string[]): void;
 }
 
-export function SampleList({ packIds, isBlind, onChange }: SampleListProps) {
+export function EditableSampleList({ packIds, isBlind, onChange }: EditableSampleListProps) {
   const { t } = useTranslation();
   const [isArranging, setIsArranging] = useState(false);
   const canReorder = !isBlind && packIds.length > 1;
