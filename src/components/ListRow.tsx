@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { opacity, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
@@ -37,21 +37,13 @@ export function ListRow({
   ...viewProps
 }: ListRowProps) {
   const { colors } = useAppTheme();
+  const stateColor = disabled ? 'onSurfaceDisabled' : isDestructive && 'error';
   const content = (
     <>
-      {icon && (
-        <Icon
-          source={icon}
-          color={disabled ? colors.onSurfaceDisabled : colors[isDestructive ? 'error' : 'primary']}
-        />
-      )}
+      {icon && <Icon source={icon} color={colors[stateColor || 'primary']} />}
       {leading}
       <View style={styles.texts}>
-        <AppText
-          variant="titleMedium"
-          color={isDestructive ? 'error' : 'onSurface'}
-          style={disabled && styles.disabled}
-        >
+        <AppText variant="titleMedium" color={stateColor || 'onSurface'}>
           {title}
         </AppText>
         {subtitle ? (
@@ -95,5 +87,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   texts: { flex: 1, paddingVertical: spacing.xs },
-  disabled: { opacity: opacity.disabled },
 });

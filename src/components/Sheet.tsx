@@ -107,7 +107,7 @@ function SheetPanel({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+        style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
       >
         <Animated.View
           style={[
@@ -172,5 +172,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
-  footer: { paddingTop: spacing.md },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.outlineVariant },
 }));

@@ -13,7 +13,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, subtitle, trailing }: TabHeaderProps) {
   return (
-    <Row style={styles.header}>
+    <Row align="flex-start" style={styles.header}>
       <View style={styles.titles}>
         <AppText role="heading" variant="headlineMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {title}

@@ -26,32 +26,37 @@ export function TipCard({ tipId, style }: { tipId: TipId; style?: StyleProp<View
   }
 
   return (
-    <Row gap="md" align="flex-start" style={[styles.card, style]} testID={`tip-${tipId}`}>
-      <Icon source={Lightbulb} color={color} />
-      <View style={styles.texts}>
-        <AppText variant="labelMedium" color="onTertiaryContainer" isOverline>
+    <View style={[styles.card, style]} testID={`tip-${tipId}`}>
+      <Row>
+        <Icon source={Lightbulb} size={size.iconSmall} color={color} />
+        <AppText variant="labelMedium" color="onTertiaryContainer" isOverline style={styles.label}>
           {t('tips.label')}
         </AppText>
-        <AppText color="onTertiaryContainer">{t(`tips.${tipId}`)}</AppText>
-      </View>
-      <IconButton
-        icon={X}
-        iconSize={size.icon}
-        color={color}
-        label={t('tips.dismiss')}
-        onPress={() => dismissTip(tipId).catch(showError)}
-        style={styles.dismiss}
-      />
-    </Row>
+        <IconButton
+          icon={X}
+          iconSize={size.icon}
+          color={color}
+          label={t('tips.dismiss')}
+          onPress={() => dismissTip(tipId).catch(showError)}
+          style={styles.dismiss}
+        />
+      </Row>
+      <AppText color="onTertiaryContainer" style={styles.message}>
+        {t(`tips.${tipId}`)}
+      </AppText>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.tertiaryContainer,
   },
-  texts: { flex: 1, gap: 2 },
-  dismiss: { margin: -spacing.md },
+  label: { flex: 1 },
+  dismiss: { marginRight: -spacing.md },
+  // Overlaps the bottom of the button's touch target, and lets touches through to it.
+  message: { marginTop: -spacing.md, pointerEvents: 'none' },
 }));

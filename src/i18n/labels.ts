@@ -57,8 +57,9 @@ export function getScaleLabel(t: TFunction, { form, maximumTotal }: TotalScale):
 }
 
 export function getFormAndScaleLabel(t: TFunction, scale: TotalScale): string {
-  const scaleLabel = getScaleLabel(t, scale);
-  return scale.form === 'standard' ? `${t('forms.standard')}, ${scaleLabel}` : scaleLabel;
+  return scale.form === 'standard'
+    ? t('forms.standardOutOf', { max: scale.maximumTotal })
+    : getScaleLabel(t, scale);
 }
 
 export function describeScale(t: TFunction, { form, maximumTotal }: TotalScale): string {

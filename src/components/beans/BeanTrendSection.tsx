@@ -17,15 +17,13 @@ export function BeanTrendSection({ history }: { history: BeanHistory }) {
   const { cuppings } = history;
   const trends = useMemo(() => buildBeanTrends(cuppings), [cuppings]);
   const [selectedKey, setSelectedKey] = useState<string>();
-  const trend =
-    trends.find(({ key }) => key === selectedKey) ??
-    trends.find(({ bestAge }) => bestAge) ??
-    trends[0];
+  const firstChartedTrend = trends.find(({ bestAge }) => bestAge);
+  const trend = trends.find(({ key }) => key === selectedKey) ?? firstChartedTrend ?? trends[0];
 
   return (
     <>
       <SectionHeader title={t('beans.trend.title')} />
-      {trends.length > 1 && (
+      {firstChartedTrend && trends.length > 1 && (
         <ChipRow>
           {trends.map(({ key, scale }) => (
             <Chip

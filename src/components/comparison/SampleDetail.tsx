@@ -59,11 +59,11 @@ export function SampleDetail({ session, comparison, row }: SampleDetailProps) {
             >
               {getSampleName(t, row)}
             </AppText>
-            {sample && (
-              <AppText variant="bodySmall" color="onSurfaceVariant">
-                {joinDetails(row.code, sample.packCode, getCountryName(sample.originCountry))}
-              </AppText>
-            )}
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {sample
+                ? joinDetails(row.code, sample.packCode, getCountryName(sample.originCountry))
+                : row.code && t('session.blind.sample')}
+            </AppText>
           </View>
           <View style={styles.mean}>
             <AppText

@@ -7,6 +7,7 @@ import { MAX_PARTICIPANT_COUNT } from '../../../domain/limits';
 import { createSearchMatcher, normalizeSearchText } from '../../../domain/searchText';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
+import { getMemberLabel } from '../../i18n/labels';
 import { spacing } from '../../theme/tokens';
 import { Avatar } from '../Avatar';
 import { ROLE_TONES } from '../Badge';
@@ -48,7 +49,7 @@ export function MemberPickerSheet(props: MemberPickerSheetProps) {
         role="checkbox"
         aria-label={displayName}
         aria-checked={isSelected}
-        title={displayName}
+        title={getMemberLabel(t, displayName, isLocked)}
         subtitle={t(`roles.${role}`)}
         leading={<Avatar name={displayName} tone={ROLE_TONES[role]} />}
         trailing={<SelectionMark isSelected={isSelected} isLocked={isLocked} />}

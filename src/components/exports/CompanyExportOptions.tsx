@@ -31,7 +31,7 @@ export function CompanyExportOptions() {
     <>
       {!isOnline && (
         <Banner
-          tone="secondary"
+          tone="neutral"
           icon={CloudOff}
           title={t('common.needsConnection')}
           message={t('exports.company.offline')}

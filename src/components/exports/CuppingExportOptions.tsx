@@ -1,5 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
+import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -27,6 +28,7 @@ export function CuppingExportOptions({ session, comparison }: CuppingExportProps
     <>
       {!areScoresRevealed(session) && (
         <Banner
+          icon={Info}
           title={t('exports.share.preliminary')}
           message={session.concealed ? t('exports.share.concealed') : undefined}
         />

@@ -159,6 +159,7 @@ export const en = {
     sca2004: 'SCA 2004',
     cva: 'SCA CVA',
     outOf: 'of {{max}}',
+    standardOutOf: 'Standard, out of {{max}}',
   },
   packAge: {
     resting: 'resting',

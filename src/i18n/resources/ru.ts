@@ -161,6 +161,7 @@ export const ru: Translation<'few' | 'many'> = {
     sca2004: 'SCA 2004',
     cva: 'SCA CVA',
     outOf: 'из {{max}}',
+    standardOutOf: 'Стандартная, до {{max}}',
   },
   packAge: {
     resting: 'отдыхает',
