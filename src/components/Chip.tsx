@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { Pressable, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { opacity, radius, size, spacing } from '../theme/tokens';
+import { opacity, PROMINENT_FONT_SCALE, radius, size, spacing } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
@@ -60,7 +60,12 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leadingIcon && <Icon source={leadingIcon} size={size.iconSmall} color={colors[color]} />}
-        <AppText variant="labelLarge" color={color} style={styles.label}>
+        <AppText
+          variant="labelLarge"
+          color={color}
+          maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon source={trailingIcon} size={size.iconSmall} color={colors[color]} />}

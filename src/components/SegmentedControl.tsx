@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { radius, size, spacing } from '../theme/tokens';
+import { PROMINENT_FONT_SCALE, radius, size, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 
 export interface Option<Value> {
@@ -38,7 +38,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <AppText variant="labelLarge" color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}>
+            <AppText
+              variant="labelLarge"
+              maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
+              color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
+            >
               {option.label}
             </AppText>
           </TouchableRipple>

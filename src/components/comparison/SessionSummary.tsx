@@ -1,6 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Session } from '../../../domain/documents';
 import { canViewOtherScores } from '../../../domain/permissions';
@@ -15,6 +15,8 @@ import { Row } from '../Row';
 import { SyncBanner } from '../sync/SyncBanner';
 
 const NO_BREAK_SPACE = '\u00A0';
+/** With less room than this beside the badge, the details move below it. */
+const MIN_DETAILS_WIDTH = 160;
 
 export function SessionSummary({
   session,
@@ -26,6 +28,7 @@ export function SessionSummary({
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const member = useMember();
+  const { fontScale } = useWindowDimensions();
   const details = [
     formatShortDate(session.date),
     t('counts.samples', { count: session.sampleIds.length }),
@@ -37,7 +40,7 @@ export function SessionSummary({
     <>
       <Row wraps>
         <StatusBadge status={session.status} />
-        <View style={styles.details}>
+        <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {joinDetails(...details.map(detail => detail.replace(/ /g, NO_BREAK_SPACE)))}
           </AppText>
@@ -58,4 +61,4 @@ export function SessionSummary({
   );
 }
 
-const styles = StyleSheet.create({ details: { flexGrow: 1, flexBasis: 160 } });
+const styles = StyleSheet.create({ details: { flexGrow: 1, flexShrink: 1 } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useCuppingForm, type CuppingFormOptions } from '../../hooks/cuppings/useCuppingForm';
 import { Button } from '../Button';
@@ -14,9 +14,12 @@ import { SamplesField } from './SamplesField';
 import { SetupFields } from './SetupFields';
 import { VisibilityFields } from './VisibilityFields';
 
+const MIN_TITLE_WIDTH = 180;
+
 export function CuppingForm({ header, ...options }: CuppingFormOptions & { header: ReactNode }) {
   const { t } = useTranslation();
   const { form, save } = useCuppingForm(options);
+  const { fontScale } = useWindowDimensions();
   const { prefill, draftId } = options;
 
   return (
@@ -41,7 +44,7 @@ export function CuppingForm({ header, ...options }: CuppingFormOptions & { heade
             label={t('cuppings.form.title')}
             returnKeyType="done"
             selectTextOnFocus={prefill.source === undefined}
-            style={styles.title}
+            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
           />
           <FormDateField
             control={form.control}
@@ -62,6 +65,6 @@ export function CuppingForm({ header, ...options }: CuppingFormOptions & { heade
 
 const styles = StyleSheet.create({
   // The date wraps to its own line on a narrow screen; otherwise the title takes the free width.
-  title: { flexGrow: 100, flexBasis: 180 },
+  title: { flexGrow: 100, flexShrink: 1 },
   date: { flexGrow: 1, minWidth: 124 },
 });

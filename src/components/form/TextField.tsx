@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 
 import { useInputThemeProps } from '../../hooks/useInputThemeProps';
 import { size, spacing, typeScale } from '../../theme/tokens';
@@ -38,6 +38,7 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordShown, setIsPasswordShown] = useState(false);
+  const lineHeight = typeScale.bodyLarge.lineHeight * useWindowDimensions().fontScale;
   const focus = () => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus }), []);
 
@@ -74,7 +75,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[themeProps.style, styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            themeProps.style,
+            styles.input,
+            { minHeight: lineHeight },
+            inputProps.multiline && styles.multiline,
+          ]}
           {...inputProps}
         />
         {suffix ? (
@@ -88,7 +94,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minHeight: typeScale.bodyLarge.lineHeight },
+  input: { flex: 1 },
   multiline: {
     minHeight: typeScale.bodyLarge.lineHeight * 2,
     maxHeight: typeScale.bodyLarge.lineHeight * 7,
