@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { canExportCompany } from '../../domain/permissions';
-import { EmptyState } from '../components/EmptyState';
+import { EmptyStateWithBack } from '../components/EmptyStateWithBack';
 import { CompanyExportOptions } from '../components/exports/CompanyExportOptions';
 import { Screen } from '../components/Screen';
 import { StackHeader } from '../components/StackHeader';
@@ -15,7 +15,7 @@ export function CompanyExportScreen() {
       {canExportCompany(member) ? (
         <CompanyExportOptions />
       ) : (
-        <EmptyState
+        <EmptyStateWithBack
           illustration="locked"
           title={t('common.fallback.denied.title')}
           message={t('exports.company.ownersOnly')}

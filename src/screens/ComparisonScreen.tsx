@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { canViewComparison, canViewSession } from '../../domain/permissions';
 import { ComparisonContent } from '../components/comparison/ComparisonContent';
-import { EmptyState } from '../components/EmptyState';
+import { EmptyStateWithBack } from '../components/EmptyStateWithBack';
 import { ShareCuppingButton } from '../components/exports/ShareCuppingButton';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
@@ -30,7 +30,7 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
   if (!canViewComparison(member, session)) {
     return (
       <Screen isScrollable header={<StackHeader title={session.title} />} testID="comparison">
-        <EmptyState
+        <EmptyStateWithBack
           illustration="locked"
           title={t('comparison.hidden.title')}
           message={t('comparison.hidden.message')}

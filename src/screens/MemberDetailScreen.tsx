@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { canViewCalibration } from '../../domain/permissions';
 import { AppText } from '../components/AppText';
 import { MemberCalibration } from '../components/calibration/MemberCalibration';
-import { EmptyState } from '../components/EmptyState';
+import { EmptyStateWithBack } from '../components/EmptyStateWithBack';
 import { HeroCard } from '../components/HeroCard';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
@@ -23,7 +23,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
   function renderContent() {
     if (!member) {
       return completeStatus === 'ready' ? (
-        <EmptyState
+        <EmptyStateWithBack
           illustration="team"
           title={t('insights.memberLeft.title')}
           message={t('insights.memberLeft.message')}
@@ -46,7 +46,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
         {canViewCalibration(viewer, userId) ? (
           <MemberCalibration userId={userId} />
         ) : (
-          <EmptyState
+          <EmptyStateWithBack
             illustration="locked"
             title={t('insights.private.title')}
             message={t('insights.private.message')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { canViewSession, isParticipant } from '../../domain/permissions';
-import { EmptyState } from '../components/EmptyState';
+import { EmptyStateWithBack } from '../components/EmptyStateWithBack';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
 import { DraftView } from '../components/session/DraftView';
@@ -21,11 +21,10 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
     return (
       <Screen isScrollable header={<StackHeader />}>
         {status === 'ready' && !session ? (
-          <EmptyState
+          <EmptyStateWithBack
             illustration="cups"
             title={t('session.deleted.title')}
             message={t('session.deleted.message')}
-            action={{ label: t('session.deleted.action'), onPress: navigation.goBack }}
           />
         ) : (
           <QueryFallback status={status === 'ready' ? 'denied' : status} />

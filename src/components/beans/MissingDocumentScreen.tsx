@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryStatus } from '../../data/store/queryResult';
-import { EmptyState } from '../EmptyState';
+import { EmptyStateWithBack } from '../EmptyStateWithBack';
 import { QueryFallback } from '../QueryFallback';
 import { Screen } from '../Screen';
 import { StackHeader } from '../StackHeader';
@@ -15,15 +14,13 @@ interface MissingDocumentScreenProps {
 
 export function MissingDocumentScreen({ kind, status }: MissingDocumentScreenProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <Screen isScrollable header={<StackHeader />}>
       {status === 'ready' ? (
-        <EmptyState
+        <EmptyStateWithBack
           illustration="search"
           title={t(`beans.missing.${kind}`)}
           message={t('beans.missing.message')}
-          action={{ label: t('beans.missing.action'), onPress: navigation.goBack }}
         />
       ) : (
         <QueryFallback status={status} />

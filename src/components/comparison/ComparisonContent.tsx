@@ -8,7 +8,7 @@ import { useComparison } from '../../hooks/comparison/useComparison';
 import { spacing } from '../../theme/tokens';
 import { SessionCalibration } from '../calibration/SessionCalibration';
 import { ContentScrollView } from '../ContentScrollView';
-import { EmptyState } from '../EmptyState';
+import { EmptyStateWithBack } from '../EmptyStateWithBack';
 import { QueryFallback } from '../QueryFallback';
 import { SegmentedControl } from '../SegmentedControl';
 import { ScoresView } from './ScoresView';
@@ -35,7 +35,7 @@ export function ComparisonContent({ session }: { session: Session }) {
     return (
       <ContentScrollView contentContainerStyle={styles.content}>
         {sessionSummary}
-        <EmptyState
+        <EmptyStateWithBack
           illustration="cups"
           title={t('comparison.noScores')}
           message={t('comparison.noScoresMessage')}

@@ -4,6 +4,7 @@ export const en = {
     add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
+    goBack: 'Go back',
     clearSearch: 'Clear search',
     close: 'Close',
     create: 'Create',
@@ -424,7 +425,6 @@ export const en = {
       bean: 'This bean was deleted',
       pack: 'This pack was deleted',
       message: 'It is no longer in your company’s list.',
-      action: 'Go back',
     },
     form: {
       newTitle: 'New bean',
@@ -630,7 +630,6 @@ export const en = {
     deleted: {
       title: 'This cupping was deleted',
       message: 'Its samples and scores were deleted with it.',
-      action: 'Go back',
     },
     observer: {
       title: 'You are not a cupper here',

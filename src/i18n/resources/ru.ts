@@ -6,6 +6,7 @@ export const ru: Translation<'few' | 'many'> = {
     add: 'Добавить',
     back: 'Назад',
     cancel: 'Отмена',
+    goBack: 'Вернуться',
     clearSearch: 'Очистить поиск',
     close: 'Закрыть',
     create: 'Создать',
@@ -455,7 +456,6 @@ export const ru: Translation<'few' | 'many'> = {
       bean: 'Это зерно удалено',
       pack: 'Эта пачка удалена',
       message: 'Этой записи больше нет в списке вашей компании.',
-      action: 'Вернуться',
     },
     form: {
       newTitle: 'Новое зерно',
@@ -668,7 +668,6 @@ export const ru: Translation<'few' | 'many'> = {
     deleted: {
       title: 'Этот каппинг удалён',
       message: 'Вместе с ним удалены образцы и оценки.',
-      action: 'Вернуться',
     },
     observer: {
       title: 'Вы не участвуете в этом каппинге',
