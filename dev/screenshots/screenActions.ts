@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
+import { pressButton as pressLastButton } from '../chromium/actions';
 import type { BrowserPhone } from '../chromium/browserPhone';
 
 export function createScreenActions({ page, restart }: BrowserPhone, t: TFunction) {
-  const pressButton = (name: string) =>
-    page.getByRole('button', { name, exact: true }).last().click();
+  const pressButton = (name: string) => pressLastButton(page, name);
 
   return {
     pressButton,
@@ -12,6 +12,12 @@ export function createScreenActions({ page, restart }: BrowserPhone, t: TFunctio
     dismissTip: () => pressButton(t('tips.dismiss')),
     openTab: (tab: 'cuppings' | 'beans' | 'team' | 'settings') =>
       page.getByRole('tab', { name: t(`tabs.${tab}`) }).click(),
+    openCupping: (title: string) =>
+      page.getByTestId('cupping-row').filter({ hasText: title }).click(),
+    async openBean(name: string) {
+      await page.getByTestId('bean-row').filter({ hasText: name }).click();
+      await page.getByTestId('bean-hero').waitFor();
+    },
     /** Scrolls whatever is under the middle of the screen. */
     async scrollBy(deltaY: number, deltaX = 0) {
       await page.mouse.move(150, 420);

@@ -35,6 +35,14 @@ export const DEMO_CUPPINGS: DemoCupping[] = [
     cuppers: WHOLE_TEAM,
   },
   {
+    title: 'Guji rest check',
+    ageDays: 8,
+    status: 'closed',
+    form: 'standard',
+    beanKeys: ['guji'],
+    cuppers: ['owner'],
+  },
+  {
     title: 'Guji at home',
     ageDays: 6,
     status: 'revealed',

@@ -1,15 +1,11 @@
 import { STANDARD_ATTRIBUTES } from '../../../domain/scoring';
+import { getAdminFirestore } from '../../fixtures/admin';
 import { createCompany, createTeam } from '../../fixtures/companies';
 import { getDateDaysAgo } from '../../fixtures/documents';
 import { createBean, createBeanWithPack, createPack } from '../../fixtures/inventory';
 import { createSession } from '../../fixtures/sessions';
 import { getDemoRoastery } from '../demoRoastery';
 import type { Scenario, ScenarioContext } from '../scenario';
-
-async function openBean({ page }: ScenarioContext, name: string) {
-  await page.getByTestId('bean-row').filter({ hasText: name }).click();
-  await page.getByTestId('bean-hero').waitFor();
-}
 
 function scrollDetail({ page }: ScenarioContext, offset: number) {
   return page
@@ -26,7 +22,7 @@ export const list: Scenario = async context => {
   await capture('list');
   const searchField = page.getByRole('searchbox');
   await searchField.fill('guji');
-  await openBean(context, 'Guji Hambela');
+  await context.openBean('Guji Hambela');
   await page.getByText(t('beans.trend.title')).waitFor({ state: 'attached' });
   await capture('detail');
   await scrollDetail(context, 480);
@@ -102,7 +98,7 @@ export const trend: Scenario = async context => {
   }
   await signIn(owner);
   await openTab('beans');
-  await openBean(context, bean.name);
+  await context.openBean(bean.name);
   await scrollDetail(context, 500);
   await page.getByTestId('bean-trend').scrollIntoViewIfNeeded();
   await capture('trend');
@@ -138,7 +134,7 @@ export const longText: Scenario = async context => {
   await openTab('beans');
   await page.getByTestId('bean-row').waitFor();
   await capture('long-list');
-  await openBean(context, bean.name);
+  await context.openBean(bean.name);
   await capture('long-detail');
   await scrollDetail(context, 600);
   await capture('long-packs');
@@ -146,4 +142,41 @@ export const longText: Scenario = async context => {
   await phone.network.cut();
   await page.getByText(t('common.needsConnection')).first().waitFor();
   await capture('pack-offline');
+};
+
+export const editing: Scenario = async context => {
+  const { page, t, signIn, capture, pressButton, goBack, openTab, openBean } = context;
+  const { owner } = await createCompany();
+  const { bean } = await createBeanWithPack(owner, { lot: 'Buku Abel', notes: 'Best as filter.' });
+  await signIn(owner);
+  await openTab('beans');
+  await openBean(bean.name);
+  await pressButton(t('beans.form.editTitle'));
+  await page.getByLabel(t('beans.form.region'), { exact: true }).fill('Oromia');
+  await capture('form');
+  await goBack();
+  await page.getByTestId('confirm-dialog').waitFor();
+  await capture('form-discard');
+  await pressButton(t('common.discard.confirm'));
+  await page.getByTestId('pack-card').click();
+  await capture('pack');
+  await getAdminFirestore().doc(`beans/${bean.id}`).delete();
+  await page.getByText(t('beans.missing.bean')).last().waitFor();
+  await capture('deleted');
+};
+
+/** A stored value of the wrong type makes Bean detail throw while it renders. */
+export const crash: Scenario = async ({ page, phone, t, signIn, capture, openTab, openBean }) => {
+  const { owner } = await createCompany();
+  const bean = await createBean(owner);
+  await signIn(owner);
+  await openTab('beans');
+  await openBean(bean.name);
+  await getAdminFirestore()
+    .doc(`beans/${bean.id}`)
+    .update({ notes: { text: 'Plum' } });
+  await page.getByText(t('common.crash.title')).waitFor();
+  await capture('crash');
+  // React logs the error that the boundary caught.
+  phone.consoleErrors.length = 0;
 };

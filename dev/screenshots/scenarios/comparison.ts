@@ -7,13 +7,10 @@ import type { Scenario, ScenarioContext } from '../scenario';
 
 const TITLE = 'Kenya offers';
 
-async function openComparison({ page, t, signIn }: ScenarioContext, user: User) {
-  await signIn(user);
-  await page.getByTestId('cupping-row').filter({ hasText: TITLE }).click();
-  await page
-    .getByRole('button', { name: t('session.compare') })
-    .first()
-    .click();
+async function openComparison(context: ScenarioContext, user: User) {
+  await context.signIn(user);
+  await context.openCupping(TITLE);
+  await context.pressButton(context.t('session.compare'));
 }
 
 /** Three cuppers and three samples, of which the first and the last are the same pack. */

@@ -17,7 +17,7 @@ export const demoRoastery: Scenario = async context => {
   await capture('session');
   await goBack();
   await page.getByRole('checkbox', { name: t('cuppings.filters.closed') }).click();
-  await page.getByTestId('cupping-row').filter({ hasText: 'Filter menu review' }).click();
+  await context.openCupping('Filter menu review');
   await pressButton(t('session.compare'));
   await page.getByTestId('sample-detail').waitFor();
   await capture('comparison');
@@ -25,7 +25,7 @@ export const demoRoastery: Scenario = async context => {
   await goBack();
   await openTab('beans');
   await page.getByRole('searchbox').fill('guji');
-  await page.getByTestId('bean-row').filter({ hasText: 'Guji Hambela' }).click();
+  await context.openBean('Guji Hambela');
   await page.getByTestId('pack-card').filter({ hasText: 'GH-36' }).waitFor();
   await capture('bean');
 };

@@ -1,3 +1,6 @@
+import { createAccount } from '../../fixtures/accounts';
+import { createCompany } from '../../fixtures/companies';
+import { createSession } from '../../fixtures/sessions';
 import { getDemoRoastery } from '../demoRoastery';
 import type { Scenario } from '../scenario';
 
@@ -19,12 +22,20 @@ export const cuppings: Scenario = async context => {
   await goBack();
   await scrollBy(600);
   await capture('cuppings-rows');
-  await page.getByTestId('cupping-row').filter({ hasText: 'New arrivals' }).click();
+  await context.openCupping('New arrivals');
   await pressButton(t('session.compare'));
   await page.getByTestId('sample-detail').waitFor();
   await capture('comparison');
   await scrollBy(600);
   await capture('comparison-radar');
+  await pressButton(t('comparison.showTable'));
+  await capture('comparison-attributes');
+  await pressButton(t('exports.share.title'));
+  await capture('share');
+  await context.closeSheet();
+  await page.getByRole('radio', { name: t('comparison.views.calibration') }).click();
+  await scrollBy(500);
+  await capture('calibration');
   await goBack();
   await goBack();
   await pressButton(t('cuppings.newCupping'));
@@ -32,6 +43,8 @@ export const cuppings: Scenario = async context => {
   await capture('form');
   await scrollBy(900);
   await capture('form-setup');
+  await pressButton(t('cuppings.samples.add'));
+  await capture('pack-picker');
 };
 
 export const tabs: Scenario = async context => {
@@ -48,11 +61,69 @@ export const tabs: Scenario = async context => {
   await capture('bean');
   await scrollBy(600);
   await capture('bean-packs');
+  await page.getByTestId('pack-card').first().click();
+  await capture('pack-form');
+  await goBack();
+  await context.pressButton(t('beans.form.editTitle'));
+  await capture('bean-form');
+  await goBack();
   await goBack();
   await openTab('team');
   await dismissTip();
   await capture('team');
+  await page.getByText(owner.email).click();
+  await page.getByTestId('scale-calibration').first().waitFor();
+  await scrollBy(250);
+  await capture('member');
+  await goBack();
+  await context.pressButton(t('team.invite.action'));
+  await capture('invite');
+  await context.closeSheet();
   await openTab('settings');
   await page.getByText(t('settings.accountSection'), { exact: true }).waitFor();
   await capture('settings');
+  await page.getByRole('button', { name: t('settings.defaults') }).click();
+  await page.getByTestId('defaults-form').waitFor();
+  await capture('defaults');
+  await goBack();
+  await page.getByRole('button', { name: t('exports.company.title') }).click();
+  await scrollBy(300);
+  await capture('export');
+};
+
+export const companySetup: Scenario = async ({ page, t, setFontScale, signIn, capture }) => {
+  await setFontScale(FONT_SCALE);
+  await signIn(await createAccount());
+  await page.getByText(t('auth.setup.subtitle')).waitFor();
+  await capture('company-setup');
+};
+
+export const offlineDraft: Scenario = async context => {
+  const { page, phone, t, signIn, capture, pressButton, goBack, dismissTip, closeSheet } = context;
+  await context.setFontScale(FONT_SCALE);
+  const { owner } = await createCompany();
+  const { session } = await createSession(owner, { status: 'draft', form: 'sca2004' });
+  await signIn(owner);
+  await context.openCupping(session.title);
+  await capture('draft');
+  await pressButton(t('session.actions.start'));
+  await dismissTip();
+  await phone.network.cut();
+  await pressButton(t('session.timer.title'));
+  await capture('timer');
+  await closeSheet();
+  await page.getByTestId('mark-tainted').getByRole('checkbox').first().click();
+  await capture('cup-marks');
+  await pressButton(t('session.submit'));
+  await capture('summary');
+  await closeSheet();
+  await goBack();
+  await pressButton(t('sync.view'));
+  await page.getByTestId('unsynced-change').first().waitFor();
+  await context.scrollBy(250);
+  await capture('unsynced');
+  await goBack();
+  await context.openTab('settings');
+  await pressButton(t('settings.signOut.action'));
+  await capture('dialog');
 };

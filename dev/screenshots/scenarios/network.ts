@@ -25,7 +25,7 @@ async function captureUncachedScreens(context: ScenarioContext, fault: 'stall' |
   await goBack();
   await openTab('cuppings');
   await page.getByRole('checkbox', { name: t('cuppings.filters.closed') }).click();
-  await page.getByTestId('cupping-row').filter({ hasText: 'Filter menu review' }).click();
+  await context.openCupping('Filter menu review');
   await capture('session');
   await pressButton(t('session.compare'));
   await capture('comparison');

@@ -152,6 +152,11 @@ export const revealed: Scenario = async context => {
   await capture('menu');
 };
 
+export const closed: Scenario = async context => {
+  await openTable(context, { status: 'closed' });
+  await context.capture('closed');
+};
+
 export const lateScore: Scenario = async context => {
   const { phone, t, capture } = context;
   const { session, screen } = await openTable(context, { viewer: 'barista' });
