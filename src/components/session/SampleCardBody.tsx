@@ -30,17 +30,27 @@ export function SampleCardBody({
   const styles = useStyles();
   const { scale, marks } = FORM_DEFINITIONS[session.form];
   const fieldProps = { editor, disabled: isLocked };
+  // The editor holds the form's initial values, which a locked card must not show as the score.
+  const isScoreUnknown =
+    isLocked &&
+    scores.completeStatus !== 'ready' &&
+    !scores.submittedIds.includes(sampleId) &&
+    !scores.refusals[sampleId];
   return (
     <View style={styles.body}>
       <ScoreNotice session={session} scores={scores} sampleId={sampleId} />
-      <View style={styles.attributes}>
-        {session.attributes.map(attribute => (
-          <AttributeRow key={attribute} {...fieldProps} attribute={attribute} scale={scale} />
-        ))}
-      </View>
-      {marks.length > 0 && <CupMarksSection {...fieldProps} />}
-      <NotesField {...fieldProps} />
-      <DescriptorsSection {...fieldProps} />
+      {!isScoreUnknown && (
+        <>
+          <View style={styles.attributes}>
+            {session.attributes.map(attribute => (
+              <AttributeRow key={attribute} {...fieldProps} attribute={attribute} scale={scale} />
+            ))}
+          </View>
+          {marks.length > 0 && <CupMarksSection {...fieldProps} />}
+          <NotesField {...fieldProps} />
+          <DescriptorsSection {...fieldProps} />
+        </>
+      )}
     </View>
   );
 }

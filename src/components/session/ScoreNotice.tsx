@@ -35,6 +35,7 @@ export function ScoreNotice({ session, scores, sampleId }: ScoreNoticeProps) {
   if (session.status === 'open') {
     return isLoaded ? null : (
       <Banner
+        tone="secondary"
         icon={CloudOff}
         title={t('session.notLoaded.title')}
         message={t('session.notLoaded.message')}
