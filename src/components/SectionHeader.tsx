@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
+import { PROMINENT_FONT_SCALE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Row } from './Row';
@@ -16,7 +16,12 @@ export function SectionHeader({ title, hint, action, variant = 'titleLarge' }: S
   return (
     <View style={styles.header}>
       <Row wraps align="baseline" gap="xs" style={styles.titles}>
-        <AppText role="heading" variant={variant} style={styles.text}>
+        <AppText
+          role="heading"
+          variant={variant}
+          maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
+          style={styles.text}
+        >
           {title}
         </AppText>
         {hint ? (

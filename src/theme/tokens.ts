@@ -24,7 +24,7 @@ export const FLOATING_SHADOW = '0 2px 6px rgba(0, 0, 0, 0.24)';
 /** Caps the font scale of text that is already large or that sits in a fixed-size shape. */
 export const COMPACT_FONT_SCALE = 1.3;
 
-/** Caps the font scale of buttons, chips and hero titles, which would otherwise crowd out the content. */
+/** Caps the font scale of buttons, chips and headings, which would otherwise crowd out the content. */
 export const PROMINENT_FONT_SCALE = 1.6;
 
 export const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };

@@ -12,7 +12,7 @@ import { useMember } from '../../context/MemberContext';
 import { saveDisplayName } from '../../data/writes/profileWrites';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/tokens';
+import { PROMINENT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
@@ -22,6 +22,10 @@ import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
 
 const AVATAR_SIZE = 48;
+const TEXT_PROPS = {
+  color: 'onPrimaryContainer',
+  maxFontSizeMultiplier: PROMINENT_FONT_SCALE,
+} as const;
 const schema = z.object({ displayName: displayNameSchema });
 
 export function ProfileCard() {
@@ -35,13 +39,13 @@ export function ProfileCard() {
     <Card variant="large" style={styles.card}>
       <Avatar name={displayName} tone="surface" size={AVATAR_SIZE} />
       <View style={styles.texts}>
-        <AppText variant="labelMedium" color="onPrimaryContainer" isOverline>
+        <AppText variant="labelMedium" {...TEXT_PROPS} isOverline>
           {t(`roles.${role}`)}
         </AppText>
-        <AppText variant="titleLarge" color="onPrimaryContainer" numberOfLines={2}>
+        <AppText variant="titleLarge" {...TEXT_PROPS} numberOfLines={2}>
           {displayName}
         </AppText>
-        <AppText variant="bodySmall" color="onPrimaryContainer">
+        <AppText variant="bodySmall" {...TEXT_PROPS}>
           {email}
         </AppText>
       </View>

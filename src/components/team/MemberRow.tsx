@@ -55,10 +55,14 @@ export function MemberRow({ member, isLastOwner, isFirst, isLast }: MemberRowPro
         <Avatar name={name} tone={ROLE_TONES[member.role]} />
         <View style={[styles.details, isInline && styles.inlineDetails]}>
           <View style={isInline ? styles.inlineTexts : styles.texts}>
-            <AppText variant="titleMedium" numberOfLines={2}>
+            <AppText variant="titleMedium" numberOfLines={Math.ceil(2 * fontScale)}>
               {getMemberLabel(t, name, member.userId === actor.userId)}
             </AppText>
-            <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+            <AppText
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              numberOfLines={Math.ceil(fontScale)}
+            >
               {member.email}
             </AppText>
           </View>
