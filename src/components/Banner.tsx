@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '../theme/theme';
 import { opacity, radius, size, spacing } from '../theme/tokens';
@@ -19,6 +19,9 @@ interface BannerProps {
   testID?: string;
 }
 
+/** The action wraps to its own line when it would leave the text less than this. */
+const MIN_BODY_WIDTH = 170;
+
 export function Banner({
   title,
   message,
@@ -29,6 +32,8 @@ export function Banner({
   testID,
 }: BannerProps) {
   const { container, content } = useAppTheme().tones[tone];
+  const { fontScale } = useWindowDimensions();
+  const bodyStyle = [styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }];
   const body = (
     <Row gap="md">
       {icon && <Icon source={icon} color={content} />}
@@ -50,12 +55,12 @@ export function Banner({
         <Pressable
           role="button"
           onPress={() => onPress()}
-          style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+          style={({ pressed }) => [bodyStyle, pressed && styles.pressed]}
         >
           {body}
         </Pressable>
       ) : (
-        <View style={styles.body}>{body}</View>
+        <View style={bodyStyle}>{body}</View>
       )}
       {action && <Button {...action} variant="text" color={content} style={styles.action} />}
     </View>
@@ -73,10 +78,9 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     borderRadius: radius.card,
   },
-  // The action wraps to its own line when it would leave the text less than `flexBasis`.
   body: {
     flexGrow: 1,
-    flexBasis: 170,
+    flexShrink: 1,
     marginVertical: -spacing.sm,
     minHeight: size.touchTarget,
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { radius, spacing } from '../theme/tokens';
+import { PROMINENT_FONT_SCALE, radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -41,7 +41,7 @@ export function ConfirmDialog({
       contentContainerStyle={styles.dialog}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="titleLarge">
+        <AppText role="heading" variant="titleLarge" maxFontSizeMultiplier={PROMINENT_FONT_SCALE}>
           {title}
         </AppText>
         {message ? (

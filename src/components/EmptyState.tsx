@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
+import { PROMINENT_FONT_SCALE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
@@ -16,7 +16,12 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
   return (
     <View style={styles.container}>
       <Illustration name={illustration} />
-      <AppText role="heading" variant="titleLarge" style={styles.text}>
+      <AppText
+        role="heading"
+        variant="titleLarge"
+        maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
+        style={styles.text}
+      >
         {title}
       </AppText>
       {message ? (

@@ -5,7 +5,7 @@ import { TextInput, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useInputThemeProps } from '../hooks/useInputThemeProps';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { radius, size, spacing } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, radius, size, spacing } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -36,6 +36,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={[themeProps.style, styles.input]}
       />
       {inputProps.value !== '' && (

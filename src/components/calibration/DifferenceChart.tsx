@@ -8,6 +8,8 @@ import { Card } from '../Card';
 import { Row } from '../Row';
 import { DifferenceRow, type DifferenceItem } from './DifferenceRow';
 
+const LABEL_PROPS = { variant: 'labelMedium', color: 'onSurfaceVariant' } as const;
+
 /** Bars that diverge from the other cuppers' mean, on one symmetric axis. */
 export function DifferenceChart({ items }: { items: DifferenceItem[] }) {
   const { t } = useTranslation();
@@ -15,11 +17,11 @@ export function DifferenceChart({ items }: { items: DifferenceItem[] }) {
   return (
     <Card variant="list">
       <Row aria-hidden style={styles.axis}>
-        {[`−${axisLimit}`, t('insights.otherCuppers'), `+${axisLimit}`].map(label => (
-          <AppText key={label} variant="labelMedium" color="onSurfaceVariant" style={styles.label}>
-            {label}
-          </AppText>
-        ))}
+        <AppText {...LABEL_PROPS}>−{axisLimit}</AppText>
+        <AppText {...LABEL_PROPS} style={styles.originLabel}>
+          {t('insights.otherCuppers')}
+        </AppText>
+        <AppText {...LABEL_PROPS}>+{axisLimit}</AppText>
       </Row>
       {items.map(item => (
         <DifferenceRow key={item.id} item={item} axisLimit={axisLimit} />
@@ -29,10 +31,6 @@ export function DifferenceChart({ items }: { items: DifferenceItem[] }) {
 }
 
 const styles = StyleSheet.create({
-  axis: {
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  label: { flexShrink: 1 },
+  axis: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  originLabel: { flex: 1, textAlign: 'center' },
 });

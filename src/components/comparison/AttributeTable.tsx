@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ComparisonRow } from '../../../domain/comparison';
 import type { Attribute, AttributeValues } from '../../../domain/scoring';
 import { calculateSpread } from '../../../domain/statistics';
 import { useFormatters } from '../../context/LanguageContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
 import { TableText } from './TableText';
@@ -22,10 +22,19 @@ interface Column {
   getValue(attribute: Attribute): number | null | undefined;
 }
 
+const VALUE_WIDTH = 52;
+/** With less room than this for an attribute's name, its values move below it. */
+const MIN_NAME_WIDTH = 76;
+
 export function AttributeTable({ attributes, row, ownValues }: AttributeTableProps) {
   const { t } = useTranslation();
   const { formatScore } = useFormatters();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const valueStyle = [
+    styles.value,
+    { width: VALUE_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE) },
+  ];
   const columns: Column[] = [
     { title: t('comparison.mean'), getValue: attribute => row.attributeMeans[attribute] },
   ];
@@ -44,7 +53,7 @@ export function AttributeTable({ attributes, row, ownValues }: AttributeTablePro
     <View testID="attribute-table">
       <Row aria-hidden gap="xs" style={styles.header}>
         {columns.map(({ title }) => (
-          <TableText key={title} color="onSurfaceVariant" adjustsFontSizeToFit style={styles.value}>
+          <TableText key={title} color="onSurfaceVariant" adjustsFontSizeToFit style={valueStyle}>
             {title}
           </TableText>
         ))}
@@ -57,15 +66,21 @@ export function AttributeTable({ attributes, row, ownValues }: AttributeTablePro
         }));
         const label = [name, ...cells.map(({ title, text }) => `${title} ${text}`)].join(', ');
         return (
-          <Row key={attribute} accessible aria-label={label} gap="xs" style={styles.row}>
-            <AppText variant="bodySmall" style={styles.name}>
+          <Row key={attribute} accessible aria-label={label} wraps gap="xs" style={styles.row}>
+            <AppText
+              variant="bodySmall"
+              style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+            >
               {name}
             </AppText>
-            {cells.map(({ title, text }) => (
-              <TableText key={title} variant="bodyMedium" style={styles.value}>
-                {text}
-              </TableText>
-            ))}
+            <Row gap="xs">
+              {' '}
+              {cells.map(({ title, text }) => (
+                <TableText key={title} variant="bodyMedium" style={valueStyle}>
+                  {text}
+                </TableText>
+              ))}
+            </Row>
           </Row>
         );
       })}
@@ -76,10 +91,11 @@ export function AttributeTable({ attributes, row, ownValues }: AttributeTablePro
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { justifyContent: 'flex-end', paddingVertical: spacing.sm },
   row: {
+    justifyContent: 'flex-end',
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.outlineVariant,
   },
-  name: { flex: 1 },
-  value: { width: 52, textAlign: 'right' },
+  name: { flexGrow: 1 },
+  value: { textAlign: 'right' },
 }));

@@ -34,7 +34,7 @@ export function PackPickerSheet({
         sampleCount > 0 && (
           <>
             <FieldMessage hint={limitMessage} />
-            <Row style={styles.buttons}>
+            <Row wraps style={styles.buttons}>
               <Button
                 variant="text"
                 label={t('cuppings.packPicker.clear')}
@@ -56,6 +56,6 @@ export function PackPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  buttons: { paddingTop: spacing.xs },
-  doneButton: { flex: 1 },
+  buttons: { justifyContent: 'center', rowGap: spacing.xs },
+  doneButton: { flexGrow: 1 },
 });

@@ -38,7 +38,7 @@ export function CupMarkRow({ mark, cups, disabled, onToggle }: CupMarkRowProps) 
         onPress={() => setIsExplained(!isExplained)}
         style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
       >
-        <Row align="baseline">
+        <Row wraps align="baseline" style={styles.labels}>
           <AppText color="onSurfaceVariant" style={styles.name}>
             {name}
           </AppText>
@@ -92,7 +92,8 @@ export function CupMarkRow({ mark, cups, disabled, onToggle }: CupMarkRowProps) 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   heading: { paddingVertical: spacing.sm },
-  name: { flex: 1 },
+  labels: { justifyContent: 'space-between', rowGap: 0 },
+  name: { flexShrink: 1 },
   pressed: { opacity: opacity.pressed },
   cups: { flexDirection: 'row', gap: spacing.xs },
   cup: {

@@ -38,7 +38,7 @@ export function LiveTotal({ editor, maximum, isLocked }: LiveTotalProps) {
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {deduction > 0 && (
-          <AppText variant="labelMedium" color="error">
+          <AppText variant="labelMedium" color="error" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {`${t('session.cups.deduction', { points: deduction })} · `}
           </AppText>
         )}

@@ -9,9 +9,10 @@ import { queryOwnSessionScores } from '../../data/queries';
 import { useCupperProgress } from '../../hooks/session/useCupperProgress';
 import { useSessionTransition } from '../../hooks/session/useSessionTransition';
 import { useQuery } from '../../hooks/useQuery';
-import { joinDetails } from '../../i18n/labels';
+import { COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { OnlineButton } from '../form/OnlineButton';
 import { Sheet } from '../Sheet';
 import { SampleList } from './SampleList';
 
@@ -46,12 +47,7 @@ export function SummarySheet({ session, tableSamples, onSelect, onDismiss }: Sum
               })}
             </AppText>
           )}
-          {reveal && (
-            <Button
-              {...reveal}
-              label={joinDetails(reveal.label, reveal.disabled ? t('common.needsConnection') : '')}
-            />
-          )}
+          {reveal && <OnlineButton {...reveal} />}
           <Button
             variant={reveal ? 'text' : 'filled'}
             label={t('common.done')}
@@ -69,7 +65,7 @@ export function SummarySheet({ session, tableSamples, onSelect, onDismiss }: Sum
       <SampleList
         tableSamples={tableSamples}
         renderTrailing={({ id }) => (
-          <AppText variant="titleLarge" isTabular>
+          <AppText variant="titleLarge" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {formatScore(scores.find(score => score.sampleId === id)?.total)}
           </AppText>
         )}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Score } from '../../../domain/documents';
 import { useFormatters } from '../../context/LanguageContext';
@@ -9,10 +9,14 @@ import { AppText } from '../AppText';
 import { Row } from '../Row';
 import { listScoreRemarks, listScoreValues } from './changeText';
 
+/** A narrower column would break an attribute's name. */
+const MIN_COLUMN_WIDTH = 120;
+
 export function ScoreSummary({ score }: { score: Score }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const remarks = listScoreRemarks(t, score);
 
   return (
@@ -27,7 +31,7 @@ export function ScoreSummary({ score }: { score: Score }) {
       </Row>
       <View style={styles.values}>
         {listScoreValues(t, formatters, score).map(({ name, value }) => (
-          <Row key={name} style={styles.value}>
+          <Row key={name} style={[styles.value, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
             <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.name}>
               {name}
             </AppText>
@@ -50,7 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceContainerLowest,
   },
   values: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, columnGap: spacing.xl },
-  // Two columns, or one where a column would be too narrow for an attribute's name.
-  value: { flexGrow: 1, flexBasis: '40%', minWidth: 120 },
+  value: { flexGrow: 1, flexShrink: 1 },
   name: { flex: 1 },
 }));
