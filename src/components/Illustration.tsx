@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import type { Colors } from '../theme/colors';
+import { size } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
+
+const COMPACT_SCALE = 0.6;
 
 const BACKDROP_PATH =
   'M22 84C14 44 52 10 100 10c46 0 84 24 82 68-2 42-40 62-84 62-38 0-69-20-76-56Z';
@@ -115,9 +118,10 @@ export type IllustrationName = keyof typeof DRAWINGS;
 
 export function Illustration({ name }: { name: IllustrationName }) {
   const { colors } = useAppTheme();
+  const scale = useWindowDimensions().height < size.compactHeight ? COMPACT_SCALE : 1;
   return (
     <View aria-hidden>
-      <Svg width={200} height={150} viewBox="0 0 200 150">
+      <Svg width={200 * scale} height={150 * scale} viewBox="0 0 200 150">
         <Path d={BACKDROP_PATH} fill={colors.surfaceContainer} />
         <G
           fill="none"

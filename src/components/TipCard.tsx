@@ -58,5 +58,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   label: { flex: 1 },
   dismiss: { marginRight: -spacing.md },
   // Overlaps the bottom of the button's touch target, and lets touches through to it.
-  message: { marginTop: -spacing.md, pointerEvents: 'none' },
+  message: { marginTop: -spacing.sm, pointerEvents: 'none' },
 }));

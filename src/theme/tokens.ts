@@ -14,6 +14,8 @@ export const size = {
   floatingButton: 56,
   /** A narrower window takes smaller titles. */
   compactWidth: 360,
+  /** A shorter window gives less room to decoration. */
+  compactHeight: 700,
   contentMaxWidth: 640,
 } as const;
 

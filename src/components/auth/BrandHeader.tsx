@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, PROMINENT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, PROMINENT_FONT_SCALE, size, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import type { IconSource } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -14,8 +14,6 @@ interface BrandHeaderProps {
 }
 
 const TILE_SIZE = 88;
-/** In a shorter window, the tile would push the main button below the fold. */
-const MIN_WINDOW_HEIGHT_FOR_TILE = 700;
 
 export function BrandHeader({
   icon,
@@ -26,7 +24,7 @@ export function BrandHeader({
   const { height } = useWindowDimensions();
   return (
     <View style={styles.header}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_TILE && <IconTile icon={icon} size={TILE_SIZE} />}
+      {height >= size.compactHeight && <IconTile icon={icon} size={TILE_SIZE} />}
       <AppText
         role="heading"
         variant={titleVariant}

@@ -37,7 +37,7 @@ export const en = {
       },
       error: {
         title: 'Could not load',
-        message: 'Something went wrong while loading. Try again.',
+        message: 'Something went wrong. Nothing you saved is lost.',
       },
     },
     crash: {
