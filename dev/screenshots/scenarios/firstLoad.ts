@@ -53,6 +53,15 @@ export const cuppingFormLoading: Scenario = async context => {
   await createFaultCapture(context, 'hold')('cupping-form');
 };
 
+export const packPickerError: Scenario = async context => {
+  const { page, t, signIn, pressButton } = context;
+  await injectQueryFault(page, 'fail', ['beans', 'packs']);
+  await signIn((await getDemoRoastery()).owner);
+  await pressButton(t('cuppings.newCupping'));
+  await pressButton(t('cuppings.samples.add'));
+  await createFaultCapture(context, 'fail')('pack-picker');
+};
+
 export const detailErrors: Scenario = async context => {
   const { page, t, signIn, pressButton, goBack, openTab, openCupping, scrollBy } = context;
   const capture = createFaultCapture(context, 'fail');
@@ -66,11 +75,6 @@ export const detailErrors: Scenario = async context => {
   await pressButton(t('session.compare'));
   await capture('comparison');
   await goBack();
-  await goBack();
-  await pressButton(t('cuppings.newCupping'));
-  await pressButton(t('cuppings.samples.add'));
-  await capture('pack-picker');
-  await context.closeSheet();
   await goBack();
   await openTab('beans');
   await page.getByTestId('bean-row').first().click();
