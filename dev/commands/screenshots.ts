@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { resolveProjectPath } from '../backend/paths';
 import { isPortListening } from '../backend/prerequisites';
@@ -6,7 +6,7 @@ import { runCommand } from '../backend/processes';
 import { startEnvironment } from '../backend/servers';
 import { findChromium } from '../chromium/browser';
 import { getPorts } from '../environments';
-import { runScenario, VARIANTS } from '../screenshots/runScenario';
+import { OUTPUT_DIRECTORY, runScenario, VARIANTS } from '../screenshots/runScenario';
 import type { Scenario } from '../screenshots/scenario';
 import { serveScreenshotBuild } from '../screenshots/screenshotBuild';
 import { runTeardowns } from '../teardown';
@@ -26,20 +26,22 @@ async function loadScenarios(selector: string) {
   return scenarios;
 }
 
-function getSelectors() {
-  const args = process.argv.slice(2);
-  if (args.length > 0) return args;
+function listScenarioFiles() {
   return readdirSync(SCENARIO_DIRECTORY).map(fileName => path.basename(fileName, '.ts'));
 }
 
 runCommand(async () => {
   findChromium();
-  const scenarios = (await Promise.all(getSelectors().map(loadScenarios))).flat();
+  const args = process.argv.slice(2);
+  const isWholeRun = args.length === 0;
+  const selectors = isWholeRun ? listScenarioFiles() : args;
+  const scenarios = (await Promise.all(selectors.map(loadScenarios))).flat();
   if (!(await isPortListening(getPorts('test-backend').firestore))) {
     await startEnvironment('test-backend');
   }
 
   const previewUrl = await serveScreenshotBuild();
+  if (isWholeRun) rmSync(resolveProjectPath(OUTPUT_DIRECTORY), { recursive: true, force: true });
 
   const failures: string[] = [];
   for (const { fileName, name, scenario } of scenarios) {

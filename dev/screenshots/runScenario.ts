@@ -6,6 +6,8 @@ import { emulateConnectionState } from './connectionState';
 import { createScreenActions } from './screenActions';
 import type { Scenario } from './scenario';
 
+export const OUTPUT_DIRECTORY = 'build/screenshots';
+
 export const VARIANTS = [
   { theme: 'light', language: 'en', width: 390, height: 844 },
   { theme: 'dark', language: 'ru', width: 320, height: 640 },
@@ -31,7 +33,7 @@ export async function runScenario(
   };
 
   async function capture(name: string) {
-    const relativePath = `build/screenshots/${fileName}-${name}-${variant.theme}-${variant.language}.png`;
+    const relativePath = `${OUTPUT_DIRECTORY}/${fileName}-${name}-${variant.theme}-${variant.language}.png`;
     await page.mouse.move(0, 0);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: resolveProjectPath(relativePath) });

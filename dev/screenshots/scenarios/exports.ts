@@ -2,7 +2,11 @@ import { getAdminFirestore } from '../../fixtures/admin';
 import { createCompany } from '../../fixtures/companies';
 import { createPanelSession } from '../../fixtures/panels';
 import { createSession, type SessionOptions } from '../../fixtures/sessions';
+import { getDemoRoastery } from '../demoRoastery';
 import type { Scenario, ScenarioContext } from '../scenario';
+
+/** A4 without the report's margins, in CSS pixels. */
+const REPORT_PAGE_SIZE = { width: 698, height: 1018 };
 
 async function captureShareSheet(context: ScenarioContext, name: string, options?: SessionOptions) {
   const { page, t, signIn, capture } = context;
@@ -28,6 +32,20 @@ export const shareBlind: Scenario = context =>
 
 export const shareEmpty: Scenario = context =>
   captureShareSheet(context, 'share-empty', { scores: {} });
+
+export const report: Scenario = async context => {
+  const { page, t, signIn, capture, pressButton, openCupping } = context;
+  await signIn((await getDemoRoastery()).owner);
+  await openCupping('New arrivals');
+  await pressButton(t('session.compare'));
+  await pressButton(t('exports.share.title'));
+  await pressButton(t('exports.share.sharePdf'));
+  const reportHtml = await page.locator('#print-frame').getAttribute('srcdoc');
+  await page.goto('about:blank');
+  await page.setViewportSize(REPORT_PAGE_SIZE);
+  await page.setContent(reportHtml ?? '');
+  await capture('report');
+};
 
 export const company: Scenario = async context => {
   const { page, phone, t, signIn, capture, openTab } = context;
