@@ -24,7 +24,7 @@ export function BeanTrendSection({ history }: { history: BeanHistory }) {
     <>
       <SectionHeader title={t('beans.trend.title')} />
       {firstChartedTrend && trends.length > 1 && (
-        <ChipRow>
+        <ChipRow isScrollable>
           {trends.map(({ key, scale }) => (
             <Chip
               key={key}

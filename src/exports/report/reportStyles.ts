@@ -19,7 +19,7 @@ const TEXT_CSS = `
 * { box-sizing: border-box; margin: 0; }
 body {
   font: 9.5pt/1.35 -apple-system, Roboto, system-ui, sans-serif;
-  color: ${colors.onSurface}; overflow-wrap: anywhere;
+  background: ${colors.surfaceContainerLowest}; color: ${colors.onSurface}; overflow-wrap: anywhere;
   -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none;
 }
 b, h1, h2, h3, th { font-weight: 600; }
