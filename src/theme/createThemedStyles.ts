@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { darkTheme, lightTheme, type AppTheme } from './theme';
+import type { AppTheme } from './theme';
 import { useAppTheme } from './useAppTheme';
 
-/** Builds a style sheet once for each theme, and returns a hook that selects the current one. */
+/** Returns a hook for the current theme's style sheet, which is built on its first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (theme: AppTheme) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(defineStyles(lightTheme));
-  const darkStyles = StyleSheet.create(defineStyles(darkTheme));
+  const sheets: { light?: Styles; dark?: Styles } = {};
   return function useStyles() {
-    return useAppTheme().dark ? darkStyles : lightStyles;
+    const theme = useAppTheme();
+    return (sheets[theme.dark ? 'dark' : 'light'] ??= StyleSheet.create(defineStyles(theme)));
   };
 }
