@@ -11,6 +11,9 @@ configure({ asyncUtilTimeout: 20_000 });
 
 captureFirestoreLog();
 
+// The React Native preset omits this global.
+globalThis.requestIdleCallback = callback => setImmediate(callback);
+
 // Snapshots arrive from the emulators at any time, so updates outside `act` are expected.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -9,6 +9,7 @@ import { createNetworkControls, startNetworkProxy } from '../../dev/backend/netw
 import { connectEmulators, EMULATOR_OPTIONS } from '../../dev/emulatorConnection';
 import type { Credentials } from '../../dev/fixtures/accounts';
 import { registerPhone } from '../../dev/openPhones';
+import { waitForIdle } from '../../src/data/idle';
 import { createFirebaseServices } from '../../src/platform/firebaseServices';
 import type { Services } from '../../src/platform/services';
 import { closeFirebase } from './firebaseClient';
@@ -120,6 +121,7 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
      * order. A listener can miss a commit that lands during its registration.
      */
     async waitForListeners() {
+      await waitForIdle();
       await getDocFromServer(doc(phone.services.firebase.firestore, 'beans', randomUUID()));
     },
     setForeground: (isForeground: boolean) => act(() => foregroundChanges.emit(isForeground)),
