@@ -5,7 +5,6 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const BARREL_IMPORTS = [
-  { name: 'zod', message: "Import 'zod/mini'." },
   { name: 'date-fns', message: "Import 'date-fns/<function>'." },
   { name: 'date-fns/locale', message: "Import 'date-fns/locale/<code>'." },
   { name: 'lucide-react-native', message: "Import 'lucide-react-native/icons/<name>'." },

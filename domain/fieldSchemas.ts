@@ -1,5 +1,7 @@
-import * as z from 'zod/mini';
+import { isValid } from 'date-fns/isValid';
+import * as v from 'valibot';
 
+import { parseCalendarDate } from './calendarDate';
 import { parseInviteCode } from './inviteCode';
 import { LIMITS, MAX_EMAIL_LENGTH } from './limits';
 import { encodeIssue } from './validationIssue';
@@ -14,18 +16,21 @@ export const REQUIRED_MESSAGE = encodeIssue({ code: 'required' });
 /** An integer part with optional grouping spaces, then an optional decimal comma or point. */
 const NUMBER_PATTERN = /^-?(\d*|\d{1,3}(\s\d{3})+)([.,]\d*)?$/;
 
-function createLengthChecks({ min, max }: Range) {
+const INVALID_DATE_MESSAGE = encodeIssue({ code: 'invalidDate' });
+
+const trimmedTextSchema = v.pipe(v.string(REQUIRED_MESSAGE), v.trim());
+
+function limitLength(textSchema: v.GenericSchema<string>, { min, max }: Range) {
   const tooShortMessage = min > 1 ? encodeIssue({ code: 'tooShort', min }) : REQUIRED_MESSAGE;
-  return [
-    z.minLength(min, tooShortMessage),
-    z.maxLength(max, encodeIssue({ code: 'tooLong', max })),
-  ];
+  return v.pipe(
+    textSchema,
+    v.minCodePoints(min, tooShortMessage),
+    v.maxCodePoints(max, encodeIssue({ code: 'tooLong', max })),
+  );
 }
 
 export function createTextSchema(length: Range) {
-  return z
-    .string(REQUIRED_MESSAGE)
-    .check(z.trim(), z.normalize('NFC'), ...createLengthChecks(length));
+  return limitLength(v.pipe(trimmedTextSchema, v.normalize('NFC')), length);
 }
 
 function parseNumberText(text: string): number {
@@ -33,17 +38,22 @@ function parseNumberText(text: string): number {
   return NUMBER_PATTERN.test(text) ? Number(text.replace(/\s/g, '').replace(',', '.')) + 0 : NaN;
 }
 
-const numberTextSchema = z.coerce.string<string>().check(
-  z.trim(),
-  z.minLength(1, REQUIRED_MESSAGE),
-  z.refine(text => !Number.isNaN(parseNumberText(text)), encodeIssue({ code: 'notNumber' })),
+/** A form holds a number as text, and a callable receives it as a number. */
+const numberTextSchema = v.pipe(
+  v.union([v.string(), v.number()], REQUIRED_MESSAGE),
+  v.toString(),
+  v.trim(),
+  v.nonEmpty(REQUIRED_MESSAGE),
+  v.check(text => !Number.isNaN(parseNumberText(text)), encodeIssue({ code: 'notNumber' })),
 );
 
-function parseIntoRange(textSchema: typeof numberTextSchema, { min, max }: Range) {
+function parseIntoRange(textSchema: v.GenericSchema<string | number, string>, { min, max }: Range) {
   const message = encodeIssue({ code: 'outOfRange', min, max });
-  return z.pipe(
-    z.pipe(textSchema, z.transform(parseNumberText)),
-    z.number(message).check(z.gte(min, message), z.lte(max, message)),
+  return v.pipe(
+    textSchema,
+    v.transform(parseNumberText),
+    v.minValue(min, message),
+    v.maxValue(max, message),
   );
 }
 
@@ -53,40 +63,44 @@ export function createDecimalSchema(range: Range) {
 
 /** Refuses any comma or point, because `1,000` is one thousand or one depending on the locale. */
 export function createIntegerSchema(range: Range) {
-  const integerCheck = z.regex(/^[^.,]*$/, encodeIssue({ code: 'notInteger' }));
-  return parseIntoRange(numberTextSchema.check(integerCheck), range);
+  return parseIntoRange(
+    v.pipe(numberTextSchema, v.regex(/^[^.,]*$/, encodeIssue({ code: 'notInteger' }))),
+    range,
+  );
 }
 
-export const calendarDateSchema = z
-  .string(REQUIRED_MESSAGE)
-  .check(
-    z.minLength(1, REQUIRED_MESSAGE),
-    z.regex(z.regexes.date, encodeIssue({ code: 'invalidDate' })),
-  );
+export const calendarDateSchema = v.pipe(
+  v.string(REQUIRED_MESSAGE),
+  v.nonEmpty(REQUIRED_MESSAGE),
+  v.isoDate(INVALID_DATE_MESSAGE),
+  // `isoDate` accepts the 31st of every month.
+  v.check(date => isValid(parseCalendarDate(date)), INVALID_DATE_MESSAGE),
+);
 
-export const emailSchema = createTextSchema({ min: 1, max: MAX_EMAIL_LENGTH }).check(
-  z.toLowerCase(),
-  z.regex(
+export const emailSchema = v.pipe(
+  createTextSchema({ min: 1, max: MAX_EMAIL_LENGTH }),
+  v.toLowerCase(),
+  v.regex(
     /^[^\s@,;:<>()"]+@([^\s@,;:<>()".]+\.)+[^\s@,;:<>()".]+$/,
     encodeIssue({ code: 'invalidEmail' }),
   ),
 );
 
 /** Passwords are not trimmed: a space is a valid character. */
-export const newPasswordSchema = z.string().check(...createLengthChecks(LIMITS.password));
-export const currentPasswordSchema = z.string().check(z.minLength(1, REQUIRED_MESSAGE));
+export const newPasswordSchema = limitLength(v.string(), LIMITS.password);
+export const currentPasswordSchema = v.pipe(v.string(), v.nonEmpty(REQUIRED_MESSAGE));
 
 export const displayNameSchema = createTextSchema(LIMITS.displayName);
 export const companyNameSchema = createTextSchema(LIMITS.companyName);
 
-export const packCodeSchema = z
-  .string(REQUIRED_MESSAGE)
-  .check(z.trim(), z.toUpperCase(), z.normalize('NFC'), ...createLengthChecks(LIMITS.packCode));
+export const packCodeSchema = limitLength(
+  v.pipe(trimmedTextSchema, v.toUpperCase(), v.normalize('NFC')),
+  LIMITS.packCode,
+);
 
-export const inviteCodeSchema = z.pipe(
-  z.pipe(
-    z.string().check(z.trim(), z.minLength(1, REQUIRED_MESSAGE)),
-    z.transform(parseInviteCode),
-  ),
-  z.string(encodeIssue({ code: 'invalidInviteCode' })),
+export const inviteCodeSchema = v.pipe(
+  trimmedTextSchema,
+  v.nonEmpty(REQUIRED_MESSAGE),
+  v.transform(parseInviteCode),
+  v.string(encodeIssue({ code: 'invalidInviteCode' })),
 );

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { CalendarDate } from './calendarDate';
 import { INVITE_ROLES, PROCESSES, ROAST_PROFILES } from './documents';
@@ -18,95 +18,99 @@ import { LIMITS, MAX_PARTICIPANT_COUNT, MAX_SAMPLE_COUNT } from './limits';
 import { REQUIRED_ATTRIBUTES, SCORE_FORMS, STANDARD_ATTRIBUTES } from './scoring';
 import { encodeIssue } from './validationIssue';
 
-export const createCompanySchema = z.object({
+export const createCompanySchema = v.object({
   name: companyNameSchema,
   displayName: displayNameSchema,
 });
 
-export const joinCompanySchema = z.object({
+export const joinCompanySchema = v.object({
   code: inviteCodeSchema,
   displayName: displayNameSchema,
 });
 
-export const inviteSchema = z.object({
+export const inviteSchema = v.object({
   email: emailSchema,
-  role: z.enum(INVITE_ROLES, REQUIRED_MESSAGE),
+  role: v.picklist(INVITE_ROLES, REQUIRED_MESSAGE),
 });
 
-export const beanSchema = z.object({
-  name: createTextSchema(LIMITS.beanName),
-  originCountry: z.string(REQUIRED_MESSAGE).check(z.regex(/^[A-Z]{2}$/, REQUIRED_MESSAGE)),
-  region: createTextSchema(LIMITS.shortText),
-  lot: createTextSchema(LIMITS.shortText),
-  process: z.enum(PROCESSES, REQUIRED_MESSAGE),
-  roastProfile: z.enum(ROAST_PROFILES, REQUIRED_MESSAGE),
-  grindProfile: createTextSchema(LIMITS.shortText),
-  notes: createTextSchema(LIMITS.notes),
-});
+export const beanSchema = v.object(
+  {
+    name: createTextSchema(LIMITS.beanName),
+    originCountry: v.pipe(v.string(REQUIRED_MESSAGE), v.regex(/^[A-Z]{2}$/, REQUIRED_MESSAGE)),
+    region: createTextSchema(LIMITS.shortText),
+    lot: createTextSchema(LIMITS.shortText),
+    process: v.picklist(PROCESSES, REQUIRED_MESSAGE),
+    roastProfile: v.picklist(ROAST_PROFILES, REQUIRED_MESSAGE),
+    grindProfile: createTextSchema(LIMITS.shortText),
+    notes: createTextSchema(LIMITS.notes),
+  },
+  // A choice that has not been made is a missing key.
+  REQUIRED_MESSAGE,
+);
 
 /** `getLatestRoastDate` is called on each validation, so a form can stay open past midnight. */
 export function createPackSchema(getLatestRoastDate: () => CalendarDate) {
-  return z
-    .object({
+  const schema = v.pipe(
+    v.object({
       packCode: packCodeSchema,
-      roastDate: calendarDateSchema.check(
-        z.refine(date => date <= getLatestRoastDate(), encodeIssue({ code: 'futureDate' })),
+      roastDate: v.pipe(
+        calendarDateSchema,
+        v.check(date => date <= getLatestRoastDate(), encodeIssue({ code: 'futureDate' })),
       ),
       weightG: createIntegerSchema(LIMITS.weightG),
       remainingG: createIntegerSchema(LIMITS.remainingG),
-    })
-    .check(
-      z.refine(pack => pack.remainingG <= pack.weightG, {
-        path: ['remainingG'],
-        error: encodeIssue({ code: 'exceedsWeight' }),
-        // An invalid `weightG` or `remainingG` has an issue of its own and cannot be compared.
-        when: ({ issues }) =>
-          issues.every(({ path }) => path?.[0] === 'packCode' || path?.[0] === 'roastDate'),
-      }),
-    );
+    }),
+    v.forward(
+      v.partialCheck(
+        [['weightG'], ['remainingG']],
+        pack => pack.remainingG <= pack.weightG,
+        encodeIssue({ code: 'exceedsWeight' }),
+      ),
+      ['remainingG'],
+    ),
+  );
+  // The weights are compared also while another field is invalid.
+  return v.config(schema, { abortPipeEarly: false });
 }
 
 const cuppingSetupShape = {
-  form: z.enum(SCORE_FORMS),
-  attributes: z
-    .array(z.enum(STANDARD_ATTRIBUTES))
-    .check(
-      z.refine(
-        attributes => REQUIRED_ATTRIBUTES.every(attribute => attributes.includes(attribute)),
-        encodeIssue({ code: 'missingRequiredAttributes' }),
-      ),
+  form: v.picklist(SCORE_FORMS),
+  attributes: v.pipe(
+    v.array(v.picklist(STANDARD_ATTRIBUTES)),
+    v.check(
+      attributes => REQUIRED_ATTRIBUTES.every(attribute => attributes.includes(attribute)),
+      encodeIssue({ code: 'missingRequiredAttributes' }),
     ),
+  ),
   cupsPerSample: createIntegerSchema(LIMITS.cupsPerSample),
   ratioGPer100ml: createDecimalSchema(LIMITS.ratioGPer100ml),
   waterTempC: createIntegerSchema(LIMITS.waterTempC),
   grindProfile: createTextSchema(LIMITS.shortText),
 };
 
-export const defaultsSchema = z.object({ ...cuppingSetupShape, shareByDefault: z.boolean() });
+export const defaultsSchema = v.object({ ...cuppingSetupShape, shareByDefault: v.boolean() });
 
-export const sessionSchema = z.object({
+export const sessionSchema = v.object({
   ...cuppingSetupShape,
   title: createTextSchema(LIMITS.title),
   date: calendarDateSchema,
   /** In table order; a pack may repeat. */
-  packIds: z
-    .array(z.string())
-    .check(
-      z.minLength(1, encodeIssue({ code: 'noSamples' })),
-      z.maxLength(MAX_SAMPLE_COUNT, encodeIssue({ code: 'tooManySamples', max: MAX_SAMPLE_COUNT })),
-    ),
-  blind: z.boolean(),
-  shared: z.boolean(),
+  packIds: v.pipe(
+    v.array(v.string()),
+    v.minLength(1, encodeIssue({ code: 'noSamples' })),
+    v.maxLength(MAX_SAMPLE_COUNT, encodeIssue({ code: 'tooManySamples', max: MAX_SAMPLE_COUNT })),
+  ),
+  blind: v.boolean(),
+  shared: v.boolean(),
   /** Includes the creator. */
-  participantIds: z
-    .array(z.string())
-    .check(
-      z.maxLength(
-        MAX_PARTICIPANT_COUNT,
-        encodeIssue({ code: 'tooManyParticipants', max: MAX_PARTICIPANT_COUNT }),
-      ),
+  participantIds: v.pipe(
+    v.array(v.string()),
+    v.maxLength(
+      MAX_PARTICIPANT_COUNT,
+      encodeIssue({ code: 'tooManyParticipants', max: MAX_PARTICIPANT_COUNT }),
     ),
+  ),
 });
 
-export type DefaultsFields = z.output<typeof defaultsSchema>;
-export type SessionFields = z.output<typeof sessionSchema>;
+export type DefaultsFields = v.InferOutput<typeof defaultsSchema>;
+export type SessionFields = v.InferOutput<typeof sessionSchema>;

@@ -17,7 +17,7 @@ export type ValidationIssue =
   | { code: 'tooManySamples'; max: number }
   | { code: 'tooManyParticipants'; max: number };
 
-/** zod and react-hook-form carry only a message string, so an issue travels as JSON. */
+/** Valibot and react-hook-form carry only a message string, so an issue travels as JSON. */
 export function encodeIssue(issue: ValidationIssue): string {
   return JSON.stringify(issue);
 }

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import {
   createNavigationContainerRef,
   NavigationContainer,
@@ -59,7 +59,7 @@ function renderScreen(content, { settings = createMemoryDatabase(), language = '
 function PackForm({ onSave }) {
   const navigation = useNavigation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createPackSchema(() => '2020-06-01')),
+    resolver: valibotResolver(createPackSchema(() => '2020-06-01')),
     defaultValues: { packCode: 'A', roastDate: '2020-01-01', weightG: '250', remainingG: '0' },
   });
   const { allowLeave } = useDiscardGuard(formState.isDirty);

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { INITIAL_DEFAULTS } from '../../domain/documentBuilders';
 import { getPackCodeId } from '../../domain/documentIds';
 import * as fields from '../../domain/fieldSchemas';
@@ -8,15 +10,15 @@ import { decodeIssue } from '../../domain/validationIssue';
 
 /** Returns the parsed value, or the first issue, which is the one that a field displays. */
 function parseField(schema, input) {
-  const { data, error } = schema.safeParse(input);
-  return error ? decodeIssue(error.issues[0].message) : data;
+  const { output, issues } = v.safeParse(schema, input);
+  return issues ? decodeIssue(issues[0].message) : output;
 }
 
 /** Returns the code of each field's first issue. */
 function getIssueCodes(schema, input) {
-  const issues = [...(schema.safeParse(input).error?.issues ?? [])].reverse();
+  const issues = [...(v.safeParse(schema, input, { abortPipeEarly: true }).issues ?? [])].reverse();
   return Object.fromEntries(
-    issues.map(({ path, message }) => [path[0], decodeIssue(message).code]),
+    issues.map(({ path, message }) => [path[0].key, decodeIssue(message).code]),
   );
 }
 
@@ -145,6 +147,10 @@ describe('forms', () => {
     [{ roastDate: '2023-02-29' }, { roastDate: 'invalidDate' }],
     [{ roastDate: '' }, { roastDate: 'required' }],
     [{ remainingG: '1001' }, { remainingG: 'exceedsWeight' }],
+    [
+      { packCode: '', remainingG: '1001' },
+      { packCode: 'required', remainingG: 'exceedsWeight' },
+    ],
     [{ weightG: '1,000' }, { weightG: 'notInteger' }],
     [{ weightG: '' }, { weightG: 'required' }],
     [{ weightG: '0' }, { weightG: 'outOfRange' }],
@@ -166,7 +172,7 @@ describe('forms', () => {
 
   test('typed defaults parse to numbers', () => {
     const typedFields = { cupsPerSample: '5', ratioGPer100ml: '5,5', waterTempC: ' 93' };
-    expect(forms.defaultsSchema.parse({ ...INITIAL_DEFAULTS, ...typedFields })).toEqual(
+    expect(v.parse(forms.defaultsSchema, { ...INITIAL_DEFAULTS, ...typedFields })).toEqual(
       INITIAL_DEFAULTS,
     );
   });

@@ -7,7 +7,7 @@ const extensions = [...BASE_EXTENSIONS.map(extension => `.web${extension}`), ...
 
 /** Bundled at start-up, because a dependency that Vite discovers later reloads every page. */
 const PREBUNDLED_DEPENDENCIES = [
-  '@hookform/resolvers/zod',
+  '@hookform/resolvers/valibot',
   '@react-native-community/slider',
   '@react-navigation/bottom-tabs',
   '@react-navigation/native',
@@ -15,7 +15,7 @@ const PREBUNDLED_DEPENDENCIES = [
   '@shopify/flash-list',
   'papaparse',
   'react-native-svg',
-  'zod/mini',
+  'valibot',
 ];
 
 // `mode` names the environment whose emulators the preview connects to.

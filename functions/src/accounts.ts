@@ -1,6 +1,6 @@
 import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import { FieldValue } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { emailSchema } from '../../domain/fieldSchemas';
 import { prepareCompanyDeletion } from './companies';
@@ -79,7 +79,7 @@ function deleteInvites(email: string) {
 
 export const deleteAccount = defineCallable(
   'deleteAccount',
-  z.null(),
+  v.null(),
   async (_data, { uid: userId, email, auth_time: signInTime }) => {
     if (Date.now() / 1000 - signInTime > MAX_SIGN_IN_AGE_SECONDS) {
       throw createError(

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { createCompanySchema } from '../../domain/formSchemas';
 import { canManageTeam } from '../../domain/permissions';
@@ -49,7 +49,7 @@ export async function prepareCompanyDeletion(context: MemberContext): Promise<Ca
 
 export const createCompany = defineCallable(
   'createCompany',
-  z.extend(createCompanySchema, { companyId: idSchema }),
+  v.object({ ...createCompanySchema.entries, companyId: idSchema }),
   async ({ companyId, name, displayName }, { uid: userId }) => {
     const email = await requireUserEmail(userId);
     await firestore.runTransaction(async transaction => {
@@ -76,7 +76,7 @@ export const createCompany = defineCallable(
 
 export const deleteCompany = defineCallable(
   'deleteCompany',
-  z.object({ companyId: idSchema }),
+  v.object({ companyId: idSchema }),
   async ({ companyId }, caller) => {
     const cascade = await firestore.runTransaction<Cascade>(async transaction => {
       if (!(await findDocument(transaction, 'companies', companyId))) {

@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { CalendarDate } from '../../domain/calendarDate';
 import {
@@ -38,7 +38,7 @@ function getLatestCalendarDate(): CalendarDate {
 
 export const updateBean = defineCallable(
   'updateBean',
-  z.object({ beanId: idSchema, fields: beanSchema, archived: z.boolean() }),
+  v.object({ beanId: idSchema, fields: beanSchema, archived: v.boolean() }),
   ({ beanId, fields, archived }, caller) =>
     runMemberTransaction(caller.uid, async context => {
       const { transaction, member } = context;
@@ -51,7 +51,7 @@ export const updateBean = defineCallable(
 
 export const deleteBean = defineCallable(
   'deleteBean',
-  z.object({ beanId: idSchema }),
+  v.object({ beanId: idSchema }),
   async ({ beanId }, caller) => {
     const cascade = await runMemberTransaction(caller.uid, async context => {
       const { transaction, member } = context;
@@ -79,7 +79,7 @@ export const deleteBean = defineCallable(
 
 export const updatePack = defineCallable(
   'updatePack',
-  z.object({ packId: idSchema, fields: createPackSchema(getLatestCalendarDate) }),
+  v.object({ packId: idSchema, fields: createPackSchema(getLatestCalendarDate) }),
   ({ packId, fields }, caller) =>
     runMemberTransaction(caller.uid, async context => {
       const { transaction, member } = context;
@@ -105,7 +105,7 @@ export const updatePack = defineCallable(
 
 export const deletePack = defineCallable(
   'deletePack',
-  z.object({ packId: idSchema }),
+  v.object({ packId: idSchema }),
   ({ packId }, caller) =>
     runMemberTransaction(caller.uid, async context => {
       const { transaction, member } = context;

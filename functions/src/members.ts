@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { ROLES, type Member } from '../../domain/documents';
 import { canManageTeam, isLastOwner } from '../../domain/permissions';
@@ -35,7 +35,7 @@ export async function deleteMember(transaction: Transaction, member: Member): Pr
 
 export const changeRole = defineCallable(
   'changeRole',
-  z.object({ userId: idSchema, role: z.enum(ROLES) }),
+  v.object({ userId: idSchema, role: v.picklist(ROLES) }),
   ({ userId, role }, caller) =>
     runMemberTransaction(caller.uid, async context => {
       const { transaction, member } = context;
@@ -61,7 +61,7 @@ async function findMemberToRemove(transaction: Transaction, callerId: string, us
 
 export const removeMember = defineCallable(
   'removeMember',
-  z.object({ userId: idSchema }),
+  v.object({ userId: idSchema }),
   ({ userId }, caller) =>
     firestore.runTransaction(async transaction => {
       const target = await findMemberToRemove(transaction, caller.uid, userId);

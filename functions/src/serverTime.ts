@@ -1,7 +1,7 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { defineCallable } from './shared/callable';
 
-export const getServerTime = defineCallable('getServerTime', z.null(), async () => ({
+export const getServerTime = defineCallable('getServerTime', v.null(), async () => ({
   now: Date.now(),
 }));

@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { getNextUpdatedAt } from '../../domain/documentBuilders';
 import type { Session } from '../../domain/documents';
@@ -18,7 +18,7 @@ import { CASCADE_OPTIONS, deleteCascade } from './shared/cascade';
 import { buildQuery, findDocuments, getReference, setDocument } from './shared/database';
 import { createError } from './shared/errors';
 
-const sessionRequestSchema = z.object({ sessionId: idSchema });
+const sessionRequestSchema = v.object({ sessionId: idSchema });
 
 function getSessionFilter(session: Session) {
   return { companyId: session.companyId, sessionId: session.id };
@@ -87,7 +87,7 @@ export const reopenSession = defineTransition('reopen', async () => ({ meanTotal
 
 export const addParticipants = defineCallable(
   'addParticipants',
-  z.extend(sessionRequestSchema, { userIds: z.array(idSchema).check(z.minLength(1)) }),
+  v.object({ ...sessionRequestSchema.entries, userIds: v.pipe(v.array(idSchema), v.nonEmpty()) }),
   ({ sessionId, userIds }, caller) =>
     runMemberTransaction(caller.uid, async context => {
       const { transaction, member } = context;

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { CallableOptions } from 'firebase-functions/https';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { CallableRequests, CallableResult } from '../../../domain/callables';
 import { inviteSchema } from '../../../domain/formSchemas';
@@ -40,7 +40,7 @@ const INVITE_EMAIL_LIMIT: RateLimit = {
   errorCode: 'invite-limit',
 };
 
-const sendRequestSchema = z.object({ inviteId: idSchema, language: z.string() });
+const sendRequestSchema = v.object({ inviteId: idSchema, language: v.string() });
 
 interface PreparedInvite {
   invite: StoredInvite;
@@ -161,7 +161,7 @@ async function deliverInvite(
 
 export const createInvite = defineCallable(
   'createInvite',
-  z.extend(sendRequestSchema, inviteSchema.shape),
+  v.object({ ...sendRequestSchema.entries, ...inviteSchema.entries }),
   (data, caller) =>
     deliverInvite(caller.uid, data.language, context => prepareNewInvite(context, data)),
   MAIL_OPTIONS,
@@ -177,7 +177,7 @@ export const resendInvite = defineCallable(
 
 export const revokeInvite = defineCallable(
   'revokeInvite',
-  z.object({ inviteId: idSchema }),
+  v.object({ inviteId: idSchema }),
   ({ inviteId }, caller) =>
     runMemberTransaction(caller.uid, async context => {
       const { transaction, member } = context;

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { inviteCodeSchema } from '../../../domain/fieldSchemas';
 import { usePendingInvite } from '../../context/PendingInviteContext';
@@ -10,7 +10,7 @@ import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { InviteCodeField } from './InviteCodeField';
 
-const schema = z.object({ code: inviteCodeSchema });
+const schema = v.object({ code: inviteCodeSchema });
 
 /** Takes a code before sign-in, and keeps it for Company setup. */
 export function InviteCodeButton() {
@@ -40,7 +40,7 @@ export function InviteCodeButton() {
 function InviteCodeForm({ onSubmit }: { onSubmit(code: string): void }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     defaultValues: { code: '' },
   });
   const submitForm = handleSubmit(({ code }) => onSubmit(code));

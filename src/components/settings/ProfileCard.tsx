@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { displayNameSchema } from '../../../domain/fieldSchemas';
 import { useDataClient } from '../../context/DataClientContext';
@@ -26,7 +26,7 @@ const TEXT_PROPS = {
   color: 'onPrimaryContainer',
   maxFontSizeMultiplier: PROMINENT_FONT_SCALE,
 } as const;
-const schema = z.object({ displayName: displayNameSchema });
+const schema = v.object({ displayName: displayNameSchema });
 
 export function ProfileCard() {
   const { t } = useTranslation();
@@ -61,7 +61,7 @@ function DisplayNameForm({ onSaved }: { onSaved(): void }) {
   const { t } = useTranslation();
   const client = useDataClient();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     defaultValues: { displayName: useMember().displayName },
   });
   const save = useAsyncAction(

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,7 @@ function InviteForm({ companyName, onDismiss }: InviteFormProps) {
   const { t } = useTranslation();
   const { createInvite } = useInviteDelivery(companyName);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(inviteSchema),
+    resolver: valibotResolver(inviteSchema),
     defaultValues: { email: '', role: 'barista' as const },
   });
   const role = useWatch({ control, name: 'role' });

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { suggestDisplayName } from '../../../domain/displayName';
 import { getErrorCode } from '../../../domain/errors';
@@ -16,9 +16,9 @@ export const SETUP_MODES = ['create', 'join'] as const;
 
 type SetupMode = (typeof SETUP_MODES)[number];
 
-const SCHEMAS: Record<SetupMode, z.ZodMiniType<SetupValues, SetupValues>> = {
-  create: z.extend(createCompanySchema, { code: z.string() }),
-  join: z.extend(joinCompanySchema, { name: z.string() }),
+const SCHEMAS: Record<SetupMode, v.GenericSchema<SetupValues>> = {
+  create: v.object({ ...createCompanySchema.entries, code: v.string() }),
+  join: v.object({ ...joinCompanySchema.entries, name: v.string() }),
 };
 
 interface SetupValues {
@@ -33,7 +33,7 @@ export function useCompanySetupForm(email: string) {
   const [mode, setMode] = useState<SetupMode>(invite ? 'join' : 'create');
   const [companyId] = useState(() => createUuid());
   const { control, handleSubmit, setFocus, reset, getValues } = useForm({
-    resolver: zodResolver(SCHEMAS[mode]),
+    resolver: valibotResolver(SCHEMAS[mode]),
     defaultValues: { name: '', code: '', displayName: suggestDisplayName(email) },
   });
 

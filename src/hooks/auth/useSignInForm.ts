@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   currentPasswordSchema,
@@ -16,9 +16,9 @@ import { useFormRequest } from './useFormRequest';
 type SignInMode = 'signIn' | 'register' | 'reset';
 
 const SCHEMAS = {
-  signIn: z.object({ email: emailSchema, password: currentPasswordSchema }),
-  register: z.object({ email: emailSchema, password: newPasswordSchema }),
-  reset: z.object({ email: emailSchema, password: z.string() }),
+  signIn: v.object({ email: emailSchema, password: currentPasswordSchema }),
+  register: v.object({ email: emailSchema, password: newPasswordSchema }),
+  reset: v.object({ email: emailSchema, password: v.string() }),
 };
 
 export function useSignInForm(initialEmail: string) {
@@ -28,7 +28,7 @@ export function useSignInForm(initialEmail: string) {
   /** The address that a password reset was just requested for. */
   const [resetEmail, setResetEmail] = useState<string | null>(null);
   const { control, handleSubmit, setFocus, reset, getValues } = useForm({
-    resolver: zodResolver(SCHEMAS[mode]),
+    resolver: valibotResolver(SCHEMAS[mode]),
     defaultValues: { email: initialEmail, password: '' },
   });
 

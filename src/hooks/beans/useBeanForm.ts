@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
@@ -29,7 +29,7 @@ export function useBeanForm(bean: Bean | undefined, onSaved: (beanId: string) =>
   const [beanId] = useState(() => bean?.id ?? createUuid());
   const [defaultValues] = useState(() => (bean ? beanSchema.parse(bean) : NEW_BEAN_FIELDS));
   const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(beanSchema),
+    resolver: valibotResolver(beanSchema),
     defaultValues,
   });
   const { allowLeave } = useDiscardGuard(formState.isDirty);

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +42,7 @@ export function usePackForm({ beanId, pack, newPackId }: PackFormOptions) {
     remainingG: String(pack?.remainingG ?? ''),
   }));
   const { control, handleSubmit, getValues, setValue, setError, setFocus, formState } = useForm({
-    resolver: zodResolver(packSchema),
+    resolver: valibotResolver(packSchema),
     defaultValues,
   });
   const { isDirty, isSubmitted } = formState;

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import type * as z from 'zod/mini';
+import type * as v from 'valibot';
 
 import { getToday, type CalendarDate } from '../../../domain/calendarDate';
 import { sessionSchema, type SessionFields } from '../../../domain/formSchemas';
@@ -17,7 +17,7 @@ import { useAsyncAction } from '../useAsyncAction';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { getSetupValues } from './setupValues';
 
-export type CuppingFormValues = z.input<typeof sessionSchema>;
+export type CuppingFormValues = v.InferInput<typeof sessionSchema>;
 
 export interface CuppingFormOptions {
   prefill: CuppingPrefill;
@@ -41,7 +41,7 @@ export function useCuppingForm({ prefill, draftId, onSaved }: CuppingFormOptions
   const { source } = prefill;
   const hasCustomTitle = source && source.title !== formatDefaultTitle(source.date);
   const form = useForm({
-    resolver: zodResolver(sessionSchema),
+    resolver: valibotResolver(sessionSchema),
     defaultValues: {
       ...getSetupValues(prefill.setup, formatters),
       title: hasCustomTitle ? source.title : formatDefaultTitle(initialDate),

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ export function useDefaultsForm(defaults: DefaultsFields) {
   const closeScreen = useCloseScreen();
   const { showMessage } = useToast();
   const form = useForm({
-    resolver: zodResolver(defaultsSchema),
+    resolver: valibotResolver(defaultsSchema),
     defaultValues: {
       ...getSetupValues(defaults, formatters),
       shareByDefault: defaults.shareByDefault,

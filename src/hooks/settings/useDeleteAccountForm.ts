@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { currentPasswordSchema } from '../../../domain/fieldSchemas';
 import { useAccount } from '../../context/AccountContext';
@@ -9,7 +9,7 @@ import { useRunDeparture } from '../../context/DepartureContext';
 import { useToast } from '../../context/ToastContext';
 import { useFormRequest } from '../auth/useFormRequest';
 
-const schema = z.object({ password: currentPasswordSchema });
+const schema = v.object({ password: currentPasswordSchema });
 
 export function useDeleteAccountForm() {
   const account = useAccount();
@@ -17,7 +17,7 @@ export function useDeleteAccountForm() {
   const runDeparture = useRunDeparture();
   const { showError } = useToast();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     defaultValues: { password: '' },
   });
 
