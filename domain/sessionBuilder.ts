@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { v4 as createUuid } from 'uuid';
 
 import type { Bean, OwnedDocument, Pack, Sample, Session } from './documents';
@@ -23,6 +24,24 @@ function shuffleItems<Item>(items: readonly Item[]): Item[] {
     .map(({ item }) => item);
 }
 
+/** Keeps the order and codes of a blind `previous` with the same packs: its cups may be labelled. */
+function drawBlindTable(sources: readonly SampleSource[], previous?: SessionWithSamples) {
+  const previousPackIds = previous?.samples.map(sample => sample.packId) ?? [];
+  const packIds = sources.map(({ pack }) => pack.id);
+  if (previous?.session.blind && isEqual([...previousPackIds].sort(), packIds.sort())) {
+    return {
+      orderedSources: previousPackIds.flatMap(
+        id => sources.find(({ pack }) => pack.id === id) ?? [],
+      ),
+      sampleCodes: previous.session.sampleCodes,
+    };
+  }
+  return {
+    orderedSources: shuffleItems(sources),
+    sampleCodes: shuffleItems(THREE_DIGIT_CODES).slice(0, sources.length),
+  };
+}
+
 /**
  * Builds a draft with one sample per element of `sources`. Sample ids are new on every call, so an
  * id seen in an earlier version of the draft says nothing about a blind sample.
@@ -31,31 +50,34 @@ export function buildDraftSession(
   ownership: OwnedDocument,
   fields: Omit<SessionFields, 'packIds'>,
   sources: readonly SampleSource[],
+  previous?: SessionWithSamples,
 ): SessionWithSamples {
   const { form, blind, shared } = fields;
   const { createdBy } = ownership;
   const participantIds = shared ? [...new Set([createdBy, ...fields.participantIds])] : [createdBy];
 
-  const samples = (blind ? shuffleItems(sources) : sources).map(
-    ({ bean, pack }, position): Sample => ({
-      id: createUuid(),
-      companyId: ownership.companyId,
-      createdBy,
-      sessionId: ownership.id,
-      sessionDate: fields.date,
-      position,
-      packId: pack.id,
-      packCode: pack.packCode,
-      roastDate: pack.roastDate,
-      beanId: bean.id,
-      beanName: bean.name,
-      originCountry: bean.originCountry,
-      region: bean.region,
-      process: bean.process,
-      concealed: blind,
-      viewerIds: blind ? [createdBy] : participantIds,
-    }),
-  );
+  const { orderedSources, sampleCodes } = blind
+    ? drawBlindTable(sources, previous)
+    : { orderedSources: sources, sampleCodes: [] };
+
+  const samples = orderedSources.map(({ bean, pack }, position): Sample => ({
+    id: createUuid(),
+    companyId: ownership.companyId,
+    createdBy,
+    sessionId: ownership.id,
+    sessionDate: fields.date,
+    position,
+    packId: pack.id,
+    packCode: pack.packCode,
+    roastDate: pack.roastDate,
+    beanId: bean.id,
+    beanName: bean.name,
+    originCountry: bean.originCountry,
+    region: bean.region,
+    process: bean.process,
+    concealed: blind,
+    viewerIds: blind ? [createdBy] : participantIds,
+  }));
 
   const session: Session = {
     ...ownership,
@@ -77,7 +99,7 @@ export function buildDraftSession(
     beanCount: blind ? samples.length : new Set(samples.map(sample => sample.beanId)).size,
     blind,
     concealed: blind,
-    sampleCodes: blind ? shuffleItems(THREE_DIGIT_CODES).slice(0, samples.length) : [],
+    sampleCodes,
     meanTotals: {},
   };
   return { session, samples };

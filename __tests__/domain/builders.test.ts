@@ -5,10 +5,15 @@ import { buildDraftSession } from '../../domain/sessionBuilder';
 const ownership = buildOwnership('session', { userId: 'chief', companyId: 'roastery' }, 1000);
 
 /** Each character of `beanIds` is one sample of that bean. */
-function buildDraft(fields, beanIds = 'aab') {
+function buildDraft(fields, beanIds = 'aab', previous = undefined) {
   const sources = [...beanIds].map(id => ({ bean: { id }, pack: { id: `pack-${id}` } }));
   const sharing = { blind: false, shared: true, participantIds: ['barista', 'chief'] };
-  return buildDraftSession(ownership, { ...INITIAL_DEFAULTS, ...sharing, ...fields }, sources);
+  return buildDraftSession(
+    ownership,
+    { ...INITIAL_DEFAULTS, ...sharing, ...fields },
+    sources,
+    previous,
+  );
 }
 
 const getBeanOrder = ({ samples }) => samples.map(sample => sample.beanId).join('');
@@ -79,6 +84,25 @@ describe('a blind draft', () => {
 
   test('does not expose a repeated pack through beanCount', () => {
     expect(buildDraft({ blind: true }).session.beanCount).toBe(3);
+  });
+
+  test('keeps its order and codes while its packs are the same', () => {
+    const previous = buildDraft({ blind: true }, 'aabcdefghij');
+    const draft = buildDraft({ blind: true, title: 'Renamed' }, 'jihgfedcbaa', previous);
+    expect(getBeanOrder(draft)).toBe(getBeanOrder(previous));
+    expect(draft.session.sampleCodes).toEqual(previous.session.sampleCodes);
+  });
+
+  test('draws new codes when a pack is replaced', () => {
+    const previous = buildDraft({ blind: true }, 'abcdefgh');
+    const { sampleCodes } = buildDraft({ blind: true }, 'abcdefgz', previous).session;
+    expect(sampleCodes).not.toEqual(previous.session.sampleCodes);
+  });
+
+  test('does not keep the order that was visible before it became blind', () => {
+    const beanIds = 'abcdefghijklmnopqrst';
+    const draft = buildDraft({ blind: true }, beanIds, buildDraft({}, beanIds));
+    expect(getBeanOrder(draft)).not.toBe(beanIds);
   });
 
   test('shares no sample id with an earlier version', () => {

@@ -26,6 +26,10 @@ export async function saveDraft(
     buildOwnership(sessionId, actor, client.clock.getTime(), previous),
     fields,
     sources,
+    previous && {
+      session: previous,
+      samples: previous.sampleIds.flatMap(id => client.queries.getDocument('samples', id) ?? []),
+    },
   );
   await client.sender.submit({
     collection: 'sessions',
