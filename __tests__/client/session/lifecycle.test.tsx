@@ -57,6 +57,18 @@ test('the last Submit shows the own totals and offers Reveal', async () => {
   expect(phone.screen.queryByText('All samples submitted')).not.toBeOnTheScreen();
 });
 
+test('offline, the last Submit of a blind session offers the key to its creator', async () => {
+  const { phone, screen } = await openSoloSession({ blind: true });
+  await screen.findByRole('button', { name: 'Submit' });
+  await phone.waitForListeners();
+  await phone.network.cut();
+  await pressButton(screen, 'Submit');
+
+  await pressButton(within(await phone.screen.findByTestId('sheet')), 'Show key');
+
+  expect(await phone.screen.findByText('Huila')).toBeOnTheScreen();
+});
+
 test('Reveal sends the own edits before it asks', async () => {
   const { owner, session, phone, screen } = await openSoloSession();
   fireEvent.changeText(screen.getByLabelText('Notes'), 'Plum');

@@ -101,6 +101,15 @@ export const summary: Scenario = async context => {
   await capture('summary');
 };
 
+export const blindSummaryOffline: Scenario = async context => {
+  const { page, phone, t, capture, pressButton } = context;
+  await openTable(context, { blind: true, beanNames: BEAN_NAMES.slice(0, 2) });
+  await phone.network.cut();
+  await pressButton(t('session.submit'));
+  await page.getByTestId('sheet').getByText(t('session.blind.showKey')).waitFor();
+  await capture('summary-blind-offline');
+};
+
 export const blindCva: Scenario = async context => {
   const { page, t, capture, pressButton, dismissTip } = context;
   const { screen } = await openTable(context, { form: 'cva', blind: true });

@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../../domain/documents';
+import { isCreator } from '../../../domain/permissions';
 import type { TableSample } from '../../../domain/tableSamples';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
 import { queryOwnSessionScores } from '../../data/queries';
 import { useCupperProgress } from '../../hooks/session/useCupperProgress';
 import { useSessionTransition } from '../../hooks/session/useSessionTransition';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useQuery } from '../../hooks/useQuery';
 import { COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { OnlineButton } from '../form/OnlineButton';
 import { Sheet } from '../Sheet';
+import { BlindKeySheet } from './BlindKeySheet';
 import { SampleList } from './SampleList';
 
 interface SummarySheetProps {
@@ -28,9 +32,17 @@ export function SummarySheet({ session, tableSamples, onSelect, onDismiss }: Sum
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatScore } = useFormatters();
-  const { documents: scores } = useQuery(queryOwnSessionScores(useMember(), session.id));
+  const member = useMember();
+  const { documents: scores } = useQuery(queryOwnSessionScores(member, session.id));
   const reveal = useSessionTransition(session);
   const cuppers = useCupperProgress(session) ?? [];
+  const [isKeyShown, setIsKeyShown] = useState(false);
+  // Reveal needs a connection, so the key is the only way to learn the beans without one.
+  const isKeyOffered = !useIsOnline() && session.concealed && isCreator(member, session);
+
+  if (isKeyShown) {
+    return <BlindKeySheet session={session} onDismiss={() => setIsKeyShown(false)} />;
+  }
 
   return (
     <Sheet
@@ -48,6 +60,13 @@ export function SummarySheet({ session, tableSamples, onSelect, onDismiss }: Sum
             </AppText>
           )}
           {reveal && <OnlineButton {...reveal} />}
+          {isKeyOffered && (
+            <Button
+              variant="tonal"
+              label={t('session.blind.showKey')}
+              onPress={() => setIsKeyShown(true)}
+            />
+          )}
           <Button
             variant={reveal ? 'text' : 'filled'}
             label={t('common.done')}
