@@ -23,10 +23,15 @@ export function TableBody({ comparison, layout, selectedIndex, onSelect }: Table
     if (!sample) {
       return null;
     }
-    const isRepeated = comparison.rows.some(
+    const sameBeanRows = comparison.rows.filter(
       other => other.id !== id && other.sample?.beanName === sample.beanName,
     );
-    return code ?? (isRepeated ? t('session.sampleNumber', { number: index + 1 }) : null);
+    if (code !== null || sameBeanRows.length === 0) {
+      return code;
+    }
+    return sameBeanRows.some(other => other.sample?.packCode === sample.packCode)
+      ? t('session.sampleNumber', { number: index + 1 })
+      : sample.packCode;
   }
 
   return (
