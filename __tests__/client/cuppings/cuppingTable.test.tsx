@@ -128,6 +128,21 @@ test('with no pack yet, the picker adds a bean and a pack without losing the for
   expect(await waitForDraft(owner)).toMatchObject({ title: 'First cupping', beanNames: ['Huila'] });
 });
 
+test('the picker adds a new pack of a bean that is in stock', async () => {
+  const { owner, phone, form } = await openSoloForm();
+  await pressButton(form, 'Add packs');
+  await pressButton(phone.screen, 'New pack of Huila');
+
+  const packForm = within(await phone.screen.findByTestId('pack-form'));
+  fireEvent.changeText(packForm.getByLabelText('Pack ID'), 'HU-2');
+  fireEvent.changeText(packForm.getByLabelText('Weight'), '250');
+  await pressButton(packForm, 'Save');
+
+  await form.findByText(/HU-2/);
+  await pressButton(form, 'Create');
+  expect((await waitForDraft(owner)).beanNames).toEqual(['Huila', 'Huila']);
+});
+
 test('Cup again repeats the table, with its empty packs and archived beans', async () => {
   const { owner } = await createCompany();
   const empty = await createBeanWithPack(owner, { name: 'Nyeri' }, { remainingG: 0 });
@@ -194,4 +209,24 @@ test('a blind draft is edited with its packs sorted by name, and saved in place'
   const draft = await waitForDraft(owner);
   expect(draft.id).toBe(session.id);
   expect(draft.beanNames.sort()).toEqual(names.slice(1));
+});
+
+test('renaming a blind draft keeps the bean of each code', async () => {
+  const { owner } = await createCompany();
+  const sources = await createSources(
+    owner,
+    Array.from('ABCDEF', letter => `Lot ${letter}`),
+  );
+  const { session } = await createSession(owner, { status: 'draft', blind: true, sources });
+  const { sampleCodes, beanNames } = await waitForDraft(owner);
+  const phone = await renderSignedInApp(owner);
+
+  fireEvent.press(await phone.screen.findByText(session.title));
+  fireEvent.press(await phone.screen.findByText('Edit'));
+  const form = within(await phone.screen.findByTestId('cupping-form'));
+  fireEvent.changeText(form.getByLabelText('Title'), 'Renamed');
+  await pressButton(form, 'Save');
+  await waitForFormExit(phone);
+
+  expect(await waitForDraft(owner)).toMatchObject({ title: 'Renamed', sampleCodes, beanNames });
 });

@@ -51,8 +51,9 @@ export function PackOptionList({ packIds, onChange, onNewPack }: PackOptionListP
         bean={bean}
         pack={pack}
         isSelected={isSelected}
-        disabled={isAtLimit && !isSelected}
-        onPress={() =>
+        isTableFull={isAtLimit}
+        onNewPack={() => onNewPack(bean.id)}
+        onToggle={() =>
           onChange(isSelected ? packIds.filter(id => id !== pack.id) : [...packIds, pack.id])
         }
       />

@@ -1,41 +1,65 @@
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import type { SampleSource } from '../../../domain/sessionBuilder';
 import { useFormatters } from '../../context/LanguageContext';
-import { opacity, spacing } from '../../theme/tokens';
+import { opacity, size, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { PackDescription } from './PackDescription';
 import { SelectionMark } from './SelectionMark';
 
 interface PackOptionRowProps extends SampleSource {
   isSelected: boolean;
-  disabled: boolean;
-  onPress(): void;
+  isTableFull: boolean;
+  onToggle(): void;
+  onNewPack(): void;
 }
 
-export function PackOptionRow({ bean, pack, isSelected, disabled, onPress }: PackOptionRowProps) {
+export function PackOptionRow({
+  bean,
+  pack,
+  isSelected,
+  isTableFull,
+  onToggle,
+  onNewPack,
+}: PackOptionRowProps) {
+  const { t } = useTranslation();
   const { formatGrams } = useFormatters();
+  const disabled = isTableFull && !isSelected;
   return (
-    <TouchableRipple
-      role="checkbox"
-      aria-checked={isSelected}
-      disabled={disabled}
-      onPress={onPress}
-    >
-      <Row gap="md" style={[styles.row, disabled && styles.disabled]}>
-        <SelectionMark isSelected={isSelected} />
-        <PackDescription bean={bean} pack={pack} />
-        <AppText variant="bodySmall" color="onSurfaceVariant" isTabular>
-          {formatGrams(pack.remainingG)}
-        </AppText>
-      </Row>
-    </TouchableRipple>
+    <Row style={styles.row}>
+      <TouchableRipple
+        role="checkbox"
+        aria-checked={isSelected}
+        disabled={disabled}
+        onPress={onToggle}
+        style={styles.checkbox}
+      >
+        <Row gap="md" style={disabled && styles.disabled}>
+          <SelectionMark isSelected={isSelected} />
+          <PackDescription bean={bean} pack={pack} />
+          <AppText variant="bodySmall" color="onSurfaceVariant" isTabular>
+            {formatGrams(pack.remainingG)}
+          </AppText>
+        </Row>
+      </TouchableRipple>
+      <IconButton
+        icon={PackagePlus}
+        iconSize={size.icon}
+        label={t('cuppings.packPicker.newPack', { name: bean.name })}
+        disabled={isTableFull}
+        onPress={onNewPack}
+      />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm, paddingHorizontal: spacing.screen },
+  row: { gap: 0, paddingRight: spacing.sm },
+  checkbox: { flex: 1, paddingVertical: spacing.sm, paddingLeft: spacing.screen },
   disabled: { opacity: opacity.disabled },
 });

@@ -510,6 +510,7 @@ export const en = {
       title: 'Choose packs',
       search: 'Bean, origin or pack ID',
       newBean: 'New bean and pack',
+      newPack: 'New pack of {{name}}',
       noStock: 'None in stock. Add a pack.',
       clear: 'Clear',
       done: 'Done · {{sampleCount}}',
@@ -775,7 +776,7 @@ export const en = {
   },
   insights: {
     panelAligned: 'The cuppers agree closely',
-    panelRange: 'Every cupper is within {{points}} points of the others',
+    panelRange: 'Every cupper is within {{points}} points of the others’ mean',
     method: 'Each bar is how far a cupper’s totals are from the other cuppers’ mean, on average.',
     otherCuppers: 'Other cuppers’ mean',
     difference: {

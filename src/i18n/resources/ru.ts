@@ -545,6 +545,7 @@ export const ru: Translation<'few' | 'many'> = {
       title: 'Выберите пачки',
       search: 'Зерно, страна, номер',
       newBean: 'Новое зерно и пачка',
+      newPack: 'Новая пачка: {{name}}',
       noStock: 'Нет в наличии. Добавьте пачку.',
       clear: 'Очистить',
       done: 'Готово · {{sampleCount}}',
