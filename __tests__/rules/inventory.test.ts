@@ -43,9 +43,7 @@ describe('a bean', () => {
 
   test.each([40, 41, 80, 81])('agrees with the form on a name of %i emoji', async emojiCount => {
     const newBean = { ...createBean(USER_ID), name: '🍒'.repeat(emojiCount) };
-    expect(await rules.canWrite(USER_ID, toSet('beans', newBean))).toBe(
-      beanSchema.safeParse(newBean).success,
-    );
+    expect(await rules.canWrite(USER_ID, toSet('beans', newBean))).toBe(v.is(beanSchema, newBean));
   });
 
   test.each([
@@ -114,7 +112,7 @@ describe('a pack', () => {
   test.each(['a', ' lot 1/2 ', 'партия №5/ё', 'cafe\u0301', 'straße', '🍒'])(
     'takes the normalized form of the code %j',
     async text => {
-      const pack = createPack(USER_ID, bean, { packCode: packCodeSchema.parse(text) });
+      const pack = createPack(USER_ID, bean, { packCode: v.parse(packCodeSchema, text) });
       expect(await rules.canWrite(USER_ID, getPackWrites(pack))).toBe(true);
     },
   );

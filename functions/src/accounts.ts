@@ -91,9 +91,9 @@ export const deleteAccount = defineCallable(
     await deleteMembership(userId);
     await deleteMatchingDocuments(USER_COLLECTIONS.map(name => buildQuery(name, { userId })));
     await removeFromSessions(userId);
-    const { data: inviteEmail } = emailSchema.safeParse(email);
-    if (inviteEmail) {
-      await deleteInvites(inviteEmail);
+    const emailResult = v.safeParse(emailSchema, email);
+    if (emailResult.success) {
+      await deleteInvites(emailResult.output);
     }
     // Last, so that the user can sign in and retry after an interruption.
     await deleteAuthUser(userId);

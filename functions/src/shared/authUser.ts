@@ -1,4 +1,5 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
+import * as v from 'valibot';
 
 import { emailSchema } from '../../../domain/fieldSchemas';
 import { createError } from './errors';
@@ -13,11 +14,11 @@ function ignoreMissingUser(error: unknown): undefined {
 /** Reads the address from Auth, because an ID token stays valid after its account is deleted. */
 export async function requireUserEmail(userId: string): Promise<string> {
   const user = await auth.getUser(userId).catch(ignoreMissingUser);
-  const { data: email } = emailSchema.safeParse(user?.email);
-  if (!email) {
+  const result = v.safeParse(emailSchema, user?.email);
+  if (!result.success) {
     throw createError('unauthenticated', `User ${userId} is deleted or has no e-mail address.`);
   }
-  return email;
+  return result.output;
 }
 
 export async function deleteAuthUser(userId: string): Promise<void> {

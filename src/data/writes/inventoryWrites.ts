@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { buildBean, buildOwnership, buildPack } from '../../../domain/documentBuilders';
 import type { Bean, BeanFields, Pack, PackFields } from '../../../domain/documents';
 import { AppError } from '../../../domain/errors';
@@ -35,7 +37,7 @@ export function setBeanArchived(
   bean: Bean,
   archived: boolean,
 ): Promise<void> {
-  return saveBean(client, actor, bean.id, beanSchema.parse(bean), archived);
+  return saveBean(client, actor, bean.id, v.parse(beanSchema, bean), archived);
 }
 
 export async function deleteBean(client: DataClient, beanId: string): Promise<void> {

@@ -2,6 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
+import * as v from 'valibot';
 
 import type { Bean, BeanFields } from '../../../domain/documents';
 import { beanSchema } from '../../../domain/formSchemas';
@@ -27,7 +28,7 @@ export function useBeanForm(bean: Bean | undefined, onSaved: (beanId: string) =>
   const client = useDataClient();
   const member = useMember();
   const [beanId] = useState(() => bean?.id ?? createUuid());
-  const [defaultValues] = useState(() => (bean ? beanSchema.parse(bean) : NEW_BEAN_FIELDS));
+  const [defaultValues] = useState(() => (bean ? v.parse(beanSchema, bean) : NEW_BEAN_FIELDS));
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: valibotResolver(beanSchema),
     defaultValues,
