@@ -3,8 +3,6 @@ const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
 module.exports = {
   // Without the version, Babel copies its newer helpers into every module that uses them.
   presets: [['module:@react-native/babel-preset', { enableBabelRuntime: babelRuntimeVersion }]],
-  // zod is published with `export * as`, which the React Native preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
   env: {
     // Bundles only the Paper components that the app imports.
     production: { plugins: ['react-native-paper/babel'] },

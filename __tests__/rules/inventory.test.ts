@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { buildPackCodeReservation } from '../../domain/documentBuilders';
 import { packCodeSchema } from '../../domain/fieldSchemas';
 import { beanSchema } from '../../domain/formSchemas';
