@@ -37,7 +37,7 @@ export const en = {
       },
       error: {
         title: 'Could not load',
-        message: 'Something went wrong. Nothing you saved is lost.',
+        message: 'Nothing you saved is lost.',
       },
     },
     crash: {
