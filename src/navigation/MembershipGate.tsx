@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { Member } from '../../domain/documents';
 import { AccountDeletionProgress } from '../components/auth/AccountDeletionProgress';
 import { SignOutButton } from '../components/auth/SignOutButton';
@@ -37,8 +39,8 @@ export function MembershipGate() {
       );
     }
     return (
-      <Screen isScrollable>
-        <QueryFallback status={status} onRetry={client.retry} />
+      <Screen isScrollable contentStyle={styles.fallback}>
+        <QueryFallback status={status} />
         {status !== 'loading' && <SignOutButton />}
       </Screen>
     );
@@ -58,3 +60,8 @@ function MemberApp({ member }: { member: Member }) {
     </MemberContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves the height of the header that the first screen will have.
+  fallback: { paddingTop: 76 },
+});

@@ -64,14 +64,17 @@ export function CuppingsScreen() {
             action={newCuppingAction}
           />
         ) : (
-          <QueryFallback status={list.status} onRetry={retry} />
+          <QueryFallback status={list.status} />
         )}
       </Screen>
     );
   }
 
   return (
-    <Screen header={<CuppingsHeader />} floatingButton={<FloatingButton {...newCuppingAction} />}>
+    <Screen
+      header={<CuppingsHeader />}
+      floatingButton={hasRows && <FloatingButton {...newCuppingAction} />}
+    >
       <FlashList
         testID="cupping-list"
         data={list.sessions}
@@ -103,7 +106,7 @@ export function CuppingsScreen() {
               }}
             />
           ) : (
-            <QueryFallback status={list.status} onRetry={retry} />
+            <QueryFallback status={list.status} />
           )
         }
         ListFooterComponent={

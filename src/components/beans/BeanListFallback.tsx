@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { useDataClient } from '../../context/DataClientContext';
 import { useMember } from '../../context/MemberContext';
 import { queryBeans } from '../../data/queries';
 import type { QueryStatus } from '../../data/store/queryResult';
@@ -26,7 +25,6 @@ export function BeanListFallback({
 }: BeanListFallbackProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { retry } = useDataClient();
   const member = useMember();
   const isEmpty = status === 'ready' && !isFiltered;
   const hasArchivedBeans = useQuery(isEmpty ? queryBeans(member, true) : null).documents.length > 0;
@@ -36,7 +34,7 @@ export function BeanListFallback({
   };
 
   if (status !== 'ready') {
-    return <QueryFallback status={status} onRetry={retry} />;
+    return <QueryFallback status={status} />;
   }
   if (isFiltered) {
     return (

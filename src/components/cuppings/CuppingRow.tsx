@@ -27,7 +27,7 @@ const CAPTION_PROPS = {
 } as const;
 
 /** With less room than this beside the badge, the summary moves below it. */
-const MIN_SUMMARY_WIDTH = 84;
+const MIN_SUMMARY_WIDTH = 116;
 
 export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps) {
   const { t } = useTranslation();

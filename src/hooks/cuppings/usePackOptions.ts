@@ -25,6 +25,6 @@ export function usePackOptions(searchText: string) {
   return {
     options,
     hasBeans: beans.documents.length > 0,
-    status: packs.status === 'loading' ? packs.status : beans.status,
+    status: packs.status === 'loading' || packs.status === 'error' ? packs.status : beans.status,
   };
 }
