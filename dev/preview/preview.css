@@ -31,6 +31,10 @@ body {
   visibility: hidden;
 }
 
+::selection {
+  background: rgb(180 120 70 / 35%);
+}
+
 #root * {
   scrollbar-width: none;
 }

@@ -2,7 +2,6 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { resolveProjectPath } from '../backend/paths';
 import { signIn } from '../chromium/actions';
 import { openBrowserPhone } from '../chromium/browserPhone';
-import { emulateConnectionState } from './connectionState';
 import { createScreenActions } from './screenActions';
 import type { Scenario } from './scenario';
 
@@ -23,7 +22,7 @@ export async function runScenario(
   variant: (typeof VARIANTS)[number],
   previewUrl: string,
 ): Promise<void> {
-  const phone = await emulateConnectionState(await openBrowserPhone({ ...variant, previewUrl }));
+  const phone = await openBrowserPhone({ ...variant, previewUrl });
   const { page, consoleErrors } = phone;
   const t = createI18n(variant.language).getFixedT(variant.language);
   const signInLabels = {
