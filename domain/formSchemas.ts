@@ -63,7 +63,8 @@ export function createPackSchema(getLatestRoastDate: () => CalendarDate) {
     v.forward(
       v.partialCheck(
         [['weightG'], ['remainingG']],
-        pack => pack.remainingG <= pack.weightG,
+        // A `weightG` below its minimum has an issue of its own.
+        ({ weightG, remainingG }) => weightG < LIMITS.weightG.min || remainingG <= weightG,
         encodeIssue({ code: 'exceedsWeight' }),
       ),
       ['remainingG'],
