@@ -1,4 +1,4 @@
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { type Environment, getPorts, HOST } from '../environments.ts';
 
 // Libraries ship their browser implementations as `.web.*` files.
@@ -18,6 +18,17 @@ const PREBUNDLED_DEPENDENCIES = [
   'valibot',
 ];
 
+/** A phone reads its bundle from storage, so a launch must not wait for the server to compress it. */
+const uncompressedPreview: Plugin = {
+  name: 'uncompressed-preview',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use((request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 // `mode` names the environment whose emulators the preview connects to.
 export default defineConfig(({ command, mode }) => {
   const define = { global: 'globalThis', __DEV__: JSON.stringify(command === 'serve') };
@@ -26,6 +37,7 @@ export default defineConfig(({ command, mode }) => {
     root: import.meta.dirname,
     cacheDir: `../../node_modules/.cache/vite/${mode}`,
     clearScreen: false,
+    plugins: [uncompressedPreview],
     define,
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
