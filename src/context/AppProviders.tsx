@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { SheetHost } from '../components/SheetHost';
@@ -16,7 +16,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <PreferencesProvider>
             <LanguageProvider>
               <ThemeProvider>

@@ -36,13 +36,18 @@ function buildCountryNames(language: Language): Record<string, string> {
 }
 
 export function createFormatters(language: Language) {
-  const { resources, dateLocale } = LANGUAGES[language];
-  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
-  const decimalSeparator = numberFormat.format(0.5).charAt(1);
+  const { resources, decimalSeparator, dateLocale } = LANGUAGES[language];
   const dateOptions = { locale: dateLocale };
+  // These are slow to create, and the first screen needs none of them.
+  let numberFormat: Intl.NumberFormat | undefined;
   let countryNames: Record<string, string> | undefined;
   let sortedCountries: Country[] | undefined;
   let collator: Intl.Collator | undefined;
+
+  function getNumberFormat(): Intl.NumberFormat {
+    numberFormat ??= new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
+    return numberFormat;
+  }
 
   function getCountryNames(): Record<string, string> {
     countryNames ??= buildCountryNames(language);
@@ -66,6 +71,11 @@ export function createFormatters(language: Language) {
 
   return {
     language,
+    /** Creates what the Beans tab formats with, ahead of its first use. */
+    preloadFormats(): void {
+      getNumberFormat();
+      getCountryNames();
+    },
     /** Two decimals, rounded half up; a dash when there is no score. */
     formatScore: (score: number | null | undefined) =>
       typeof score === 'number' ? formatMagnitude(score) : MISSING_SCORE,
@@ -76,11 +86,11 @@ export function createFormatters(language: Language) {
     /** An attribute's value, with decimals only where `scale` has them. */
     formatScaleValue: (value: number, scale: Scale) =>
       Number.isInteger(scale.step) ? String(value) : formatMagnitude(value),
-    formatNumber: (value: number) => numberFormat.format(value),
+    formatNumber: (value: number) => getNumberFormat().format(value),
     /** Omits digit grouping, which a number field would refuse. */
     formatInputNumber: (value: number) => String(value).replace('.', decimalSeparator),
     formatGrams: (grams: number) =>
-      `${numberFormat.format(grams)}\u00A0${resources.common.gramUnit}`,
+      `${getNumberFormat().format(grams)}\u00A0${resources.common.gramUnit}`,
     formatShortDate,
     formatLongDate: (calendarDate: CalendarDate) =>
       format(parseCalendarDate(calendarDate), 'd MMMM y', dateOptions),

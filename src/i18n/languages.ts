@@ -12,6 +12,7 @@ import type { Translation } from './translation';
 interface LanguageDefinition {
   nativeName: string;
   resources: Translation;
+  decimalSeparator: string;
   dateLocale: Locale;
   countries: LocaleData;
 }
@@ -21,12 +22,14 @@ export const LANGUAGES = {
   en: {
     nativeName: 'English',
     resources: en,
+    decimalSeparator: '.',
     dateLocale: englishDateLocale,
     countries: englishCountries,
   },
   ru: {
     nativeName: 'Русский',
     resources: ru,
+    decimalSeparator: ',',
     dateLocale: russianDateLocale,
     countries: russianCountries,
   },
