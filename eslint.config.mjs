@@ -11,6 +11,8 @@ const BARREL_IMPORTS = [
   { name: 'lucide-react-native/icons', message: "Import 'lucide-react-native/icons/<name>'." },
 ].map(restriction => ({ ...restriction, allowTypeImports: true }));
 
+const NON_TEXT_ELEMENT = 'JSXElement[openingElement.name.name!=/Text$/]';
+
 /** Forbids the barrels, and imports from `directories`, dev/ and __tests__/, in `files`. */
 function restrictImports(files, directories, extraPatterns = []) {
   const directoryNames = [...directories, 'dev', '__tests__'];
@@ -39,6 +41,18 @@ export default defineConfig(
   {
     files: ['*.config.js', '__tests__/**/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${NON_TEXT_ELEMENT} > JSXText[value=/\\S/], ${NON_TEXT_ELEMENT} > JSXExpressionContainer > Literal`,
+          message: 'A string outside a Text throws on a phone, although the preview renders it.',
+        },
+      ],
+    },
   },
   { files: ['src/i18n/resources/**'], rules: { 'max-lines': 'off' } },
   { files: ['__tests__/**'], languageOptions: { globals: globals.jest } },

@@ -74,7 +74,6 @@ export function AttributeTable({ attributes, row, ownValues }: AttributeTablePro
               {name}
             </AppText>
             <Row gap="xs">
-              {' '}
               {cells.map(({ title, text }) => (
                 <TableText key={title} variant="bodyMedium" style={valueStyle}>
                   {text}
