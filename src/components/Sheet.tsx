@@ -87,7 +87,7 @@ function SheetPanel({
       toValue: 0,
       duration: ENTRANCE_DURATION_MS,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: false,
+      useNativeDriver: true,
     });
     animation.start();
     return () => animation.stop();

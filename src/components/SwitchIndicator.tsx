@@ -18,7 +18,7 @@ export function SwitchIndicator({ isOn, disabled }: { isOn: boolean; disabled?: 
     const animation = Animated.timing(position, {
       toValue: Number(isOn),
       duration: TRANSITION_DURATION_MS,
-      useNativeDriver: false,
+      useNativeDriver: true,
     });
     animation.start();
     return () => animation.stop();
