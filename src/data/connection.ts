@@ -2,9 +2,11 @@ import { disableNetwork, doc, enableNetwork, onSnapshot, type Firestore } from '
 import { createStore } from 'zustand/vanilla';
 
 import type { NetworkMonitor, Unsubscribe } from '../platform/services';
-import { REQUEST_TIMEOUT_MS } from './timeout';
+import { REQUEST_TIMEOUT_MS, withTimeout } from './timeout';
 
 const MIN_RECONNECT_INTERVAL_MS = 5000;
+/** How long the listeners wait for queued writes after the network returns. */
+const MAX_RESUME_DELAY_MS = 5000;
 /** A stream that reopens within this delay is not reported as lost. */
 const DISCONNECT_DELAY_MS = 2000;
 
@@ -29,18 +31,29 @@ export class Connection {
   private readonly firestore: Firestore;
   private readonly network: NetworkMonitor;
   private readonly userId: string;
+  private readonly waitForWrites: () => Promise<void>;
   private subscriptions: Unsubscribe[] = [];
   private unreachableTimer?: ReturnType<typeof setTimeout>;
   private lastReconnectAt = 0;
 
-  constructor(firestore: Firestore, network: NetworkMonitor, userId: string) {
+  constructor(
+    firestore: Firestore,
+    network: NetworkMonitor,
+    userId: string,
+    waitForWrites: () => Promise<void>,
+  ) {
     this.firestore = firestore;
     this.network = network;
     this.userId = userId;
+    this.waitForWrites = waitForWrites;
   }
 
   get isOnline(): boolean {
     return isOnline(this.state.getState());
+  }
+
+  private get canOpenStreams(): boolean {
+    return this.subscriptions.length > 0 && this.state.getState().isNetworkConnected;
   }
 
   start(): void {
@@ -81,7 +94,7 @@ export class Connection {
 
   /** Makes the server answer every running query again. */
   reopenStreams(): void {
-    if (this.subscriptions.length > 0 && this.state.getState().isNetworkConnected) {
+    if (this.canOpenStreams) {
       this.lastReconnectAt = Date.now();
       void disableNetwork(this.firestore);
       void enableNetwork(this.firestore);
@@ -101,7 +114,16 @@ export class Connection {
       return;
     }
     this.lastReconnectAt = Date.now();
-    void (isNetworkConnected ? enableNetwork : disableNetwork)(this.firestore);
+    // A restored network makes the outbox start sending.
     this.state.setState({ isNetworkConnected });
+    void (isNetworkConnected ? this.resumeStreams() : disableNetwork(this.firestore));
+  }
+
+  /** The signal may be brief or weak, so the queued writes use it before the listeners do. */
+  private async resumeStreams(): Promise<void> {
+    await withTimeout(this.waitForWrites(), MAX_RESUME_DELAY_MS).catch(() => {});
+    if (this.canOpenStreams) {
+      await enableNetwork(this.firestore);
+    }
   }
 }

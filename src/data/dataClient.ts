@@ -34,7 +34,9 @@ export function createDataClient(
   { firebase, storage, network, appState }: DataServices,
   userId: string,
 ): DataClient {
-  const connection = new Connection(firebase.firestore, network, userId);
+  const connection = new Connection(firebase.firestore, network, userId, () =>
+    sender.waitForBatches(),
+  );
   const callFunction = createFunctionCaller(firebase, connection);
   const clock = new ServerClock(storage.settings, callFunction);
   const cache = new DocumentCache(storage.cache, userId);
@@ -42,7 +44,7 @@ export function createDataClient(
     findScoreLabel(queries, score),
   );
   const queries: QueryStore = new QueryStore({ firebase, userId, cache, outbox, connection });
-  const sender = new OutboxSender({
+  const sender: OutboxSender = new OutboxSender({
     firebase,
     userId,
     outbox,

@@ -42,7 +42,7 @@ export class OutboxSender {
 
   private readonly options: OutboxSenderOptions;
   private readonly sendingPaths = new Set<string>();
-  private sendingBatchCount = 0;
+  private readonly sendingBatches = new Set<Promise<void>>();
   private backoffTimer?: ReturnType<typeof setTimeout>;
   private failureCount = 0;
 
@@ -113,13 +113,20 @@ export class OutboxSender {
     });
   }
 
+  /** Resolves once no batch is in flight: every entry is sent, refused or waiting for a backoff. */
+  async waitForBatches(): Promise<void> {
+    while (this.sendingBatches.size > 0) {
+      await Promise.all(this.sendingBatches);
+    }
+  }
+
   private sendReadyEntries(): void {
     const { outbox, connection } = this.options;
     const { isStarted, isBackingOff } = this.state.getState();
     if (!isStarted || isBackingOff || !connection.state.getState().isNetworkConnected) {
       return;
     }
-    while (this.sendingBatchCount < MAX_CONCURRENT_BATCH_COUNT) {
+    while (this.sendingBatches.size < MAX_CONCURRENT_BATCH_COUNT) {
       const batch = findNextBatch(outbox.entries, this.sendingPaths);
       if (!batch) {
         return;
@@ -131,10 +138,11 @@ export class OutboxSender {
   private async sendBatch(batch: Batch): Promise<void> {
     const paths = batch.map(getMutationPath);
     paths.forEach(path => this.sendingPaths.add(path));
-    this.sendingBatchCount++;
-    await this.commitBatch(batch);
+    const commit = this.commitBatch(batch);
+    this.sendingBatches.add(commit);
+    await commit;
     paths.forEach(path => this.sendingPaths.delete(path));
-    this.sendingBatchCount--;
+    this.sendingBatches.delete(commit);
     this.sendReadyEntries();
   }
 
