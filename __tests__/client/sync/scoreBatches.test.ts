@@ -38,6 +38,20 @@ test('the rules accept full batches of new scores, so that none is sent alone', 
   expect(sendMutationSpy).not.toHaveBeenCalled();
 });
 
+test('a restored network carries the queued scores before the listeners', async () => {
+  const { session, phone } = await queueScores(20);
+  const spec = queryDocument('sessions', session.id);
+  const entryCountPromise = new Promise(resolve =>
+    phone.client.queries.subscribe(spec, () => {
+      if (phone.client.queries.getResult(spec).isLive) resolve(phone.entries.length);
+    }),
+  );
+
+  await phone.network.restore();
+
+  expect(await entryCountPromise).toBe(0);
+});
+
 test('a stale score does not hold back the rest of its batch', async () => {
   const { owner, session, phone, readAllNotes } = await queueScores(3);
   await saveFromOtherPhone(owner, session, 'Newer', 1);
