@@ -5,8 +5,6 @@ import type { NetworkMonitor, Unsubscribe } from '../platform/services';
 import { REQUEST_TIMEOUT_MS, withTimeout } from './timeout';
 
 const MIN_RECONNECT_INTERVAL_MS = 5000;
-/** How long the listeners wait for queued writes after the network returns. */
-const MAX_RESUME_DELAY_MS = 5000;
 /** A stream that reopens within this delay is not reported as lost. */
 const DISCONNECT_DELAY_MS = 2000;
 
@@ -35,6 +33,7 @@ export class Connection {
   private subscriptions: Unsubscribe[] = [];
   private unreachableTimer?: ReturnType<typeof setTimeout>;
   private lastReconnectAt = 0;
+  private isResuming = false;
 
   constructor(
     firestore: Firestore,
@@ -53,7 +52,9 @@ export class Connection {
   }
 
   private get canOpenStreams(): boolean {
-    return this.subscriptions.length > 0 && this.state.getState().isNetworkConnected;
+    return (
+      this.subscriptions.length > 0 && !this.isResuming && this.state.getState().isNetworkConnected
+    );
   }
 
   start(): void {
@@ -121,7 +122,9 @@ export class Connection {
 
   /** The signal may be brief or weak, so the queued writes use it before the listeners do. */
   private async resumeStreams(): Promise<void> {
-    await withTimeout(this.waitForWrites(), MAX_RESUME_DELAY_MS).catch(() => {});
+    this.isResuming = true;
+    await withTimeout(this.waitForWrites()).catch(() => {});
+    this.isResuming = false;
     if (this.canOpenStreams) {
       await enableNetwork(this.firestore);
     }
