@@ -85,6 +85,7 @@ export const longText: Scenario = async context => {
   await page.getByRole('checkbox', { name: t('cuppings.filters.shared') }).click();
   await page.getByText(t('cuppings.list.noResults')).scrollIntoViewIfNeeded();
   await capture('list-no-results');
+  await pressButton(t('cuppings.list.clearFilters'));
   await openForm(context);
   await dismissTip();
   await capture('form-long');

@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import type { SampleSource } from '../../../domain/sessionBuilder';
 import { useFormatters } from '../../context/LanguageContext';
-import { opacity, size, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, opacity, size, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
@@ -42,7 +42,12 @@ export function PackOptionRow({
         <Row gap="md" style={disabled && styles.disabled}>
           <SelectionMark isSelected={isSelected} />
           <PackDescription bean={bean} pack={pack} />
-          <AppText variant="bodySmall" color="onSurfaceVariant" isTabular>
+          <AppText
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            isTabular
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {formatGrams(pack.remainingG)}
           </AppText>
         </Row>
