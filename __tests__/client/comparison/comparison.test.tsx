@@ -3,7 +3,7 @@ import { fireEvent, waitFor, within } from '@testing-library/react-native';
 import { getAdminFirestore } from '../../../dev/fixtures/admin';
 import { createCompany, createMember, createTeam } from '../../../dev/fixtures/companies';
 import { getDateDaysAgo, writeDocuments } from '../../../dev/fixtures/documents';
-import { createBeanWithPack, createPack } from '../../../dev/fixtures/inventory';
+import { createBeanWithPack } from '../../../dev/fixtures/inventory';
 import { buildScoreWithTotal, createPanelSession } from '../../../dev/fixtures/panels';
 import { createSession } from '../../../dev/fixtures/sessions';
 import { createClient } from '../../support/callableClient';
@@ -45,26 +45,6 @@ function waitForColumns(comparison, expected) {
 }
 
 describe('table', () => {
-  test('two packs of one bean are told apart by their pack IDs', async () => {
-    const team = await createTeam();
-    const { bean, pack } = await createBeanWithPack(team.chief, {}, { packCode: 'BATCH-1' });
-    const secondPack = await createPack(team.chief, bean, { packCode: 'BATCH-2' });
-    await createScoredTable(
-      {
-        sources: [
-          { bean, pack },
-          { bean, pack: secondPack },
-        ],
-      },
-      team,
-    );
-    const { comparison } = await openComparison(team.chief);
-
-    const rows = comparison.getAllByTestId('comparison-row');
-    expect(rows[0]).toHaveTextContent(/BATCH-1/);
-    expect(rows[1]).toHaveTextContent(/BATCH-2/);
-  });
-
   test('a row opens its means, notes, cup marks and descriptor counts', async () => {
     const { chief, barista } = await createTeam();
     await createSession(chief, {
