@@ -1,6 +1,7 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { createDataClient, type DataClient } from '../data/dataClient';
+import { startWhenIdle } from '../data/idle';
 import { createRequiredContext } from './requiredContext';
 import { useServices } from './ServicesContext';
 
@@ -15,9 +16,17 @@ interface DataClientProviderProps extends PropsWithChildren {
   isActive: boolean;
 }
 
+/** Draws `children` from storage first, and only then connects, which blocks the thread. */
 export function DataClientProvider({ userId, isActive, children }: DataClientProviderProps) {
   const services = useServices();
   const [client] = useState(() => createDataClient(services, userId));
-  useEffect(() => (isActive ? client.start() : undefined), [client, isActive]);
-  return <DataClientContext value={client}>{children}</DataClientContext>;
+  const [isLoaded, setIsLoaded] = useState(false);
+  const shouldStart = isLoaded && isActive;
+
+  useEffect(() => {
+    void client.waitForLaunchData().then(() => setIsLoaded(true));
+  }, [client]);
+  useEffect(() => (shouldStart ? startWhenIdle(client.start) : undefined), [client, shouldStart]);
+
+  return isLoaded ? <DataClientContext value={client}>{children}</DataClientContext> : null;
 }

@@ -12,6 +12,9 @@ import { ServerClock } from './serverClock';
 import { DocumentCache } from './store/documentCache';
 import { QueryStore } from './store/queryStore';
 
+/** What the first screen shows. Other collections are read from storage on first use. */
+const LAUNCH_COLLECTIONS = ['members', 'companies', 'sessions'] as const;
+
 /** One signed-in user's path to the backend: reads, writes and callables. */
 export interface DataClient {
   userId: string;
@@ -22,6 +25,8 @@ export interface DataClient {
   sender: OutboxSender;
   clock: ServerClock;
   callFunction: CallFunction;
+  /** Resolves once the outbox and the first screen's collections are read from storage. */
+  waitForLaunchData(): Promise<void>;
   /** Stores, reconnects, resends and resubscribes now instead of after a backoff. */
   retry(): void;
   /** Starts listening and sending. It can be called again after the returned function stops it. */
@@ -53,6 +58,13 @@ export function createDataClient(
     // A query under a session is denied until the server has that session.
     onCreated: () => queries.retryFailedQueries(),
   });
+
+  async function waitForLaunchData(): Promise<void> {
+    await Promise.all([
+      outbox.loaded,
+      ...LAUNCH_COLLECTIONS.map(name => cache.loadCollection(name)),
+    ]);
+  }
 
   function storeChanges(): void {
     void outbox.storeUnstoredEntries();
@@ -102,5 +114,17 @@ export function createDataClient(
     };
   }
 
-  return { userId, connection, cache, queries, outbox, sender, clock, callFunction, retry, start };
+  return {
+    userId,
+    connection,
+    cache,
+    queries,
+    outbox,
+    sender,
+    clock,
+    callFunction,
+    waitForLaunchData,
+    retry,
+    start,
+  };
 }

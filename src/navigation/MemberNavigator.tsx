@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo } from 'react';
 
 import { BeanDetailScreen } from '../screens/BeanDetailScreen';
 import { BeanFormScreen } from '../screens/BeanFormScreen';
@@ -18,7 +19,7 @@ import type { MemberStackParamList } from './types';
 const Stack = createNativeStackNavigator<MemberStackParamList>();
 
 /** With Metro's inline requires, `getComponent` keeps a screen's modules unloaded until it opens. */
-export function MemberNavigator() {
+export const MemberNavigator = memo(function MemberNavigator() {
   const { navigation } = useAppTheme();
   return (
     <NavigationContainer theme={navigation}>
@@ -42,4 +43,4 @@ export function MemberNavigator() {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});
