@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { buildPackCodeReservation } from '../../../domain/documentBuilders';
 import { getPackCodeId } from '../../../domain/documentIds';
-import type { Pack, Session } from '../../../domain/documents';
+import type { Bean, Pack, Session } from '../../../domain/documents';
 import { AppError } from '../../../domain/errors';
 import {
   getDocumentWrites,
@@ -12,6 +12,8 @@ import {
   type MutationOf,
 } from './mutations';
 import type { ServerTransaction } from './serverTransaction';
+
+type OwnedMutation = MutationOf<'beans' | 'packs' | 'sessions'>;
 
 async function writePack(
   transaction: ServerTransaction,
@@ -38,10 +40,12 @@ function writeSession(
   { document: session, samples }: MutationOf<'sessions'>,
   stored: Session | undefined,
 ): void {
-  if (
+  const hasChanged =
     stored &&
-    (stored.status !== 'draft' || (!samples && !isEqual(stored.sampleIds, session.sampleIds)))
-  ) {
+    (stored.status !== 'draft' ||
+      stored.updatedAt > session.updatedAt ||
+      (!samples && !isEqual(stored.sampleIds, session.sampleIds)));
+  if (hasChanged) {
     throw new AppError('session-state-changed', `Session ${session.id} changed on another device`);
   }
   stored?.sampleIds
@@ -51,18 +55,21 @@ function writeSession(
   transaction.set('sessions', session);
 }
 
-/** Whether another device has already started the same table. */
-function isAlreadyStarted(session: Session, stored: Session): boolean {
-  return (
-    session.status === 'open' &&
-    stored.status !== 'draft' &&
-    isEqual(stored.sampleIds, session.sampleIds)
-  );
+/**
+ * Whether `stored` makes the write of `mutation` unnecessary. Only a start of the same table
+ * supersedes a start, because the queued scores need its samples.
+ */
+function isSuperseded(mutation: OwnedMutation, stored: Bean | Pack | Session): boolean {
+  if (mutation.collection === 'sessions' && mutation.document.status === 'open') {
+    const { status, sampleIds } = stored as Session;
+    return status !== 'draft' && isEqual(sampleIds, mutation.document.sampleIds);
+  }
+  return stored.updatedAt > mutation.document.updatedAt;
 }
 
 async function commitOwnedDocument(
   transaction: ServerTransaction,
-  mutation: MutationOf<'beans' | 'packs' | 'sessions'>,
+  mutation: OwnedMutation,
 ): Promise<DocumentWrite[]> {
   const { collection, document } = mutation;
   const stored = await transaction.get(collection, document.id);
@@ -72,12 +79,7 @@ async function commitOwnedDocument(
   if (stored && isEqual(stored, document)) {
     return getDocumentWrites(mutation);
   }
-  const isSuperseded =
-    stored &&
-    (stored.updatedAt > document.updatedAt ||
-      (mutation.collection === 'sessions' &&
-        isAlreadyStarted(mutation.document, stored as Session)));
-  if (isSuperseded) {
+  if (stored && isSuperseded(mutation, stored)) {
     return [{ collection, document: stored }];
   }
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { buildBean, buildOwnership, buildPack } from '../../../domain/documentBuilders';
-import type { Bean, BeanFields, Pack, PackFields } from '../../../domain/documents';
+import type { Bean, BeanFields, Pack, PackFields, Sample } from '../../../domain/documents';
 import { AppError } from '../../../domain/errors';
 import { beanSchema } from '../../../domain/formSchemas';
 import { isCreator, type Actor } from '../../../domain/permissions';
@@ -40,7 +40,17 @@ export function setBeanArchived(
   return saveBean(client, actor, bean.id, v.parse(beanSchema, bean), archived);
 }
 
+/** The server cannot check these before a deletion, because it does not have them yet. */
+function listPendingSamples({ outbox }: DataClient): Sample[] {
+  return [...outbox.entries.values()].flatMap(({ mutation }) =>
+    mutation.collection === 'sessions' ? (mutation.samples ?? []) : [],
+  );
+}
+
 export async function deleteBean(client: DataClient, beanId: string): Promise<void> {
+  if (listPendingSamples(client).some(sample => sample.beanId === beanId)) {
+    throw new AppError('bean-in-use', `An unsent sample refers to bean ${beanId}`);
+  }
   await client.callFunction('deleteBean', { beanId });
   await client.outbox.discardEntries(
     ({ document }) =>
@@ -102,6 +112,9 @@ export async function savePack(
 }
 
 export async function deletePack(client: DataClient, packId: string): Promise<void> {
+  if (listPendingSamples(client).some(sample => sample.packId === packId)) {
+    throw new AppError('pack-in-use', `An unsent sample refers to pack ${packId}`);
+  }
   await client.callFunction('deletePack', { packId });
   await client.outbox.discardEntries(({ document }) => document.id === packId);
 }
