@@ -8,16 +8,21 @@ export function findLastSession(actor: Actor, sessions: readonly Session[]): Ses
   return sessions.find(session => isParticipant(actor, session) && !session.concealed);
 }
 
+function createNameComparator() {
+  const collator = new Intl.Collator();
+  return (first: Sample, second: Sample) =>
+    collator.compare(first.beanName, second.beanName) ||
+    collator.compare(first.packId, second.packId);
+}
+
 /** The pack of each sample, in table order; by name while concealed, so that the order stays secret. */
 export function getTablePackIds(session: Session, samples: readonly Sample[]): string[] {
-  const collator = new Intl.Collator();
   return samples
     .filter(sample => session.sampleIds.includes(sample.id))
-    .sort((first, second) =>
+    .sort(
       session.concealed
-        ? collator.compare(first.beanName, second.beanName) ||
-          collator.compare(first.packId, second.packId)
-        : first.position - second.position,
+        ? createNameComparator()
+        : (first, second) => first.position - second.position,
     )
     .map(sample => sample.packId);
 }

@@ -25,7 +25,7 @@ function shuffleItems<Item>(items: readonly Item[]): Item[] {
 }
 
 /** Keeps the order and codes of a blind `previous` with the same packs: its cups may be labelled. */
-function drawBlindTable(sources: readonly SampleSource[], previous?: SessionWithSamples) {
+function randomizeBlindTable(sources: readonly SampleSource[], previous?: SessionWithSamples) {
   const previousPackIds = previous?.samples.map(sample => sample.packId) ?? [];
   const packIds = sources.map(({ pack }) => pack.id);
   if (previous?.session.blind && isEqual([...previousPackIds].sort(), packIds.sort())) {
@@ -57,7 +57,7 @@ export function buildDraftSession(
   const participantIds = shared ? [...new Set([createdBy, ...fields.participantIds])] : [createdBy];
 
   const { orderedSources, sampleCodes } = blind
-    ? drawBlindTable(sources, previous)
+    ? randomizeBlindTable(sources, previous)
     : { orderedSources: sources, sampleCodes: [] };
 
   const samples = orderedSources.map(({ bean, pack }, position): Sample => ({

@@ -1,5 +1,5 @@
 /** Why a field was refused, with the values that its translated message names. */
-export type ValidationIssue =
+type ValidationIssue =
   | { code: 'required' }
   | { code: 'tooShort'; min: number }
   | { code: 'tooLong'; max: number }

@@ -12,7 +12,7 @@ import { clearStoredValues } from './storedValue';
 
 const LAST_USER_KEY = 'v1/lastUser';
 
-export interface AccountUser {
+interface AccountUser {
   userId: string;
   email: string;
 }

@@ -8,7 +8,7 @@ const MIN_RECONNECT_INTERVAL_MS = 5000;
 /** A stream that reopens within this delay is not reported as lost. */
 const DISCONNECT_DELAY_MS = 2000;
 
-export interface ConnectionState {
+interface ConnectionState {
   /** What the phone reports. A connected network may still pass no traffic. */
   isNetworkConnected: boolean;
   /** True until shown otherwise, so that a launch does not begin with an offline notice. */

@@ -7,8 +7,8 @@ export function useDocument<Name extends CollectionName>(
   collection: Name,
   documentId: string | undefined,
 ) {
-  const { documents, status, isLive } = useQuery(
+  const { documents, status } = useQuery(
     documentId === undefined ? null : queryDocument(collection, documentId),
   );
-  return { document: documents.at(0), status, isLive };
+  return { document: documents.at(0), status };
 }

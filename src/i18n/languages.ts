@@ -12,7 +12,7 @@ import type { Translation } from './translation';
 interface LanguageDefinition {
   nativeName: string;
   resources: Translation;
-  decimalSeparator: string;
+  decimalSeparator: '.' | ',';
   dateLocale: Locale;
   countries: LocaleData;
 }

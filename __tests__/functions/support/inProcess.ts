@@ -1,3 +1,4 @@
+import { buildCallableRequest } from '../../../dev/backend/callableRequest';
 import { registerTeardown } from '../../../dev/teardown';
 import * as functions from '../../../functions/src';
 import { firestore } from '../../../functions/src/shared/firebase';
@@ -9,6 +10,5 @@ registerTeardown(() => firestore.terminate());
  * Functions emulator cannot have: other settings, an old sign-in or a failing commit.
  */
 export function runInProcess(user, name, data = null, claims = {}) {
-  const token = { uid: user.uid, email: user.email, auth_time: Date.now() / 1000, ...claims };
-  return functions[name].run({ data, auth: { uid: user.uid, token } });
+  return functions[name].run(buildCallableRequest(user, data, claims));
 }

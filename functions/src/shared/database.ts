@@ -23,7 +23,7 @@ export interface StoredDocuments extends DocumentsByCollection {
   rateLimits: RateLimitRecord;
 }
 
-export type StoredCollectionName = keyof StoredDocuments;
+type StoredCollectionName = keyof StoredDocuments;
 
 export function getCollection<Name extends StoredCollectionName>(name: Name) {
   return firestore.collection(name) as CollectionReference<StoredDocuments[Name]>;

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Member } from '../../../domain/documents';
 import { MAX_PARTICIPANT_COUNT } from '../../../domain/limits';
-import { createSearchMatcher, normalizeSearchText } from '../../../domain/searchText';
+import { createSearchFilter } from '../../../domain/searchText';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
 import { getMemberLabel } from '../../i18n/labels';
@@ -95,17 +95,18 @@ interface SearchableMembersProps {
   renderMember(member: Member): ReactElement;
 }
 
+const filterMembers = createSearchFilter<Member>(member => member.displayName);
+
 function SearchableMembers({ members, renderMember }: SearchableMembersProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const matchesSearch = createSearchMatcher(searchText);
   return (
     <SearchableList
       searchText={searchText}
       onSearchTextChange={setSearchText}
       placeholder={t('cuppings.memberPicker.search')}
       noResultsTitle={t('cuppings.memberPicker.noResults')}
-      data={members.filter(member => matchesSearch(normalizeSearchText(member.displayName)))}
+      data={filterMembers(members, searchText)}
       keyExtractor={member => member.userId}
       renderItem={({ item }) => renderMember(item)}
     />

@@ -19,7 +19,7 @@ import {
 import { collectPendingWrites, type PendingWrites } from './pendingWrites';
 import type { ScoreLabel } from './scoreLabel';
 
-export interface OutboxState {
+interface OutboxState {
   isLoaded: boolean;
   /** By document path, in replay order. */
   entries: ReadonlyMap<string, OutboxEntry>;

@@ -7,7 +7,7 @@ const FORMAT_VERSION = 1;
 /** A collection is split by id hash, so a save is small and no entry nears Android's 2 MB limit. */
 const BUCKET_COUNT = 32;
 
-export interface StoredCollection {
+interface StoredCollection {
   documents: AnyDocument[];
   /** The queries whose full results are among `documents`, least recently used first. */
   completeQueries: QuerySpec[];

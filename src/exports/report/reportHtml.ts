@@ -10,7 +10,7 @@ import { renderHeader } from './reportHeader';
 import { REPORT_STYLES } from './reportStyles';
 import { renderSample } from './sampleSection';
 
-export interface ReportOptions {
+interface ReportOptions {
   session: Session;
   comparison: Comparison;
   companyName: string;

@@ -1,33 +1,17 @@
-import { useState } from 'react';
-
 import { useMember } from '../../context/MemberContext';
-import {
-  NO_SESSION_FILTERS,
-  querySessions,
-  SESSION_PAGE_SIZE,
-  type SessionFilters,
-} from '../../data/queries';
+import { NO_SESSION_FILTERS, querySessions, SESSION_PAGE_SIZE } from '../../data/queries';
+import { usePagedRequest } from '../usePagedRequest';
 import { useQuery } from '../useQuery';
 
 /** The filters are part of the query, so they apply to the whole history. */
 export function useCuppingList() {
-  const [{ filters, limit }, setRequest] = useState({
-    filters: NO_SESSION_FILTERS,
-    limit: SESSION_PAGE_SIZE,
-  });
+  const { filters, limit, setFilters, increaseLimit } = usePagedRequest(
+    NO_SESSION_FILTERS,
+    SESSION_PAGE_SIZE,
+  );
   const { documents, status, completeStatus } = useQuery(
     querySessions(useMember(), filters, limit),
   );
-
-  function setFilters(nextFilters: SessionFilters) {
-    setRequest({ filters: nextFilters, limit: SESSION_PAGE_SIZE });
-  }
-
-  function loadNextPage() {
-    if (documents.length >= limit) {
-      setRequest({ filters, limit: limit * 2 });
-    }
-  }
 
   return {
     sessions: documents,
@@ -37,6 +21,6 @@ export function useCuppingList() {
     filters,
     isFiltered: Object.values(filters).includes(true),
     setFilters,
-    loadNextPage,
+    loadNextPage: () => increaseLimit(documents.length),
   };
 }

@@ -1,9 +1,9 @@
 import type { Session } from '../../../domain/documents';
 import { useMember } from '../../context/MemberContext';
 import { queryOwnOpenSessions } from '../../data/queries';
+import { getSessionPrefetchSpecs } from '../../data/sessionPrefetch';
 import { usePrefetch } from '../usePrefetch';
 import { useQuery } from '../useQuery';
-import { getSessionPrefetchSpecs } from './sessionPrefetch';
 
 /** Bounds the listeners that stay open. An older session is prefetched while its row is shown. */
 const MAX_PREFETCHED_SESSION_COUNT = 8;

@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import type { Session } from '../../../domain/documents';
 import { canScore } from '../../../domain/permissions';
 import { useMember } from '../../context/MemberContext';
+import { getSessionPrefetchSpecs } from '../../data/sessionPrefetch';
 import { usePrefetch } from '../usePrefetch';
-import { getSessionPrefetchSpecs } from './sessionPrefetch';
 
 /** A row that is recycled sooner than this, during a fling, starts no prefetch. */
 const PREFETCH_DELAY_MS = 300;

@@ -10,7 +10,7 @@ import {
 import type { CsvLocale } from '../../exports/csv/csvFormat';
 import { useAsyncAction } from '../useAsyncAction';
 
-export interface ActiveExport {
+interface ActiveExport {
   table: CompanyTable;
   /** Null until the server has counted the rows. */
   progress: ExportProgress | null;

@@ -1,11 +1,11 @@
-import type { Session } from '../../../domain/documents';
-import type { Actor } from '../../../domain/permissions';
+import type { Session } from '../../domain/documents';
+import type { Actor } from '../../domain/permissions';
 import {
   queryCreatorSamples,
   queryOwnSessionScores,
   queryParticipants,
   querySessionSamples,
-} from '../../data/queries';
+} from './queries';
 
 /** The three queries that the Session screen needs in the cache to work offline. */
 export function getSessionPrefetchSpecs(actor: Actor, session: Session) {
