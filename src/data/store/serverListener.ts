@@ -7,8 +7,9 @@ import { queryDocument } from '../queries';
 import { REQUEST_TIMEOUT_MS } from '../timeout';
 import type { CollectionCache } from './collectionCache';
 import { compareDocuments, matchesQuery } from './localQuery';
+import { listenToPartitions, MAX_UNPARTITIONED_COUNT } from './partitionedSource';
 import type { QuerySpec } from './querySpec';
-import { listenToServer, type ServerSnapshot } from './snapshotSource';
+import { listenToServer, type ServerSnapshot, type SnapshotObserver } from './snapshotSource';
 
 export type ListenerState = 'connecting' | 'live' | 'timedOut' | 'denied' | 'failed';
 
@@ -57,11 +58,16 @@ export class ServerListener {
       matchesQuery(spec, document),
     );
     this.awaitFirstSnapshot();
-    this.unsubscribe = listenToServer(firebase.firestore, spec, {
+    const observer: SnapshotObserver = {
       onServerSnapshot: snapshot => this.applySnapshot(snapshot),
       onDisconnect: () => this.handleDisconnect(),
       onError: error => this.handleError(error),
-    });
+    };
+    const cachedIds = this.unconfirmedDocuments.map(({ id }) => id);
+    this.unsubscribe =
+      spec.limit === undefined && cachedIds.length > MAX_UNPARTITIONED_COUNT
+        ? listenToPartitions(firebase.firestore, spec, cachedIds, observer)
+        : listenToServer(firebase.firestore, spec, observer);
   }
 
   stop(): void {

@@ -1,4 +1,11 @@
-import { doc, onSnapshot, type Firestore, type FirestoreError } from 'firebase/firestore';
+import {
+  doc,
+  onSnapshot,
+  type DocumentReference,
+  type Firestore,
+  type FirestoreError,
+  type Query,
+} from 'firebase/firestore';
 
 import type { AnyDocument } from '../../../domain/documents';
 import type { Unsubscribe } from '../../platform/services';
@@ -6,13 +13,13 @@ import { buildFirestoreQuery } from './firestoreQuery';
 import type { QuerySpec } from './querySpec';
 
 export interface ServerSnapshot {
-  /** The ids of the whole result, in order. */
+  /** The ids of the whole result; in order if the query has a limit. */
   documentIds: string[];
   /** All documents in the first snapshot of a connection; after that, only the changed ones. */
   changedDocuments: AnyDocument[];
 }
 
-interface SnapshotObserver {
+export interface SnapshotObserver {
   onServerSnapshot(snapshot: ServerSnapshot): void;
   /** The SDK lost the server. What it reports meanwhile may be empty, and is never used. */
   onDisconnect(): void;
@@ -21,33 +28,29 @@ interface SnapshotObserver {
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-export function listenToServer(
-  firestore: Firestore,
-  spec: QuerySpec,
-  observer: SnapshotObserver,
-): Unsubscribe {
-  if (spec.documentId !== undefined) {
-    return onSnapshot(
-      doc(firestore, spec.collection, spec.documentId),
-      LISTEN_OPTIONS,
-      snapshot => {
-        if (snapshot.metadata.fromCache) {
-          observer.onDisconnect();
-          return;
-        }
-        const documents = snapshot.exists() ? [snapshot.data() as AnyDocument] : [];
-        observer.onServerSnapshot({
-          documentIds: documents.map(({ id }) => id),
-          changedDocuments: documents,
-        });
-      },
-      observer.onError,
-    );
-  }
+function listenToDocument(reference: DocumentReference, observer: SnapshotObserver): Unsubscribe {
+  return onSnapshot(
+    reference,
+    LISTEN_OPTIONS,
+    snapshot => {
+      if (snapshot.metadata.fromCache) {
+        observer.onDisconnect();
+        return;
+      }
+      const documents = snapshot.exists() ? [snapshot.data() as AnyDocument] : [];
+      observer.onServerSnapshot({
+        documentIds: documents.map(({ id }) => id),
+        changedDocuments: documents,
+      });
+    },
+    observer.onError,
+  );
+}
 
+export function listenToQuery(query: Query, observer: SnapshotObserver): Unsubscribe {
   let hasPreviousSnapshot = false;
   return onSnapshot(
-    buildFirestoreQuery(firestore, spec),
+    query,
     LISTEN_OPTIONS,
     snapshot => {
       if (snapshot.metadata.fromCache) {
@@ -66,4 +69,14 @@ export function listenToServer(
     },
     observer.onError,
   );
+}
+
+export function listenToServer(
+  firestore: Firestore,
+  spec: QuerySpec,
+  observer: SnapshotObserver,
+): Unsubscribe {
+  return spec.documentId === undefined
+    ? listenToQuery(buildFirestoreQuery(firestore, spec), observer)
+    : listenToDocument(doc(firestore, spec.collection, spec.documentId), observer);
 }
