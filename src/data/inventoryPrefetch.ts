@@ -9,6 +9,9 @@ import { getQueryKey, type QuerySpec } from './store/querySpec';
 /** The most beans, and the most packs, that a launch reads once the inventory is cached. */
 export const MAX_PREFETCH_COUNT = 200;
 
+/** Few enough that processing them does not delay a tap that follows the launch. */
+const NEWEST_DOCUMENT_COUNT = 100;
+
 async function isLargeResultCached({ cache }: DataClient, spec: QuerySpec): Promise<boolean> {
   const { completeQueries, documents } = await cache.loadCollection(spec.collection);
   return (
@@ -26,8 +29,11 @@ async function isLargeResultCached({ cache }: DataClient, spec: QuerySpec): Prom
 export function startInventoryPrefetch(client: DataClient, actor: Actor): Unsubscribe {
   const beansSpec = queryBeans(actor, false);
   const prefetches = [
-    { fullSpec: beansSpec, newestSpec: { ...beansSpec, limit: MAX_PREFETCH_COUNT } },
-    { fullSpec: queryPacksInStock(actor), newestSpec: queryNewestPacks(actor, MAX_PREFETCH_COUNT) },
+    { fullSpec: beansSpec, newestSpec: { ...beansSpec, limit: NEWEST_DOCUMENT_COUNT } },
+    {
+      fullSpec: queryPacksInStock(actor),
+      newestSpec: queryNewestPacks(actor, NEWEST_DOCUMENT_COUNT),
+    },
   ];
   const subscriptions = prefetches.map(async ({ fullSpec, newestSpec }) => {
     // Reading a large inventory from storage would delay the first screen.
