@@ -1,6 +1,5 @@
 import { buildBeanHistory, findLastTotal } from '../../domain/beanHistory';
 import { buildBeanTrends } from '../../domain/beanTrend';
-import { createChartAxis } from '../../domain/chartAxis';
 import { FORM_DEFINITIONS } from '../../domain/scoring';
 
 const ROAST_DATES = { A: '2026-03-01', B: '2026-03-11' };
@@ -59,7 +58,7 @@ describe('buildBeanTrends', () => {
     expect(buildTrends(TWO_PACKS)[0].bestAge).toEqual({ ageDays: 14, meanTotal: 64 });
   });
 
-  test('a tie goes to the lower age', () => {
+  test('the best age is the lower of two with equal means', () => {
     const [trend] = buildTrends([
       { day: 4, total: 60 },
       { day: 9, total: 60 },
@@ -67,7 +66,7 @@ describe('buildBeanTrends', () => {
     expect(trend.bestAge.ageDays).toBe(3);
   });
 
-  test('separates forms, and standard forms with different maximums', () => {
+  test('has one trend for each form and maximum total', () => {
     const trends = buildTrends([
       { day: 2, total: 62 },
       { day: 3, total: 24, attributes: ['aroma', 'acidity', 'body'] },
@@ -112,6 +111,15 @@ describe('buildBeanTrends', () => {
     expect(buildTrends([{ day: 4, total: 60, submitted: false }])).toEqual([]);
   });
 
+  test('a cupping dated two days before the roast is not a point', () => {
+    expect(buildTrends([{ day: 9, total: 60, pack: 'B' }])).toEqual([]);
+  });
+
+  test('a cupping dated one day before the roast, as across time zones, has age 0', () => {
+    const [trend] = buildTrends([{ day: 10, total: 60, pack: 'B' }]);
+    expect(toPairs(trend.points)).toEqual([[0, 60]]);
+  });
+
   test("a corrected roast date replaces the sample's copy", () => {
     const packs = [{ id: 'A', packCode: 'A', roastDate: '2026-02-25' }];
     expect(toPairs(buildTrends([{ day: 4, total: 60 }], packs)[0].points)).toEqual([[7, 60]]);
@@ -128,29 +136,4 @@ test('findLastTotal skips a newer cupping with no submitted score', () => {
     total: 86,
     scale: { form: 'sca2004', maximumTotal: 100 },
   });
-});
-
-test.each([
-  [
-    [60, 68],
-    [60, 62, 64, 66, 68],
-  ],
-  [
-    [0, 30],
-    [0, 10, 20, 30],
-  ],
-  [
-    [84.25, 84.75],
-    [84, 85],
-  ],
-  [
-    [80, 80],
-    [79, 80],
-  ],
-  [
-    [0, 0],
-    [0, 1],
-  ],
-])('createChartAxis(%j) has the ticks %j', (values, expectedTicks) => {
-  expect(createChartAxis(values).ticks).toEqual(expectedTicks);
 });

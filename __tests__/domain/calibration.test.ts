@@ -34,7 +34,7 @@ describe('mean difference', () => {
 });
 
 describe('largest attribute difference', () => {
-  test('is the furthest from 0, with its sign', () => {
+  test('is the signed difference with the largest absolute value', () => {
     const [result] = calibrateCuppers({
       scores: {
         a: [{ values: { aroma: 7, acidity: 6 } }],
@@ -59,7 +59,7 @@ describe('repeatability', () => {
     expect(results.map(result => result.repeatSpread)).toEqual([1.5, 0, null]);
   });
 
-  test('is withheld while the session is concealed', () => {
+  test('is null while the session is concealed', () => {
     const options = { packIds: ['x', 'x'], scores: buildTotals({ a: [80, 81] }), blind: true };
     expect(calibrateCuppers({ ...options, status: 'open' })[0].repeatSpread).toBeNull();
     expect(calibrateCuppers(options)[0].repeatSpread).toBe(1);
@@ -74,7 +74,7 @@ describe('repeatability', () => {
 });
 
 describe('calculateScaleCalibrations', () => {
-  test('pools samples within a scale and never across scales', () => {
+  test('aggregates samples by scale', () => {
     const scores = { a: [{ values: { aroma: 8 } }], b: [{}] };
     const results = calculateScaleCalibrations('a', [
       buildScoredSession({
@@ -98,7 +98,7 @@ describe('calculateScaleCalibrations', () => {
     ]);
   });
 
-  test('omits a scale without figures', () => {
+  test('omits a scale without comparable scores', () => {
     const sessions = [buildScoredSession({ scores: { a: [null], b: [{}] } })];
     expect(calculateScaleCalibrations('a', sessions)).toEqual([]);
   });
@@ -109,7 +109,10 @@ test('a difference under a quarter point counts as agreement', () => {
   expect(directions).toEqual(['below', 'aligned', 'aligned', 'above']);
 });
 
-test('the axis covers every difference and at least 2 points', () => {
+test('the axis limit is at least 2 points', () => {
   expect(getDifferenceAxisLimit([0.25, null])).toBe(2);
+});
+
+test('the axis limit covers the largest absolute difference', () => {
   expect(getDifferenceAxisLimit([1, -3.25])).toBe(4);
 });

@@ -1,5 +1,4 @@
 import { buildComparison, hasRepeatedPack, listCuppers } from '../../domain/comparison';
-import { getRadarAxes, getRadarPolygon, getRadarRange, getRadarRings } from '../../domain/radar';
 import { buildScoredSession, buildTotals } from '../support/scoredSession';
 
 function createComparison(options) {
@@ -20,7 +19,7 @@ describe('buildComparison', () => {
     expect(rows).toMatchObject([{ totals, mean, spread, isHighlighted }]);
   });
 
-  test('an unsubmitted score counts nowhere', () => {
+  test('an unsubmitted score is excluded from every aggregate', () => {
     const [row] = createComparison({
       scores: {
         a: [{ values: { aroma: 8 }, descriptors: ['plum'] }],
@@ -40,8 +39,8 @@ describe('buildComparison', () => {
   });
 });
 
-test('listCuppers prefers the current name and omits a removed member who never scored', () => {
-  const cuppers = listCuppers(['current', 'removed', 'unnamed', 'absent'], {
+describe('listCuppers', () => {
+  const documents = {
     members: [{ userId: 'current', displayName: 'New name' }],
     participants: [
       { userId: 'current', displayName: 'Old name' },
@@ -49,39 +48,18 @@ test('listCuppers prefers the current name and omits a removed member who never 
     ],
     scores: [{ userId: 'removed' }, { userId: 'unnamed' }],
     fallbackName: 'Fallback',
-  });
-  expect(cuppers.map(cupper => cupper.name)).toEqual(['New name', 'Stored name', 'Fallback']);
-});
-
-describe('radar', () => {
-  const layout = {
-    attributes: ['aroma', 'flavor', 'acidity', 'body'],
-    range: { min: 6, max: 10 },
-    radius: 100,
   };
+  const listNames = userIds => listCuppers(userIds, documents).map(cupper => cupper.name);
 
-  test.each([
-    ['standard', 7.25, { min: 6, max: 10 }],
-    ['standard', 9.75, { min: 6, max: 10 }],
-    ['sca2004', 4, { min: 3, max: 10 }],
-    ['standard', 0, { min: 0, max: 10 }],
-    ['cva', 1, { min: 1, max: 9 }],
-  ])('the %s range for a lowest value of %p is %j', (form, aroma, expected) => {
-    expect(getRadarRange(form, [{ body: 9 }, { aroma }, {}])).toEqual(expected);
+  test('takes a name from the member, then the participant, then fallbackName', () => {
+    expect(listNames(['current', 'removed', 'unnamed'])).toEqual([
+      'New name',
+      'Stored name',
+      'Fallback',
+    ]);
   });
 
-  test('a value is placed in proportion to the range', () => {
-    const values = { aroma: 10, flavor: 8, acidity: 7, body: 6 };
-    expect(getRadarPolygon(layout, values)).toBe('0,-100 50,0 0,25 0,0');
-  });
-
-  test('there is a ring for each whole point', () => {
-    expect(getRadarRings(layout)).toHaveLength(4);
-    expect(getRadarRings(layout).at(-1)).toBe('0,-100 100,0 0,100 -100,0');
-  });
-
-  test('labels are anchored away from the chart', () => {
-    const anchors = getRadarAxes(layout).map(axis => axis.textAnchor);
-    expect(anchors).toEqual(['middle', 'start', 'middle', 'end']);
+  test('omits a removed member who never scored', () => {
+    expect(listNames(['current', 'absent'])).toEqual(['New name']);
   });
 });

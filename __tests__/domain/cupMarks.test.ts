@@ -22,11 +22,12 @@ test('the non-uniform mark of a defective cup cannot be removed', () => {
   expect(toggleCupMark(toggleDefectiveCups([3]), 'nonUniform', 3).cups.nonUniform).toEqual([3]);
 });
 
-test('removing the last defect removes its types and keeps other marks', () => {
-  expect(toggleDefectiveCups([3, 3], [0])).toEqual({
-    cups: { defective: [], nonUniform: [0] },
-    defectTypes: [],
-  });
+test('removing the last defective cup clears the defect types', () => {
+  expect(toggleDefectiveCups([3, 3]).defectTypes).toEqual([]);
+});
+
+test('removing a defective cup keeps the marks of other cups', () => {
+  expect(toggleDefectiveCups([3, 3], [0]).cups).toEqual({ defective: [], nonUniform: [0] });
 });
 
 test('the last defect type cannot be removed', () => {

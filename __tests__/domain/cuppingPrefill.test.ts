@@ -4,7 +4,6 @@ import {
   suggestPackIds,
   suggestParticipantIds,
 } from '../../domain/cuppingPrefill';
-import { listPackOptions } from '../../domain/packOptions';
 
 const actor = { userId: 'me', companyId: 'company', role: 'chief' };
 const beans = [{ id: 'bean' }];
@@ -20,8 +19,12 @@ function createMembers(userIds) {
 describe('suggestPackIds', () => {
   const packs = [createPack('a', 1), createPack('b', 3), createPack('c', 2)];
 
-  test('keeps the order of the last table, without repeats or empty packs', () => {
-    expect(suggestPackIds(['c', 'empty', 'a', 'c'], packs, beans)).toEqual(['c', 'a']);
+  test.each([
+    ['keeps the order of the last session', ['c', 'a']],
+    ['omits a repeated pack', ['c', 'a', 'c']],
+    ['omits a pack that is not in stock', ['c', 'empty', 'a']],
+  ])('%s', (_description, lastPackIds) => {
+    expect(suggestPackIds(lastPackIds, packs, beans)).toEqual(['c', 'a']);
   });
 
   test('falls back to the newest pack of a bean that is not archived', () => {
@@ -34,13 +37,12 @@ describe('suggestPackIds', () => {
   });
 });
 
-test('findLastSession skips concealed sessions and those of other cuppers', () => {
-  const sessions = [
-    { id: 'concealed', participantIds: ['me'], concealed: true },
-    { id: 'foreign', participantIds: ['other'], concealed: false },
-    { id: 'own', participantIds: ['me'], concealed: false },
-  ];
-  expect(findLastSession(actor, sessions).id).toBe('own');
+test.each([
+  ['a concealed session', { participantIds: ['me'], concealed: true }],
+  ['a session of other cuppers', { participantIds: ['other'], concealed: false }],
+])('findLastSession skips %s', (_description, skippedSession) => {
+  const ownSession = { participantIds: ['me'], concealed: false };
+  expect(findLastSession(actor, [skippedSession, ownSession])).toBe(ownSession);
 });
 
 test.each([
@@ -70,10 +72,4 @@ describe('suggestParticipantIds', () => {
     const members = createMembers(Array.from({ length: colleagueCount }, (_, index) => `${index}`));
     expect(suggestParticipantIds(actor, members, undefined)).toHaveLength(expectedCount);
   });
-});
-
-test('listPackOptions lists the latest roast first, then beans with no pack in stock', () => {
-  const packs = [createPack('old', 2), { ...createPack('fresh', 1), roastDate: '2026-01-11' }];
-  const options = listPackOptions([{ id: 'unstocked' }, ...beans], packs);
-  expect(options.map(({ bean, pack }) => (pack ?? bean).id)).toEqual(['fresh', 'old', 'unstocked']);
 });

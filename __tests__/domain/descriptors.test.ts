@@ -7,15 +7,24 @@ import {
 import { MAX_DESCRIPTOR_COUNT } from '../../domain/limits';
 import { parseDescriptor } from '../../src/i18n/descriptorSearch';
 
-test('counts each descriptor once a score, and folds custom ones', () => {
-  const counts = countDescriptors([
-    { descriptors: ['plum'], customDescriptors: ['Свёкла', 'свекла'] },
-    { descriptors: [], customDescriptors: ['СВЕКЛА'] },
-  ]);
-  expect(counts.map(({ key, count }) => [key, count])).toEqual([
-    ['custom:свекла', 2],
-    ['listed:plum', 1],
-  ]);
+describe('countDescriptors', () => {
+  const getCounts = scores => countDescriptors(scores).map(({ key, count }) => [key, count]);
+
+  test('counts a descriptor once per score', () => {
+    const scores = [{ descriptors: [], customDescriptors: ['Свёкла', 'свекла'] }];
+    expect(getCounts(scores)).toEqual([['custom:свекла', 1]]);
+  });
+
+  test('groups custom descriptors by their normalized text', () => {
+    const scores = [
+      { descriptors: ['plum'], customDescriptors: ['Свёкла'] },
+      { descriptors: [], customDescriptors: ['СВЕКЛА'] },
+    ];
+    expect(getCounts(scores)).toEqual([
+      ['custom:свекла', 2],
+      ['listed:plum', 1],
+    ]);
+  });
 });
 
 test('an unknown id is listed as text', () => {

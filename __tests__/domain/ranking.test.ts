@@ -4,7 +4,7 @@ function rankMeans(means) {
   return rankRows(means.map((mean, index) => ({ mean, index }))).map(row => [row.index, row.rank]);
 }
 
-test('equal means share a rank, and the next rank is skipped', () => {
+test('equal means get standard competition ranks', () => {
   expect(rankMeans([80, 84, 79, 84])).toEqual([
     [1, 1],
     [3, 1],
@@ -13,7 +13,7 @@ test('equal means share a rank, and the next rank is skipped', () => {
   ]);
 });
 
-test('an unscored row has no rank and comes last', () => {
+test('an unscored row is last, without a rank', () => {
   expect(rankMeans([null, 80, 0])).toEqual([
     [1, 1],
     [2, 2],

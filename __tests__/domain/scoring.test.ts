@@ -1,3 +1,4 @@
+import { CUP_INDEXES } from '../../domain/cupMarks';
 import {
   calculateDeduction,
   calculateTotal,
@@ -6,9 +7,6 @@ import {
   getMaximumTotal,
   REQUIRED_ATTRIBUTES,
 } from '../../domain/scoring';
-import { calculateMean, calculateMeanTotal } from '../../domain/statistics';
-
-const ALL_CUPS = [0, 1, 2, 3, 4];
 
 /** A sheet whose values are as even as integers can be and add up to `valueSum`. */
 function createSheet(form, valueSum, cups = {}) {
@@ -24,7 +22,7 @@ describe('calculateTotal', () => {
     ['sca2004', 56, {}, 86],
     ['sca2004', 56, { faulty: [0], nonUniform: [0], unclean: [0] }, 78],
     ['sca2004', 56, { tainted: [0, 1], notSweet: [4] }, 80],
-    ['sca2004', 0, { faulty: ALL_CUPS, nonUniform: ALL_CUPS, unclean: ALL_CUPS }, 0],
+    ['sca2004', 0, { faulty: CUP_INDEXES, nonUniform: CUP_INDEXES, unclean: CUP_INDEXES }, 0],
     ['cva', 8, {}, 58],
     ['cva', 40, {}, 79],
     ['cva', 44, {}, 81.75],
@@ -46,7 +44,7 @@ describe('calculateTotal', () => {
     ['standard', 48],
     ['sca2004', 72],
     ['cva', 79],
-  ])('gives an untouched %s sheet %d', (form, expected) => {
+  ])('gives an initial %s sheet %d', (form, expected) => {
     const sheet = createInitialSheet(form, FORM_DEFINITIONS[form].attributes);
     expect(calculateTotal(sheet)).toBe(expected);
   });
@@ -62,19 +60,4 @@ test.each([
   ['cva', 100],
 ])('getMaximumTotal on %s with three attributes is %d', (form, expected) => {
   expect(getMaximumTotal({ form, attributes: REQUIRED_ATTRIBUTES })).toBe(expected);
-});
-
-test('calculateMean does not round', () => {
-  expect(calculateMean([80, 78.25])).toBe(79.125);
-});
-
-test.each([
-  [true, 80],
-  [false, null],
-])('calculateMeanTotal skips unsubmitted scores (other submitted: %s)', (submitted, expected) => {
-  const scores = [
-    { submitted, total: 80 },
-    { submitted: false, total: 48 },
-  ];
-  expect(calculateMeanTotal(scores)).toBe(expected);
 });

@@ -1,9 +1,8 @@
-import { signIn } from '../../dev/chromium/actions';
-import { openBrowserPhone } from '../../dev/chromium/browserPhone';
 import { createCompany } from '../../dev/fixtures/companies';
 import { createOwnership, writeDocuments } from '../../dev/fixtures/documents';
 import { createBean } from '../../dev/fixtures/inventory';
 import { BEAN_PAGE_SIZE } from '../../src/data/queries';
+import { openSignedInPhone } from './support/cuppingActions';
 
 /** Opens a list whose last row, Huila, is beyond the first page. */
 async function openLongBeanList() {
@@ -16,8 +15,7 @@ async function openLongBeanList() {
       name: 'Nyeri',
     })),
   });
-  const { page } = await openBrowserPhone({ width: 390, theme: 'light', language: 'en' });
-  await signIn(page, owner);
+  const { page } = await openSignedInPhone(owner);
   await page.getByRole('tab', { name: 'Beans' }).click();
   await page.getByTestId('bean-row').first().hover();
   return { page, lastRow: page.getByTestId('bean-row').filter({ hasText: /^Huila/ }) };

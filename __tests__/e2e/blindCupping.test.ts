@@ -58,10 +58,10 @@ async function readStoredSessionJson(page, session) {
     .join();
 }
 
-test('three cuppers score a blind CVA table, and learn its beans only from Reveal', async () => {
+test('the beans of a blind CVA cupping reach the other cuppers only on Reveal', async () => {
   const { owner, chief, barista } = await createTeam();
   await Promise.all(BEAN_NAMES.map(name => createBeanWithPack(chief, { name })));
-  const phones = await Promise.all([chief, owner, barista].map(openSignedInPhone));
+  const phones = await Promise.all([chief, owner, barista].map(user => openSignedInPhone(user)));
   const [creatorPage, ...otherPages] = phones.map(phone => phone.page);
 
   await startBlindCvaCupping(creatorPage);

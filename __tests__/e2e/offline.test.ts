@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { dragSlider, signIn } from '../../dev/chromium/actions';
-import { openBrowserPhone } from '../../dev/chromium/browserPhone';
+import { dragSlider } from '../../dev/chromium/actions';
 import { findDocuments } from '../../dev/fixtures/admin';
 import { createTeam } from '../../dev/fixtures/companies';
 import { createSession } from '../../dev/fixtures/sessions';
+import { getSlider, openSignedInPhone } from './support/cuppingActions';
 
 /** Longer than the cache's delay before it writes to storage, which no screen shows. */
 const CACHE_WRITE_DELAY_MS = 2000;
@@ -14,12 +14,11 @@ const waitForAroma = (page, value) =>
 const waitForSyncStatus = (page, text) =>
   page.getByTestId('sync-status').getByText(text, { exact: true }).waitFor();
 
-test('a cupping never opened online is scored across offline restarts, then syncs', async () => {
+test('an offline score of a cupping never opened online syncs after restarts', async () => {
   const { chief, barista } = await createTeam();
   const { session } = await createSession(chief, { participants: [barista] });
-  const phone = await openBrowserPhone();
+  const phone = await openSignedInPhone(barista);
   const { page } = phone;
-  await signIn(page, barista);
   await page.getByText('0 of 1 sample submitted').waitFor();
   await sleep(CACHE_WRITE_DELAY_MS);
 
@@ -28,7 +27,7 @@ test('a cupping never opened online is scored across offline restarts, then sync
   await page.getByText('You are offline').waitFor();
   await openSession(page);
   await page.getByText('Guji Hambela', { exact: true }).first().waitFor();
-  await dragSlider(page.getByRole('slider', { name: 'Aroma' }), 1);
+  await dragSlider(getSlider(page, 'Aroma'), 1);
   await waitForSyncStatus(page, 'Saved on this phone');
 
   await phone.restart();
@@ -39,8 +38,7 @@ test('a cupping never opened online is scored across offline restarts, then sync
 
   await phone.network.restore();
   await waitForSyncStatus(page, 'Saved');
-  const otherPhone = await openBrowserPhone();
-  await signIn(otherPhone.page, barista);
+  const otherPhone = await openSignedInPhone(barista);
   await openSession(otherPhone.page);
   await waitForAroma(otherPhone.page, '10.00');
   expect(phone.consoleErrors).toEqual([]);

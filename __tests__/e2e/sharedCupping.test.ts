@@ -26,12 +26,12 @@ async function submitAroma(page, fraction, expectedTotal, expectedProgress) {
   await pressButton(page.getByRole('dialog'), 'Close');
 }
 
-test('a chief and a barista score unseen, compare, and see each status change', async () => {
+test("a barista's screen follows a shared cupping through every status", async () => {
   const { company } = await createCompany();
   const chief = await createMember(company.id, 'chief');
   const barista = await createMember(company.id, 'barista');
   await createBeanWithPack(chief);
-  const phones = await Promise.all([chief, barista].map(openSignedInPhone));
+  const phones = await Promise.all([chief, barista].map(user => openSignedInPhone(user)));
   const [chiefPage, baristaPage] = phones.map(phone => phone.page);
 
   await startSharedCupping(chiefPage);

@@ -1,17 +1,16 @@
-import { dragSlider, signIn } from '../../dev/chromium/actions';
-import { openBrowserPhone } from '../../dev/chromium/browserPhone';
+import { dragSlider } from '../../dev/chromium/actions';
 import { createCompany } from '../../dev/fixtures/companies';
 import { createSession } from '../../dev/fixtures/sessions';
+import { getSlider, openSignedInPhone } from './support/cuppingActions';
 
 const SWIPE_STEP_COUNT = 10;
 
 async function openSliders() {
   const { owner } = await createCompany();
   const { session } = await createSession(owner);
-  const phone = await openBrowserPhone({ width: 320, height: 640 });
-  await signIn(phone.page, owner);
+  const phone = await openSignedInPhone(owner, { width: 320, height: 640 });
   await phone.page.getByRole('button', { name: session.title }).click();
-  const slider = phone.page.getByRole('slider', { name: 'Aroma' });
+  const slider = getSlider(phone.page, 'Aroma');
   await slider.waitFor();
   return { phone, slider, total: phone.page.getByTestId('live-total') };
 }
@@ -33,21 +32,36 @@ async function swipeSlider(slider, deltaX, deltaY) {
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('a pointer drag and a touch drag both change the total', async () => {
+test.each([
+  ['a pointer drag', slider => dragSlider(slider, 0), '42.00'],
+  ['a touch drag', slider => swipeSlider(slider, 160, 20), '52.00'],
+])('%s changes the total', async (_description, moveSlider, expectedTotal) => {
   const { phone, slider, total } = await openSliders();
-  await dragSlider(slider, 0);
-  await total.getByText('42.00').waitFor();
-  await swipeSlider(slider, 160, 20);
-  await total.getByText('52.00').waitFor();
+  await moveSlider(slider);
+  await total.getByText(expectedTotal).waitFor();
   expect(phone.consoleErrors).toEqual([]);
 });
 
-test('a vertical swipe that starts on a slider scrolls, changes nothing and keeps the total in view', async () => {
-  const { slider, total } = await openSliders();
-  const initialBox = await slider.boundingBox();
-  await swipeSlider(slider, 20, -300);
+describe('a vertical swipe that starts on a slider', () => {
+  let initialSliderBox, sliderBox, totalBox, valueText;
+  beforeAll(async () => {
+    const { slider, total } = await openSliders();
+    initialSliderBox = await slider.boundingBox();
+    await swipeSlider(slider, 20, -300);
+    valueText = await slider.getAttribute('aria-valuetext');
+    sliderBox = await slider.boundingBox();
+    totalBox = await total.boundingBox();
+  });
 
-  expect(await slider.getAttribute('aria-valuetext')).toBe('6.00');
-  expect((await slider.boundingBox()).y).toBeLessThan(initialBox.y);
-  expect((await total.boundingBox()).y).toBeGreaterThan(48);
+  test('scrolls the screen', () => {
+    expect(sliderBox.y).toBeLessThan(initialSliderBox.y);
+  });
+
+  test('does not change the value', () => {
+    expect(valueText).toBe('6.00');
+  });
+
+  test('keeps the total in the viewport', () => {
+    expect(totalBox.y).toBeGreaterThan(48);
+  });
 });

@@ -30,7 +30,7 @@ async function addBeanWithPack(page) {
   await pressButton(page, 'Back');
 }
 
-test('a new user cups a bean in two taps and finds the score after a restart', async () => {
+test("a new user's first cupping persists across a restart", async () => {
   const phone = await openBrowserPhone();
   const { page } = phone;
   await registerCompany(page);

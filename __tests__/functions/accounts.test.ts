@@ -5,7 +5,8 @@ import { writeDocuments } from '../../dev/fixtures/documents';
 import { createBeanWithPack } from '../../dev/fixtures/inventory';
 import { buildSessionDocuments, createSession } from '../../dev/fixtures/sessions';
 import { buildDefaults, INITIAL_DEFAULTS } from '../../domain/documentBuilders';
-import { callAs, createInvite, getCallOutcome, getOutcome } from './support/calls';
+import { callAs } from '../support/callableClient';
+import { createInvite, getCallOutcome, getOutcome } from './support/calls';
 import { runInProcess } from './support/inProcess';
 import { findInAllCollections } from './support/storedData';
 
@@ -24,25 +25,29 @@ function createScoredSession(creator, participant) {
 describe('deleting an account that has been in two companies', () => {
   let user, teams, cuppings, ownSource;
 
+  function findCompanyDocuments() {
+    return Promise.all(teams.map(({ company }) => findInAllCollections({ companyId: company.id })));
+  }
+
   beforeAll(async () => {
     teams = await Promise.all([createTeam(), createTeam(), createTeam()]);
-    const [former, current, inviting] = teams;
-    user = former.barista;
-    const formerCupping = await createScoredSession(former.owner, user);
+    const [formerTeam, currentTeam, invitingTeam] = teams;
+    user = formerTeam.barista;
+    const formerCupping = await createScoredSession(formerTeam.owner, user);
     await callAs(user, 'removeMember', { userId: user.uid });
     await getCallOutcome(user, 'acceptInvite', { code: '22222222', displayName: 'Cupper' });
-    await createInvite(inviting.owner, { email: user.email });
-    const { code } = await createInvite(current.owner, { email: user.email });
+    await createInvite(invitingTeam.owner, { email: user.email });
+    const { code } = await createInvite(currentTeam.owner, { email: user.email });
     await callAs(user, 'acceptInvite', { code, displayName: 'Cupper' });
-    const member = { ...user, companyId: current.company.id };
-    cuppings = [formerCupping, await createScoredSession(current.owner, member)];
+    const member = { ...user, companyId: currentTeam.company.id };
+    cuppings = [formerCupping, await createScoredSession(currentTeam.owner, member)];
     ownSource = await createBeanWithPack(member);
     await writeDocuments({ defaults: [buildDefaults(user.uid, INITIAL_DEFAULTS, Date.now())] });
 
     await callAs(user, 'deleteAccount');
   });
 
-  test('deletes the sign-in', async () => {
+  test('deletes the Auth user', async () => {
     expect(await hasAuthUser(user)).toBe(false);
   });
 
@@ -50,31 +55,44 @@ describe('deleting an account that has been in two companies', () => {
     expect(await findInAllCollections({ userId: user.uid })).toEqual([]);
   });
 
-  test('leaves the e-mail address nowhere, and the user id only in createdBy', async () => {
-    const documents = await Promise.all(
-      teams.map(({ company }) => findInAllCollections({ companyId: company.id })),
-    );
-    const text = JSON.stringify(documents, (key, value) => (key === 'createdBy' ? '' : value));
-    expect(text).not.toContain(user.email);
-    expect(text).not.toContain(user.uid);
+  test('leaves the e-mail address in no document', async () => {
+    expect(JSON.stringify(await findCompanyDocuments())).not.toContain(user.email);
+  });
+
+  test('leaves the user id only in createdBy', async () => {
+    const omitCreatedBy = (key, value) => (key === 'createdBy' ? '' : value);
+    expect(JSON.stringify(await findCompanyDocuments(), omitCreatedBy)).not.toContain(user.uid);
   });
 
   test('deletes the code of a pending invite', async () => {
     expect(await findDocuments('inviteCodes', { companyId: teams[2].company.id })).toEqual([]);
   });
 
-  test("keeps the team's cuppings and scores", async () => {
-    for (const { session, samples, scores } of cuppings) {
-      const { createdBy } = session;
-      const storedSession = await readDocument('sessions', session.id);
+  describe.each([
+    ['former', 0],
+    ['current', 1],
+  ])('in a cupping of the %s company', (_description, cuppingIndex) => {
+    test("keeps the session with the other cupper's result", async () => {
+      const { id, createdBy } = cuppings[cuppingIndex].session;
+      const storedSession = await readDocument('sessions', id);
       expect(storedSession).toMatchObject({ participantIds: [createdBy], status: 'revealed' });
       expect(storedSession.meanTotals).toEqual({ [createdBy]: 48 });
-      expect(storedSession.updatedAt).toBeGreaterThan(session.updatedAt);
-      expect(await readDocument('samples', samples[0].id)).toMatchObject({
-        viewerIds: [createdBy],
-      });
+    });
+
+    test("increases the session's updatedAt", async () => {
+      const { id, updatedAt } = cuppings[cuppingIndex].session;
+      expect((await readDocument('sessions', id)).updatedAt).toBeGreaterThan(updatedAt);
+    });
+
+    test('keeps the sample visible to the other cupper', async () => {
+      const [{ id, createdBy }] = cuppings[cuppingIndex].samples;
+      expect(await readDocument('samples', id)).toMatchObject({ viewerIds: [createdBy] });
+    });
+
+    test("keeps the other cupper's score", async () => {
+      const { session, scores } = cuppings[cuppingIndex];
       expect(await findDocuments('scores', { sessionId: session.id })).toEqual([scores[0]]);
-    }
+    });
   });
 
   test('keeps the beans and packs that the user added', async () => {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-
 import { createAccount } from '../../dev/fixtures/accounts';
 import { findDocuments, readDocument } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
 import { createSession } from '../../dev/fixtures/sessions';
-import { callAs, createInvite, getCallOutcome } from './support/calls';
+import { callAs } from '../support/callableClient';
+import { createInvite, getCallOutcome } from './support/calls';
 import { createLargestSession, findInAllCollections } from './support/storedData';
 
 function buildRequest(companyId = randomUUID()) {
@@ -12,31 +12,36 @@ function buildRequest(companyId = randomUUID()) {
 }
 
 describe('createCompany', () => {
-  test('makes the caller the owner', async () => {
-    const account = await createAccount();
+  describe('with a valid request', () => {
     const request = buildRequest();
-    await callAs(account, 'createCompany', request);
-
-    expect(await readDocument('companies', request.companyId)).toMatchObject({
-      name: 'Test Roastery',
-      createdBy: account.uid,
+    let account;
+    beforeAll(async () => {
+      account = await createAccount();
+      await callAs(account, 'createCompany', request);
     });
-    expect(await readDocument('members', account.uid)).toEqual({
-      id: account.uid,
-      userId: account.uid,
-      companyId: request.companyId,
-      email: account.email,
-      displayName: 'Roaster',
-      role: 'owner',
-      joinedAt: expect.any(Number),
-    });
-  });
 
-  test('succeeds when repeated', async () => {
-    const account = await createAccount();
-    const request = buildRequest();
-    await callAs(account, 'createCompany', request);
-    expect(await getCallOutcome(account, 'createCompany', request)).toBe('ok');
+    test('stores the company', async () => {
+      expect(await readDocument('companies', request.companyId)).toMatchObject({
+        name: 'Test Roastery',
+        createdBy: account.uid,
+      });
+    });
+
+    test('makes the caller the owner', async () => {
+      expect(await readDocument('members', account.uid)).toEqual({
+        id: account.uid,
+        userId: account.uid,
+        companyId: request.companyId,
+        email: account.email,
+        displayName: 'Roaster',
+        role: 'owner',
+        joinedAt: expect.any(Number),
+      });
+    });
+
+    test('succeeds when repeated', async () => {
+      expect(await getCallOutcome(account, 'createCompany', request)).toBe('ok');
+    });
   });
 
   test('makes one company from two concurrent requests', async () => {
@@ -83,7 +88,7 @@ describe('deleteCompany', () => {
   test("leaves the caller's next company intact when repeated", async () => {
     const { company, owner } = await createCompany();
     await callAs(owner, 'deleteCompany', { companyId: company.id });
-    const { companyId } = buildRequest();
+    const companyId = randomUUID();
     await callAs(owner, 'createCompany', buildRequest(companyId));
     await createSession({ ...owner, companyId });
     const documentsBefore = await findInAllCollections({ companyId });

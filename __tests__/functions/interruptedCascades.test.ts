@@ -4,7 +4,7 @@ import { writeDocuments } from '../../dev/fixtures/documents';
 import { createBeanWithPack } from '../../dev/fixtures/inventory';
 import { createSession } from '../../dev/fixtures/sessions';
 import { firestore } from '../../functions/src/shared/firebase';
-import { callAs } from './support/calls';
+import { callAs } from '../support/callableClient';
 import { runInProcess } from './support/inProcess';
 import { findInAllCollections } from './support/storedData';
 

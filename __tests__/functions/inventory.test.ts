@@ -1,12 +1,13 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { findDocuments, readDocument } from '../../dev/fixtures/admin';
 import { createTeam } from '../../dev/fixtures/companies';
 import { createBean, createBeanWithPack, createPack } from '../../dev/fixtures/inventory';
 import { createSession } from '../../dev/fixtures/sessions';
 import { buildPackCodeReservation } from '../../domain/documentBuilders';
-import { callAs, getCallOutcome } from './support/calls';
+import { callAs } from '../support/callableClient';
+import { getUtcDate } from '../support/dates';
+import { getCallOutcome } from './support/calls';
 import { findInAllCollections, updateDocument } from './support/storedData';
-
-const HOUR_MS = 3_600_000;
 
 let chief, barista;
 beforeAll(async () => {
@@ -18,7 +19,7 @@ function updatePack(pack, changes) {
 }
 
 describe('updateBean', () => {
-  test('stores the bean fields and ignores all other keys', async () => {
+  test('stores only the editable fields', async () => {
     const bean = await createBean(barista);
     const fields = { ...bean, name: ' Huila ', companyId: 'other', createdBy: chief.uid, extra: 1 };
     await callAs(chief, 'updateBean', { beanId: bean.id, fields, archived: true });
@@ -33,7 +34,7 @@ describe('updateBean', () => {
 
   test('increases an updatedAt that is ahead of the server clock', async () => {
     const bean = await createBean(barista);
-    const updatedAt = Date.now() + 24 * HOUR_MS;
+    const updatedAt = Date.now() + millisecondsInDay;
     await updateDocument('beans', bean.id, { updatedAt });
     await callAs(barista, 'updateBean', { beanId: bean.id, fields: bean, archived: false });
 
@@ -47,7 +48,7 @@ describe('updateBean', () => {
 });
 
 describe('updatePack', () => {
-  test('stores the pack fields and ignores all other keys', async () => {
+  test('stores only the editable fields', async () => {
     const { pack } = await createBeanWithPack(barista);
     await updatePack(pack, { remainingG: 40, beanId: 'other', createdBy: chief.uid });
 
@@ -68,7 +69,7 @@ describe('updatePack', () => {
     ]);
   });
 
-  test('gives a code to one of two packs that take it at once', async () => {
+  test('reserves a code for one of two concurrent requests', async () => {
     const { bean, pack } = await createBeanWithPack(barista);
     const otherPack = await createPack(barista, bean);
     const outcomes = await Promise.all([
@@ -83,9 +84,9 @@ describe('updatePack', () => {
   test.each([
     [14, 'ok'],
     [39, 'invalid-data'],
-  ])('a roast date %i hours ahead of UTC gives %s', async (hourCount, expectedOutcome) => {
+  ])('a roast date %i hours ahead of UTC gives %s', async (offsetHours, expectedOutcome) => {
     const { pack } = await createBeanWithPack(barista);
-    const roastDate = new Date(Date.now() + hourCount * HOUR_MS).toISOString().slice(0, 10);
+    const roastDate = getUtcDate(offsetHours);
     expect(await updatePack(pack, { roastDate })).toBe(expectedOutcome);
   });
 });
@@ -118,7 +119,7 @@ describe('deleteBean', () => {
     },
   );
 
-  test('refuses a bean that a sample uses, and keeps its packs', async () => {
+  test('deletes nothing of a bean that a sample uses', async () => {
     const [{ bean, pack }] = (await createSession(barista)).sources;
     expect(await getCallOutcome(chief, 'deleteBean', { beanId: bean.id })).toBe('bean-in-use');
     expect(await readDocument('packs', pack.id)).toEqual(pack);

@@ -11,19 +11,25 @@ async function receiveInvite({ language = 'en', name = 'Harbour', displayName = 
 }
 
 describe('the e-mail', () => {
-  test.each([
+  describe.each([
     ['en', 'A. K. invited you to Harbour on Cupmark', 'as a barista'],
     ['ru', 'A. K. приглашает вас в команду «Harbour» в Cupmark', 'ваша роль — бариста'],
     ['de', 'A. K. invited you to Harbour on Cupmark', 'as a barista'],
-  ])('for the language %s has the subject "%s"', async (language, subject, roleText) => {
-    const { invite, email } = await receiveInvite({ language });
+  ])('for the language %s', (language, expectedSubject, expectedRoleText) => {
+    let invite, email;
+    beforeAll(async () => {
+      ({ invite, email } = await receiveInvite({ language }));
+    });
 
-    expect(email.subject).toBe(subject);
-    for (const body of [email.text, email.html]) {
-      expect(body).toContain(roleText);
-      expect(body).toContain(formatInviteCode(invite.code));
-      expect(body).toContain(invite.email);
-    }
+    test(`has the subject "${expectedSubject}"`, () => {
+      expect(email.subject).toBe(expectedSubject);
+    });
+
+    test.each(['text', 'html'])("has the invite's details in its %s body", bodyType => {
+      expect(email[bodyType]).toContain(expectedRoleText);
+      expect(email[bodyType]).toContain(formatInviteCode(invite.code));
+      expect(email[bodyType]).toContain(invite.email);
+    });
   });
 
   test('comes from MAIL_FROM', async () => {

@@ -1,7 +1,8 @@
 import { findDocuments, readDocument } from '../../dev/fixtures/admin';
 import { createCompany, createMember, createTeam } from '../../dev/fixtures/companies';
 import { createSession } from '../../dev/fixtures/sessions';
-import { callAs, getCallOutcome } from './support/calls';
+import { callAs } from '../support/callableClient';
+import { getCallOutcome } from './support/calls';
 
 async function createTwoOwners() {
   const { company, owner } = await createTeam();
@@ -69,7 +70,7 @@ test.each([
   ['remove each other', 'removeMember', (_, other) => ({ userId: other.uid })],
   ['leave', 'removeMember', caller => ({ userId: caller.uid })],
   ['delete their accounts', 'deleteAccount', () => null],
-])('one owner remains when two %s at once', async (_description, name, buildRequest) => {
+])('one owner remains when two %s concurrently', async (_description, name, buildRequest) => {
   const [first, second] = await createTwoOwners();
   const outcomes = await Promise.all([
     getCallOutcome(first, name, buildRequest(first, second)),

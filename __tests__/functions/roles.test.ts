@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-
 import { createAccount } from '../../dev/fixtures/accounts';
 import { readDocument } from '../../dev/fixtures/admin';
 import { createCompany, createMember, createTeam } from '../../dev/fixtures/companies';
 import { createBean, createBeanWithPack } from '../../dev/fixtures/inventory';
 import { createSession } from '../../dev/fixtures/sessions';
-import { buildInviteRequest, callAs, createInvite, getCallOutcome } from './support/calls';
+import { callAs } from '../support/callableClient';
+import { buildInviteRequest, createInvite, getCallOutcome } from './support/calls';
 import { allowResend } from './support/storedData';
 
 const IDENTITIES = [
@@ -13,7 +13,7 @@ const IDENTITIES = [
   'noCompany',
   'otherOwner',
   'removedMember',
-  'outsideBarista',
+  'nonParticipantBarista',
   'participantBarista',
   'chief',
   'owner',
@@ -22,19 +22,21 @@ const IDENTITIES = [
 /** `author` is a second chief, who creates the documents that the identities act on. */
 async function createIdentities() {
   const { company, owner, chief, barista } = await createTeam();
-  const [noCompany, other, removedMember, outsideBarista, author] = await Promise.all([
-    createAccount(),
-    createCompany(),
-    createMember(company.id, 'chief'),
-    createMember(company.id, 'barista'),
-    createMember(company.id, 'chief'),
-  ]);
+  const [noCompany, otherCompany, removedMember, nonParticipantBarista, author] = await Promise.all(
+    [
+      createAccount(),
+      createCompany(),
+      createMember(company.id, 'chief'),
+      createMember(company.id, 'barista'),
+      createMember(company.id, 'chief'),
+    ],
+  );
   await callAs(owner, 'removeMember', { userId: removedMember.uid });
   return {
     noCompany,
-    otherOwner: other.owner,
+    otherOwner: otherCompany.owner,
     removedMember,
-    outsideBarista,
+    nonParticipantBarista,
     participantBarista: barista,
     chief,
     owner,
@@ -42,13 +44,14 @@ async function createIdentities() {
   };
 }
 
-function listOutcomes(outcomes) {
-  const {
-    noCompany = 'not-member',
-    otherOwner = 'not-found',
-    barista = 'not-permitted',
-  } = outcomes;
-  const { chief = 'not-permitted', owner = 'ok' } = outcomes;
+/** Returns the expected outcome for each of `IDENTITIES`. The defaults describe an owner-only call. */
+function listOutcomes({
+  noCompany = 'not-member',
+  otherOwner = 'not-found',
+  barista = 'not-permitted',
+  chief = 'not-permitted',
+  owner = 'ok',
+}) {
   return ['unauthenticated', noCompany, otherOwner, noCompany, barista, barista, chief, owner];
 }
 
@@ -66,10 +69,10 @@ const WITHOUT_COMPANY_ONLY = listOutcomes({
 // Each `prepare` function returns the request, and the document that a refused call must not change.
 
 function prepareSession(status) {
-  return async ({ author, participantBarista, removedMember, outsideBarista }) => {
+  return async ({ author, participantBarista, removedMember, nonParticipantBarista }) => {
     const participants = [participantBarista, removedMember];
     const { session } = await createSession(author, { status, participants });
-    const data = { sessionId: session.id, userIds: [outsideBarista.uid] };
+    const data = { sessionId: session.id, userIds: [nonParticipantBarista.uid] };
     return { data, target: ['sessions', session.id] };
   };
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { findDocuments, readDocument } from '../../dev/fixtures/admin';
 import { createCompany, createTeam } from '../../dev/fixtures/companies';
 import { createBeanWithPack } from '../../dev/fixtures/inventory';
@@ -34,7 +35,7 @@ describe.each([
 ])('%s', (name, initialStatus, expectedStatus, refusedStatuses) => {
   test(`changes ${initialStatus} to ${expectedStatus} once when repeated`, async () => {
     const { session } = await createSession(chief, { status: initialStatus });
-    const updatedAt = Date.now() + 86_400_000;
+    const updatedAt = Date.now() + millisecondsInDay;
     await updateDocument('sessions', session.id, { updatedAt });
 
     expect(await callForSession(chief, name, session)).toBe('ok');
@@ -88,13 +89,21 @@ describe('revealSession', () => {
   });
 });
 
-test('reopenSession empties meanTotals and keeps the samples disclosed', async () => {
-  const options = { status: 'closed', blind: true, scores: { [chief.uid]: [{}] } };
-  const { session, samples } = await createSession(chief, options);
-  await callForSession(chief, 'reopenSession', session);
+describe('reopenSession of a scored blind session', () => {
+  let session, samples;
+  beforeAll(async () => {
+    const options = { status: 'closed', blind: true, scores: { [chief.uid]: [{}] } };
+    ({ session, samples } = await createSession(chief, options));
+    await callForSession(chief, 'reopenSession', session);
+  });
 
-  expect((await readSession(session)).meanTotals).toEqual({});
-  expect(await readSamples(session)).toEqual(samples);
+  test('empties meanTotals', async () => {
+    expect((await readSession(session)).meanTotals).toEqual({});
+  });
+
+  test('keeps the samples disclosed', async () => {
+    expect(await readSamples(session)).toEqual(samples);
+  });
 });
 
 describe('addParticipants', () => {
@@ -104,13 +113,22 @@ describe('addParticipants', () => {
     });
   }
 
-  test('shares the session and its samples, listing each user once when repeated', async () => {
+  test('shares the session with its samples', async () => {
+    const { session } = await createSession(chief);
+    expect(await addParticipants(session, barista)).toBe('ok');
+
+    const participantIds = [chief.uid, barista.uid];
+    expect(await readSession(session)).toMatchObject({ shared: true, participantIds });
+    expect(await readSamples(session)).toMatchObject([{ viewerIds: participantIds }]);
+  });
+
+  test('lists a repeated user once', async () => {
     const { session } = await createSession(chief);
     expect(await addParticipants(session, barista, barista, chief)).toBe('ok');
     expect(await addParticipants(session, barista)).toBe('ok');
 
     const participantIds = [chief.uid, barista.uid];
-    expect(await readSession(session)).toMatchObject({ shared: true, participantIds });
+    expect(await readSession(session)).toMatchObject({ participantIds });
     expect(await readSamples(session)).toMatchObject([{ viewerIds: participantIds }]);
   });
 
@@ -127,7 +145,7 @@ describe('addParticipants', () => {
     expect(await readSession(session)).toEqual(session);
   });
 
-  test('accepts the 30th participant and refuses the 31st', async () => {
+  test('accepts at most 30 participants', async () => {
     const participants = buildCuppers(chief.companyId, 28);
     const { session } = await createSession(chief, { participants });
     expect(await addParticipants(session, barista)).toBe('ok');
@@ -141,14 +159,21 @@ describe('addParticipants', () => {
 });
 
 describe('deleteSession', () => {
-  test('deletes 40 samples scored by 30 cuppers, and no other session', async () => {
+  test('deletes a session of 40 samples scored by 30 cuppers', async () => {
     const { session } = await createLargestSession(chief);
-    const other = await createSession(chief, { scores: { [chief.uid]: [{}] } });
     expect(await callForSession(chief, 'deleteSession', session)).toBe('ok');
 
     expect(await readSession(session)).toBeUndefined();
     expect(await findInAllCollections({ sessionId: session.id })).toEqual([]);
-    expect(await findInAllCollections({ sessionId: other.session.id })).toHaveLength(3);
+  });
+
+  test("keeps another session's documents", async () => {
+    const options = { scores: { [chief.uid]: [{}] } };
+    const { session } = await createSession(chief, options);
+    const { session: otherSession } = await createSession(chief, options);
+    expect(await callForSession(chief, 'deleteSession', session)).toBe('ok');
+
+    expect(await findInAllCollections({ sessionId: otherSession.id })).toHaveLength(3);
   });
 
   test('succeeds when a barista repeats the deletion of their own session', async () => {

@@ -43,7 +43,7 @@ test.each([
   ['refuses the connection', socket => socket.end('554 No service\r\n')],
   ['drops the connection', socket => socket.destroy()],
   ['never finishes its reply', sendEndlessReply],
-])('the invite stays when the SMTP server %s', async (_description, handleSocket) => {
+])('the invite is stored when the SMTP server %s', async (_description, handleSocket) => {
   await configureSmtpServer(handleSocket);
   const { owner } = await createCompany();
   const result = await runInProcess(owner, 'createInvite', buildInviteRequest());
@@ -54,7 +54,7 @@ test.each([
 });
 
 test.each(['SMTP_URL', 'MAIL_FROM', 'INVITE_PAGE_URL'])(
-  'a missing %s fails with its name and stores no invite',
+  'a missing %s is named in an error before the invite is stored',
   async name => {
     await configureSmtpServer(socket => socket.destroy());
     delete process.env[name];

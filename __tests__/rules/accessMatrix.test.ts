@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  COMPANY_FILTER,
   COMPANY_ID,
   createBean,
   createDefaults,
@@ -203,9 +204,7 @@ describe.each(Object.entries(COLLECTIONS))('%s', (collection, { create, change, 
     get: () =>
       findAllowedOnAuthorDocument((identity, { id }) => rules.canGet(identity, collection, id)),
     list: () =>
-      findAllowedIdentities(identity =>
-        rules.canList(identity, collection, ['companyId', '==', COMPANY_ID]),
-      ),
+      findAllowedIdentities(identity => rules.canList(identity, collection, COMPANY_FILTER)),
     listUnfiltered: () => findAllowedIdentities(identity => rules.canList(identity, collection)),
     updateOwn: () => findOwnWriters(changeDocument),
     updateOther: () => findOtherWriters(changeDocument),

@@ -1,5 +1,11 @@
 import { queryBeanSamples, queryCreatorSamples } from '../../src/data/queries';
-import { COMPANY_ID, createSharedTable, getTableWrites, MEMBERS, toSet } from './support/documents';
+import {
+  COMPANY_FILTER,
+  createSharedTable,
+  getTableWrites,
+  MEMBERS,
+  toSet,
+} from './support/documents';
 import { setUpRules } from './support/environment';
 
 const rules = setUpRules('blind');
@@ -7,9 +13,8 @@ const rules = setUpRules('blind');
 const table = createSharedTable({ blind: true });
 const { session, samples } = table;
 const [sample] = samples;
-const COMPANY_FILTER = ['companyId', '==', COMPANY_ID];
 
-beforeAll(() => rules.seed(getTableWrites(table)));
+beforeAll(() => rules.seedTable(table));
 
 test('the creator reads the key', async () => {
   const sampleIds = await rules.runQuery('author', queryCreatorSamples(MEMBERS.author, session));
@@ -42,7 +47,7 @@ describe.each(['participant', 'chief', 'owner'])('before Reveal, %s', userId => 
     expect(await rules.canWrite(userId, write)).toBe(false);
   });
 
-  test('cannot confirm a guess with an identical rewrite', async () => {
+  test("cannot detect a sample's bean through an identical rewrite", async () => {
     expect(await rules.canWrite(userId, toSet('samples', sample))).toBe(false);
   });
 });
@@ -50,12 +55,11 @@ describe.each(['participant', 'chief', 'owner'])('before Reveal, %s', userId => 
 test.each(['draft', 'open'])(
   'the creator cannot unconceal stored samples while %s',
   async status => {
-    const stored = createSharedTable({ blind: true, status });
-    await rules.seed(getTableWrites(stored));
-    const viewerIds = stored.session.participantIds;
+    const storedTable = await rules.seedTable(createSharedTable({ blind: true, status }));
+    const viewerIds = storedTable.session.participantIds;
     const [sessionWrite, ...sampleWrites] = getTableWrites({
-      session: { ...stored.session, blind: false, concealed: false, sampleCodes: [] },
-      samples: stored.samples.map(storedSample => ({
+      session: { ...storedTable.session, blind: false, concealed: false, sampleCodes: [] },
+      samples: storedTable.samples.map(storedSample => ({
         ...storedSample,
         concealed: false,
         viewerIds,

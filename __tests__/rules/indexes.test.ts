@@ -3,7 +3,7 @@ import * as queries from '../../src/data/queries';
 import { createTable, MEMBERS } from './support/documents';
 import { createQueryCases } from './support/queryCases';
 
-// The emulator runs any query, so only these tests notice an index that production would lack.
+// The emulator runs any query, so only these tests detect an index that production would lack.
 
 const casesByRole = ['owner', 'chief', 'participant'].map(userId =>
   createQueryCases(MEMBERS[userId], createTable(userId).session, 'bean'),

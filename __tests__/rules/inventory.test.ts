@@ -2,18 +2,14 @@ import * as v from 'valibot';
 import { buildPackCodeReservation } from '../../domain/documentBuilders';
 import { packCodeSchema } from '../../domain/fieldSchemas';
 import { beanSchema } from '../../domain/formSchemas';
+import { getUtcDate } from '../support/dates';
 import { createBean, createPack, getPackWrites, NOW, toDelete, toSet } from './support/documents';
 import { setUpRules } from './support/environment';
 
 const rules = setUpRules('inventory');
 
-const HOUR_MS = 3_600_000;
 const USER_ID = 'participant';
 const bean = createBean('author');
-
-function getUtcDate(offsetHours) {
-  return new Date(Date.now() + offsetHours * HOUR_MS).toISOString().slice(0, 10);
-}
 
 async function seedPack(userId, fields = {}) {
   const pack = createPack(userId, bean, fields);
@@ -21,7 +17,7 @@ async function seedPack(userId, fields = {}) {
   return pack;
 }
 
-const toRelease = pack => toDelete('packCodes', buildPackCodeReservation(pack));
+const toReservationDelete = pack => toDelete('packCodes', buildPackCodeReservation(pack));
 
 beforeAll(() => rules.seed(toSet('beans', bean)));
 
@@ -32,7 +28,7 @@ describe('a bean', () => {
     ['lot', 120],
     ['grindProfile', 120],
     ['notes', 2000],
-  ])('takes a %s of at most %i characters', async (field, maxLength) => {
+  ])('accepts a %s of at most %i characters', async (field, maxLength) => {
     const canWriteLength = length =>
       rules.canWrite(
         USER_ID,
@@ -42,10 +38,15 @@ describe('a bean', () => {
     expect(await canWriteLength(maxLength + 1)).toBe(false);
   });
 
-  test.each([40, 41, 80, 81])('agrees with the form on a name of %i emoji', async emojiCount => {
-    const newBean = { ...createBean(USER_ID), name: '🍒'.repeat(emojiCount) };
-    expect(await rules.canWrite(USER_ID, toSet('beans', newBean))).toBe(v.is(beanSchema, newBean));
-  });
+  test.each([40, 41, 80, 81])(
+    'is validated as by beanSchema, with a name of %i emoji',
+    async emojiCount => {
+      const newBean = { ...createBean(USER_ID), name: '🍒'.repeat(emojiCount) };
+      expect(await rules.canWrite(USER_ID, toSet('beans', newBean))).toBe(
+        v.is(beanSchema, newBean),
+      );
+    },
+  );
 
   test.each([
     { name: '' },
@@ -64,11 +65,11 @@ describe('a bean', () => {
   test.each([
     ['owner', { createdBy: 'owner' }],
     ['otherOwner', { createdBy: 'otherOwner', companyId: 'other-roastery' }],
-  ])('cannot be taken over by %s', async (userId, change) => {
+  ])('cannot be overwritten by %s as its new creator', async (userId, change) => {
     expect(await rules.canWrite(userId, toSet('beans', { ...bean, ...change }))).toBe(false);
   });
 
-  test('cannot follow its creator to another company', async () => {
+  test("cannot be moved to its creator's new company", async () => {
     const formerBean = createBean('otherOwner');
     await rules.seed(toSet('beans', formerBean));
     const write = toSet('beans', { ...formerBean, companyId: 'other-roastery' });
@@ -111,7 +112,7 @@ describe('a pack', () => {
   });
 
   test.each(['a', ' lot 1/2 ', 'партия №5/ё', 'cafe\u0301', 'straße', '🍒'])(
-    'takes the normalized form of the code %j',
+    'accepts the normalized form of the code %j',
     async text => {
       const pack = createPack(USER_ID, bean, { packCode: v.parse(packCodeSchema, text) });
       expect(await rules.canWrite(USER_ID, getPackWrites(pack))).toBe(true);
@@ -168,7 +169,7 @@ describe('a pack code', () => {
     expect(await rules.canWrite(USER_ID, writes[0])).toBe(false);
   });
 
-  test('goes to exactly one of two concurrent commits', async () => {
+  test('is reserved by exactly one of two concurrent commits', async () => {
     const results = await Promise.all(
       [USER_ID, 'chief'].map(userId =>
         rules.canWrite(userId, getPackWrites(createPack(userId, bean, { packCode: 'RACE' }))),
@@ -185,9 +186,12 @@ describe('a pack code', () => {
     expect(await rules.canWrite(USER_ID, writes)).toBe(true);
   });
 
-  test('is free again after its pack is renamed', async () => {
+  test('can be reused after its pack is renamed', async () => {
     const pack = await seedPack(USER_ID);
-    const renameWrites = [...getPackWrites({ ...pack, packCode: 'RENAMED' }), toRelease(pack)];
+    const renameWrites = [
+      ...getPackWrites({ ...pack, packCode: 'RENAMED' }),
+      toReservationDelete(pack),
+    ];
     expect(await rules.canWrite(USER_ID, renameWrites)).toBe(true);
     const nextPack = createPack('chief', bean, { packCode: pack.packCode });
     expect(await rules.canWrite('chief', getPackWrites(nextPack))).toBe(true);
@@ -195,7 +199,7 @@ describe('a pack code', () => {
 
   test('accepts a resent rename', async () => {
     const pack = await seedPack(USER_ID);
-    const releaseWrite = toRelease({ ...pack, packCode: 'RELEASED' });
+    const releaseWrite = toReservationDelete({ ...pack, packCode: 'RELEASED' });
     expect(await rules.canWrite(USER_ID, getPackWrites(pack), releaseWrite)).toBe(true);
   });
 

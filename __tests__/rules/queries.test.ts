@@ -1,5 +1,6 @@
 import { queryParticipants, querySessionSamples } from '../../src/data/queries';
 import {
+  COMPANY_FILTER,
   COMPANY_ID,
   createBean,
   createPack,
@@ -16,8 +17,6 @@ import { setUpRules } from './support/environment';
 import { createQueryCases } from './support/queryCases';
 
 const rules = setUpRules('queries');
-
-const COMPANY_FILTER = ['companyId', '==', COMPANY_ID];
 
 describe.each(['owner', 'chief', 'participant'])('as %s', userId => {
   const table = createTable(userId, {
@@ -45,7 +44,7 @@ describe.each(['owner', 'chief', 'participant'])('as %s', userId => {
   );
 
   test.each(cases.filter(([, specs]) => specs.length > 0))(
-    '%s is allowed and finds documents',
+    '%s returns documents',
     async (_, specs) => {
       const results = await Promise.all(specs.map(spec => rules.runQuery(userId, spec)));
       expect(results.flat()).not.toEqual([]);
@@ -65,7 +64,7 @@ describe('in an open session of another user', () => {
   const table = createSharedTable();
   const { session } = table;
 
-  beforeAll(() => rules.seed(getTableWrites(table)));
+  beforeAll(() => rules.seedTable(table));
 
   test.each([
     [2, 'participant'],

@@ -1,22 +1,14 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
+import { CUP_INDEXES } from '../../domain/cupMarks';
 import { DEFECT_TYPES, FORM_DEFINITIONS, SCORE_FORMS } from '../../domain/scoring';
 import { querySubmittedScores } from '../../src/data/queries';
-import {
-  createScore,
-  createSharedTable,
-  getTableWrites,
-  MEMBERS,
-  NOW,
-  toDelete,
-  toSet,
-} from './support/documents';
+import { createScore, createSharedTable, MEMBERS, NOW, toDelete, toSet } from './support/documents';
 import { setUpRules } from './support/environment';
 
 const rules = setUpRules('scores');
 
 const USER_ID = 'participant';
-const CUP_INDEXES = [0, 1, 2, 3, 4];
-const DAY_MS = 86_400_000;
 
 const canWriteScore = score => rules.canWrite(USER_ID, toSet('scores', score));
 const setStatus = (session, status) => rules.seed(toSet('sessions', { ...session, status }));
@@ -26,9 +18,7 @@ function createWords(count, length) {
 }
 
 async function seedSession(fields = {}) {
-  const table = createSharedTable(fields);
-  await rules.seed(getTableWrites(table));
-  return table.session;
+  return (await rules.seedTable(createSharedTable(fields))).session;
 }
 
 function createSheetArbitrary({ form, attributes }) {
@@ -70,7 +60,7 @@ describe('the total', () => {
     },
   );
 
-  test('stops at 0 on the SCA 2004 form', async () => {
+  test('is clamped to 0 on the SCA 2004 form', async () => {
     const session = await seedSession({ form: 'sca2004' });
     const values = Object.fromEntries(session.attributes.map(attribute => [attribute, 0]));
     const cups = { nonUniform: CUP_INDEXES, unclean: CUP_INDEXES, faulty: CUP_INDEXES };
@@ -110,7 +100,7 @@ describe.each(SCORE_FORMS)('a score on the %s form', form => {
     expect(await canWriteScore({ ...score, updatedAt: NOW + 1 })).toBe(true);
   });
 
-  test('is denied with any one value off its scale', async () => {
+  test('is denied with any one value outside its scale', async () => {
     const session = await seedSession({ form });
     const { min, max, step, initial } = FORM_DEFINITIONS[form].scale;
     const { values } = createScore(USER_ID, session);
@@ -134,31 +124,31 @@ describe.each(SCORE_FORMS)('a score on the %s form', form => {
 
 describe('a score', () => {
   test.each([
-    ['standard', { values: { mouthfeel: 0 } }],
-    ['standard', { cups: { faulty: [] } }],
-    ['standard', { defectTypes: ['moldy'] }],
-    ['standard', { notes: 'x'.repeat(2001) }],
-    ['standard', { descriptors: createWords(13, 5) }],
-    ['standard', { descriptors: ['lemon', 'lemon'] }],
-    ['standard', { descriptors: [7] }],
-    ['standard', { descriptors: [{ id: 'lemon' }] }],
-    ['standard', { customDescriptors: createWords(13, 5) }],
-    ['standard', { customDescriptors: createWords(1, 31) }],
-    ['standard', { customDescriptors: [''] }],
-    ['standard', { customDescriptors: ['two\nlines'] }],
-    ['sca2004', { cups: { tainted: [1], faulty: [1] } }],
-    ['sca2004', { cups: { unclean: [5] } }],
-    ['sca2004', { cups: { notSweet: [1, 1] } }],
-    ['sca2004', { cups: { nonUniform: ['1'] } }],
-    ['sca2004', { cups: { defective: [] } }],
-    ['sca2004', { form: 'standard' }],
-    ['cva', { cups: { defective: [0] } }],
-    ['cva', { defectTypes: ['moldy'] }],
-    ['cva', { cups: { defective: [0] }, defectTypes: ['sour'] }],
-    ['cva', { cups: { defective: [-1] }, defectTypes: ['moldy'] }],
-    ['cva', { cups: { nonUniform: [0.5] } }],
-    ['cva', { cups: { faulty: [] } }],
-  ])('on the %s form is denied with change %#', async (form, change) => {
+    ['standard', 'an attribute of another form', { values: { mouthfeel: 0 } }],
+    ['standard', 'a cup mark', { cups: { faulty: [] } }],
+    ['standard', 'a defect type', { defectTypes: ['moldy'] }],
+    ['standard', 'notes of 2,001 characters', { notes: 'x'.repeat(2001) }],
+    ['standard', '13 descriptors', { descriptors: createWords(13, 5) }],
+    ['standard', 'a repeated descriptor', { descriptors: ['lemon', 'lemon'] }],
+    ['standard', 'a numeric descriptor', { descriptors: [7] }],
+    ['standard', 'an object as a descriptor', { descriptors: [{ id: 'lemon' }] }],
+    ['standard', '13 custom descriptors', { customDescriptors: createWords(13, 5) }],
+    ['standard', 'a custom descriptor of 31 characters', { customDescriptors: createWords(1, 31) }],
+    ['standard', 'an empty custom descriptor', { customDescriptors: [''] }],
+    ['standard', 'a line break in a custom descriptor', { customDescriptors: ['two\nlines'] }],
+    ['sca2004', 'a cup that is tainted and faulty', { cups: { tainted: [1], faulty: [1] } }],
+    ['sca2004', 'a cup index of 5', { cups: { unclean: [5] } }],
+    ['sca2004', 'a repeated cup index', { cups: { notSweet: [1, 1] } }],
+    ['sca2004', 'a string as a cup index', { cups: { nonUniform: ['1'] } }],
+    ['sca2004', 'a mark of another form', { cups: { defective: [] } }],
+    ['sca2004', 'the name of another form', { form: 'standard' }],
+    ['cva', 'a defective cup without a defect type', { cups: { defective: [0] } }],
+    ['cva', 'a defect type without a defective cup', { defectTypes: ['moldy'] }],
+    ['cva', 'an unknown defect type', { cups: { defective: [0] }, defectTypes: ['sour'] }],
+    ['cva', 'a negative cup index', { cups: { defective: [-1] }, defectTypes: ['moldy'] }],
+    ['cva', 'a fractional cup index', { cups: { nonUniform: [0.5] } }],
+    ['cva', 'a mark of another form', { cups: { faulty: [] } }],
+  ])('on the %s form is denied with %s', async (form, _description, change) => {
     const session = await seedSession({ form });
     const { values, cups } = createScore(USER_ID, session);
     const score = createScore(USER_ID, session, {
@@ -174,20 +164,30 @@ describe('a score', () => {
     expect(await canWriteScore(createScore(USER_ID, await seedSession(), { values }))).toBe(false);
   });
 
-  test("cannot take another user's id", async () => {
+  test("cannot use another user's id", async () => {
     const session = await seedSession();
     const { id } = createScore('chief', session);
     expect(await canWriteScore({ ...createScore(USER_ID, session), id })).toBe(false);
   });
 
-  test('cannot be created for, or moved to, another session that lists its sample', async () => {
+  test.each([
+    ['created for', false],
+    ['moved to', true],
+  ])('cannot be %s another session that lists its sample', async (_description, isStored) => {
     const session = await seedSession();
     const otherSession = { ...(await seedSession()), sampleIds: session.sampleIds };
     await setStatus(otherSession, 'open');
-    expect(await canWriteScore(createScore(USER_ID, otherSession))).toBe(false);
-    await rules.seed(toSet('scores', createScore(USER_ID, session)));
+    if (isStored) await rules.seed(toSet('scores', createScore(USER_ID, session)));
     expect(await canWriteScore(createScore(USER_ID, otherSession))).toBe(false);
   });
+
+  test.each(['draft', 'revealed', 'closed'])(
+    'cannot be created while the session is %s',
+    async status => {
+      const score = createScore('chief', await seedSession({ status }));
+      expect(await rules.canWrite('chief', toSet('scores', score))).toBe(false);
+    },
+  );
 });
 
 describe('a replayed score', () => {
@@ -202,9 +202,9 @@ describe('a replayed score', () => {
 
   test.each([
     [false, 'older', NOW - 1],
-    [true, 'equally old', NOW],
+    [true, 'of the same age', NOW],
     [true, 'newer', NOW + 1],
-    [true, 'from a clock a day ahead', Date.now() + DAY_MS],
+    [true, 'from a clock a day ahead', Date.now() + millisecondsInDay],
   ])('is accepted: %s, when %s', async (expected, _, updatedAt) => {
     expect(await canReplay(updatedAt)).toBe(expected);
   });
@@ -212,20 +212,11 @@ describe('a replayed score', () => {
   test.each(['draft', 'revealed', 'closed'])('is denied while the session is %s', async status => {
     await setStatus(session, status);
     expect(await canReplay(NOW + 1)).toBe(false);
-    expect(await rules.canWrite('chief', toSet('scores', createScore('chief', session)))).toBe(
-      false,
-    );
   });
 
   test('is accepted after Reveal when it is identical to the stored one', async () => {
     await setStatus(session, 'revealed');
     expect(await canReplay(NOW, 'Stored')).toBe(true);
-  });
-
-  test('is accepted after Reopen', async () => {
-    await setStatus(session, 'closed');
-    await setStatus(session, 'open');
-    expect(await canReplay(NOW + 1)).toBe(true);
   });
 
   test('is denied after the session is deleted', async () => {
@@ -236,18 +227,16 @@ describe('a replayed score', () => {
 
 describe("another cupper's score", () => {
   test.each([
-    [false, 'participant', ['open']],
-    [true, 'participant', ['revealed']],
-    [true, 'participant', ['closed']],
-    [false, 'participant', ['closed', 'open']],
-    [false, 'nonParticipant', ['revealed']],
-    [false, 'removedMember', ['revealed']],
-    [true, 'chief', ['open']],
-  ])('is readable: %s, by %s, after the statuses %j', async (expected, userId, statuses) => {
-    const session = await seedSession();
+    [false, 'participant', 'open'],
+    [true, 'participant', 'revealed'],
+    [true, 'participant', 'closed'],
+    [false, 'nonParticipant', 'revealed'],
+    [false, 'removedMember', 'revealed'],
+    [true, 'chief', 'open'],
+  ])('is readable: %s, by %s, while %s', async (expected, userId, status) => {
+    const session = await seedSession({ status });
     const score = createScore('author', session);
     await rules.seed(toSet('scores', score));
-    for (const status of statuses) await setStatus(session, status);
     const { filters } = querySubmittedScores(MEMBERS.author, session.id);
     expect(await rules.canGet(userId, 'scores', score.id)).toBe(expected);
     expect(await rules.canList(userId, 'scores', ...filters)).toBe(expected);

@@ -9,6 +9,8 @@ import type { Credentials } from '../../dev/fixtures/accounts';
 import { registerTeardown } from '../../dev/teardown';
 import { closeFirebase } from './firebaseClient';
 
+const clientsByUser = new Map();
+
 /** Returns client SDK instances, signed in when `credentials` are given. */
 export async function createClient(credentials?: Credentials) {
   const app = initializeApp(EMULATOR_OPTIONS, randomUUID());
@@ -30,4 +32,10 @@ export async function createClient(credentials?: Credentials) {
     callFunction: async (name: string, request: unknown = {}) =>
       (await httpsCallable(firebase.functions, name)(request)).data,
   };
+}
+
+/** Calls through the emulator's HTTP interface. Without `user`, the call is signed out. */
+export async function callAs(user, name, data = null) {
+  if (!clientsByUser.has(user)) clientsByUser.set(user, createClient(user));
+  return (await clientsByUser.get(user)).callFunction(name, data);
 }

@@ -1,8 +1,8 @@
 import { pressButton, signIn } from '../../../dev/chromium/actions';
 import { openBrowserPhone } from '../../../dev/chromium/browserPhone';
 
-export async function openSignedInPhone(user) {
-  const phone = await openBrowserPhone();
+export async function openSignedInPhone(user, options = {}) {
+  const phone = await openBrowserPhone(options);
   await signIn(phone.page, user);
   return phone;
 }

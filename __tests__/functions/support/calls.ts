@@ -1,15 +1,6 @@
 import { randomUUID } from 'node:crypto';
-
 import { generateCredentials } from '../../../dev/fixtures/accounts';
-import { createClient } from '../../support/callableClient';
-
-const clientsByUser = new Map();
-
-/** Calls through the emulator's HTTP interface. Without `user`, the call is signed out. */
-export async function callAs(user, name, data = null) {
-  if (!clientsByUser.has(user)) clientsByUser.set(user, createClient(user));
-  return (await clientsByUser.get(user)).callFunction(name, data);
-}
+import { callAs } from '../../support/callableClient';
 
 /** Resolves with 'ok', or with the `ServerErrorCode` that `call` rejects with. */
 export async function getOutcome(call) {

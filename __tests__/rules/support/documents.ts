@@ -13,6 +13,7 @@ import {
 import { buildDraftSession } from '../../../domain/sessionBuilder';
 
 export const COMPANY_ID = 'roastery';
+export const COMPANY_FILTER = ['companyId', '==', COMPANY_ID];
 export const NOW = 1_700_000_000_000;
 
 export function createMember(userId, role, companyId = COMPANY_ID) {
@@ -61,7 +62,7 @@ export function createDefaults(userId) {
   return buildDefaults(userId, INITIAL_DEFAULTS, NOW);
 }
 
-/** A session with its samples. `status` and `sampleCount` come with the form's `fields`. */
+/** Returns a session with its samples. `fields` overrides the fields of the session form. */
 export function createTable(userId, { status = 'draft', sampleCount = 2, ...fields } = {}) {
   const bean = createBean(userId);
   const { session, samples } = buildDraftSession(
@@ -80,7 +81,7 @@ export function createTable(userId, { status = 'draft', sampleCount = 2, ...fiel
   return { session: { ...session, status }, samples };
 }
 
-/** Another version of the draft `table`, with new sample ids. */
+/** Returns another version of the draft `session`, with new sample ids. */
 export function editTable({ session }, fields = {}) {
   const ownership = buildOwnership(session.id, MEMBERS[session.createdBy], NOW, session);
   return createTable(session.createdBy, { ownership, ...fields });

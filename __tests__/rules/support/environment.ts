@@ -3,7 +3,7 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, getDoc, getDocs, runTransaction, setLogLevel } from 'firebase/firestore';
 import { resolveProjectPath } from '../../../dev/backend/paths';
 import { buildFirestoreQuery } from '../../../src/data/store/firestoreQuery';
-import { createMalformedVariants, MEMBERS, toSet } from './documents';
+import { createMalformedVariants, getTableWrites, MEMBERS, toSet } from './documents';
 
 function commitWrites(firestore, writes) {
   return runTransaction(firestore, async transaction => {
@@ -15,7 +15,7 @@ function commitWrites(firestore, writes) {
   });
 }
 
-/** Any failure other than a denial by the rules rejects, so it cannot pass for one. */
+/** Resolves with false on `permission-denied`, and rejects on any other error. */
 async function isAllowed(request) {
   try {
     await request;
@@ -47,6 +47,11 @@ export function setUpRules(projectName) {
     return environment.withSecurityRulesDisabled(context =>
       commitWrites(context.firestore(), writes),
     );
+  }
+
+  async function seedTable(table) {
+    await seed(getTableWrites(table));
+    return table;
   }
 
   function canWrite(userId, ...writes) {
@@ -88,6 +93,7 @@ export function setUpRules(projectName) {
 
   return {
     seed,
+    seedTable,
     canWrite,
     runQuery,
     findAcceptedMalformations,

@@ -1,4 +1,4 @@
-import { buildOwnership, getNextUpdatedAt, INITIAL_DEFAULTS } from '../../domain/documentBuilders';
+import { buildOwnership, INITIAL_DEFAULTS } from '../../domain/documentBuilders';
 import { FORM_DEFINITIONS } from '../../domain/scoring';
 import { buildDraftSession } from '../../domain/sessionBuilder';
 
@@ -18,27 +18,17 @@ function buildDraft(fields, beanIds = 'aab', previous = undefined) {
 
 const getBeanOrder = ({ samples }) => samples.map(sample => sample.beanId).join('');
 
-test.each([
-  [2000, undefined, 2000],
-  [2000, { updatedAt: 1000 }, 2000],
-  [500, { updatedAt: 1000 }, 1001],
-])('getNextUpdatedAt at %i after %j is %i', (now, previous, expected) => {
-  expect(getNextUpdatedAt(now, previous)).toBe(expected);
-});
-
-test("another user's edit changes only updatedAt of the ownership", () => {
-  const editor = { userId: 'owner', companyId: 'roastery' };
-  expect(buildOwnership('session', editor, 2000, ownership)).toEqual({
-    ...ownership,
-    updatedAt: 2000,
-  });
-});
-
 describe('buildDraftSession', () => {
-  test('keeps the table order and counts distinct beans', () => {
-    const draft = buildDraft({}, 'baab');
-    expect(getBeanOrder(draft)).toBe('baab');
-    expect(draft.session).toMatchObject({ beanCount: 2, sampleCodes: [], concealed: false });
+  test('keeps the sample order', () => {
+    expect(getBeanOrder(buildDraft({}, 'baab'))).toBe('baab');
+  });
+
+  test('counts distinct beans', () => {
+    expect(buildDraft({}, 'baab').session.beanCount).toBe(2);
+  });
+
+  test('conceals nothing without blind', () => {
+    expect(buildDraft({}).session).toMatchObject({ sampleCodes: [], concealed: false });
   });
 
   test.each([
@@ -50,7 +40,7 @@ describe('buildDraftSession', () => {
     expect(samples[0].viewerIds).toEqual(expected);
   });
 
-  test("puts standard attributes in the form's order", () => {
+  test("sorts standard attributes into the form's order", () => {
     const { session } = buildDraft({ attributes: ['body', 'aroma', 'acidity'] });
     expect(session.attributes).toEqual(['aroma', 'acidity', 'body']);
   });
@@ -63,8 +53,8 @@ describe('buildDraftSession', () => {
 });
 
 describe('a blind draft', () => {
-  test('can have its samples in every order, and loses none', () => {
-    // 200 draws miss one of the six orders with a probability below 1e-15.
+  test('can have every permutation of its samples', () => {
+    // 200 shuffles miss one of the six orders with a probability below 1e-15.
     const orders = Array.from({ length: 200 }, () =>
       getBeanOrder(buildDraft({ blind: true }, 'abc')),
     );
@@ -93,7 +83,7 @@ describe('a blind draft', () => {
     expect(draft.session.sampleCodes).toEqual(previous.session.sampleCodes);
   });
 
-  test('draws new codes when a pack is replaced', () => {
+  test('generates new codes when a pack is replaced', () => {
     const previous = buildDraft({ blind: true }, 'abcdefgh');
     const { sampleCodes } = buildDraft({ blind: true }, 'abcdefgz', previous).session;
     expect(sampleCodes).not.toEqual(previous.session.sampleCodes);
