@@ -1,12 +1,11 @@
-import { within } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { findDocuments } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
 import { getDateDaysAgo } from '../../dev/fixtures/documents';
 import { createBean } from '../../dev/fixtures/inventory';
 import { fillNewPack, openBean } from '../support/beanScreens';
-import { pressButton } from '../support/screenActions';
 import { renderSignedInApp } from '../support/renderApp';
+import { findWithin, pressButton } from '../support/screenActions';
 
 test('a pack roasted 2 days ago shows "2 days" and "resting"', async () => {
   const { owner } = await createCompany();
@@ -17,7 +16,7 @@ test('a pack roasted 2 days ago shows "2 days" and "resting"', async () => {
   await fillNewPack(phone, { roastDate: subDays(new Date(), 2) });
   await pressButton(phone.screen, 'Save');
 
-  const packCard = within(await phone.screen.findByTestId('pack-card'));
+  const packCard = await findWithin(phone, 'pack-card');
   expect(packCard.getByText('2 days')).toBeOnTheScreen();
   expect(packCard.getByText('resting')).toBeOnTheScreen();
   expect(await findDocuments('packs', { beanId: bean.id })).toMatchObject([

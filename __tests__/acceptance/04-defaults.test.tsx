@@ -1,22 +1,22 @@
-import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { readDocument } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
 import { writeDocuments } from '../../dev/fixtures/documents';
 import { buildDefaults, INITIAL_DEFAULTS } from '../../domain/documentBuilders';
 import { openCuppingForm } from '../support/cuppingActions';
-import { pressButton } from '../support/screenActions';
 import { renderSignedInApp } from '../support/renderApp';
+import { findWithin, openTab, pressButton } from '../support/screenActions';
 
 async function saveDefaults(phone, textByLabel) {
   await pressButton(phone.screen, 'Your account: Owner');
   await pressButton(phone.screen, /Cupping defaults/);
-  const form = within(await phone.screen.findByTestId('defaults-form'));
+  const form = await findWithin(phone, 'defaults-form');
   for (const [label, text] of Object.entries(textByLabel)) {
     fireEvent.changeText(form.getByLabelText(label), text);
   }
   await pressButton(form, 'Save');
   await phone.screen.findByText('Defaults saved');
-  fireEvent.press(await phone.screen.findByRole('tab', { name: 'Cuppings' }));
+  await openTab(phone, 'Cuppings');
 }
 
 test('New cupping is pre-filled with the saved 5 cups and 93 °C', async () => {

@@ -17,5 +17,5 @@ test('a barista in a shared open session has no Reveal or Close, and no other sc
   expect(screen.queryByRole('button', { name: /^(Reveal|Close|Compare)$/ })).not.toBeOnTheScreen();
   expect(screen.queryByText(/9\.25|51\.25/)).not.toBeOnTheScreen();
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
-  expect([...phone.databases.cache.entries.values()].join()).not.toContain('Notes of the chief');
+  expect(phone.databases.cache.getStoredText()).not.toContain('Notes of the chief');
 });

@@ -1,13 +1,11 @@
 import { within } from '@testing-library/react-native';
-
 import { createTeam } from '../../dev/fixtures/companies';
 import { createSession } from '../../dev/fixtures/sessions';
 import { STANDARD_ATTRIBUTES } from '../../domain/scoring';
 import { lightColors } from '../../src/theme/colors';
 import { getColumnTexts, openOnlyCupping, pressCompare } from '../support/comparisonScreen';
-import { pressButton } from '../support/screenActions';
-import { renderApp } from '../support/renderApp';
-import { createTestPhone } from '../support/testPhone';
+import { renderSignedInApps } from '../support/renderApp';
+import { pressButton, pressDialogButton } from '../support/screenActions';
 
 test('after Reveal, totals of 80.00 and 78.25 show 79.13 and 1.75 in a highlighted row', async () => {
   const { chief, barista } = await createTeam();
@@ -19,14 +17,12 @@ test('after Reveal, totals of 80.00 and 78.25 show 79.13 and 1.75 in a highlight
       [barista.userId]: [{ values: { ...values, body: 8.25 } }],
     },
   });
-  const chiefPhone = await createTestPhone({ user: chief });
-  const baristaPhone = await createTestPhone({ user: barista });
-  renderApp(chiefPhone, baristaPhone);
+  const [chiefPhone, baristaPhone] = await renderSignedInApps(chief, barista);
   await openOnlyCupping(baristaPhone);
   await openOnlyCupping(chiefPhone);
 
   await pressButton(chiefPhone.screen, 'Reveal');
-  await pressButton(within(await chiefPhone.screen.findByTestId('confirm-dialog')), 'Reveal');
+  await pressDialogButton(chiefPhone, 'Reveal');
 
   for (const phone of [baristaPhone, chiefPhone]) {
     const comparison = await pressCompare(phone);

@@ -1,13 +1,12 @@
 import { readDocument } from '../../dev/fixtures/admin';
 import { createTeam } from '../../dev/fixtures/companies';
-import { openTab, pressButton } from '../support/screenActions';
-import { renderSignedInApp } from '../support/renderApp';
+import { renderSignedInTab } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 
 test('the only owner cannot change their own role to chief', async () => {
   const { owner } = await createTeam();
-  const phone = await renderSignedInApp(owner);
+  const phone = await renderSignedInTab(owner, 'Team');
 
-  await openTab(phone, 'Team');
   await pressButton(phone.screen, 'Manage Owner');
   await pressButton(phone.screen, /Make chief/);
 

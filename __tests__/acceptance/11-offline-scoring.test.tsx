@@ -1,16 +1,12 @@
-import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { createTeam } from '../../dev/fixtures/companies';
 import { createSession } from '../../dev/fixtures/sessions';
-import { pressButton } from '../support/screenActions';
-import { renderApp } from '../support/renderApp';
-import { createTestPhone } from '../support/testPhone';
+import { renderSignedInApps } from '../support/renderApp';
+import { findWithin, pressButton } from '../support/screenActions';
+import { waitForSyncStatus } from '../support/sessionScreen';
 
-async function findAromaRow(phone) {
-  return within(await phone.screen.findByTestId('attribute-aroma'));
-}
-
-function waitForSyncStatus(phone, text) {
-  return waitFor(() => expect(phone.screen.getByTestId('sync-status')).toHaveTextContent(text));
+function findAromaRow(phone) {
+  return findWithin(phone, 'attribute-aroma');
 }
 
 test('a score changed in airplane mode syncs, and another device shows the new value', async () => {
@@ -19,9 +15,7 @@ test('a score changed in airplane mode syncs, and another device shows the new v
     participants: [barista],
     scores: { [barista.userId]: [{ values: { aroma: 7 }, submitted: false }] },
   });
-  const phone = await createTestPhone({ user: barista });
-  const otherPhone = await createTestPhone({ user: barista });
-  renderApp(phone, otherPhone);
+  const [phone, otherPhone] = await renderSignedInApps(barista, barista);
   for (const device of [phone, otherPhone]) {
     await pressButton(device.screen, 'Continue');
     await (await findAromaRow(device)).findByText('7.00');
@@ -29,11 +23,11 @@ test('a score changed in airplane mode syncs, and another device shows the new v
 
   await phone.network.cut();
   fireEvent.press(phone.screen.getByRole('button', { name: 'Increase Aroma' }));
-  await waitForSyncStatus(phone, 'Saved on this phone');
+  await waitForSyncStatus(phone.screen, 'Saved on this phone');
   expect((await findAromaRow(phone)).getByText('7.25')).toBeOnTheScreen();
   expect((await findAromaRow(otherPhone)).getByText('7.00')).toBeOnTheScreen();
 
   await phone.network.restore();
   expect(await (await findAromaRow(otherPhone)).findByText('7.25')).toBeOnTheScreen();
-  await waitForSyncStatus(phone, 'Saved');
+  await waitForSyncStatus(phone.screen, 'Saved');
 });

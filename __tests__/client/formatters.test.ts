@@ -19,8 +19,11 @@ test('a difference has a sign unless it rounds to zero', () => {
   expect([0.5, -1.25, -0.001].map(english.formatSignedScore)).toEqual(['+0.50', '−1.25', '0.00']);
 });
 
-test('digits are grouped for display but not for input', () => {
+test('a displayed number has grouped digits', () => {
   expect(english.formatGrams(1090)).toBe('1,090\u00A0g');
+});
+
+test('a number in an input has no grouped digits', () => {
   expect(russian.formatInputNumber(1000.5)).toBe('1000,5');
 });
 
@@ -37,7 +40,7 @@ test('the current date is named in words', () => {
   expect(russian.formatRelativeDate(getToday())).toBe('Сегодня');
 });
 
-test('a country has its everyday name', () => {
+test('a country has its common name', () => {
   expect(['TZ', 'CN', 'ET'].map(english.getCountryName)).toEqual(['Tanzania', 'China', 'Ethiopia']);
   expect(['RU', 'TW', 'ET'].map(russian.getCountryName)).toEqual(['Россия', 'Тайвань', 'Эфиопия']);
 });

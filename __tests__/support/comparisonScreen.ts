@@ -1,6 +1,5 @@
-import { fireEvent, within } from '@testing-library/react-native';
-
-import { pressButton } from './screenActions';
+import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { findWithin, pressButton } from './screenActions';
 
 /** Opens the only cupping in the list. */
 export async function openOnlyCupping(phone) {
@@ -10,7 +9,7 @@ export async function openOnlyCupping(phone) {
 /** Presses Compare in the open cupping, and returns the queries of the Comparison screen. */
 export async function pressCompare(phone) {
   await pressButton(phone.screen, 'Compare');
-  return within(await phone.screen.findByTestId('comparison'));
+  return findWithin(phone, 'comparison');
 }
 
 /** The text of each rendered cupper column's cells. Screen readers skip them. */
@@ -21,4 +20,8 @@ export function getColumnTexts(scope) {
       .getAllByText(/./, options)
       .map(cell => cell.props.children),
   );
+}
+
+export function waitForColumns(comparison, expectedTexts) {
+  return waitFor(() => expect(getColumnTexts(comparison)).toEqual(expectedTexts));
 }

@@ -1,14 +1,14 @@
-import { waitFor, within } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { findDocuments } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
 import { createBeanWithPack } from '../../dev/fixtures/inventory';
 import { renderSignedInApp } from './renderApp';
-import { pressButton } from './screenActions';
+import { findWithin, pressButton } from './screenActions';
 
 /** Presses New cupping on the list, and returns the queries of the form. */
 export async function openCuppingForm(phone) {
   await pressButton(phone.screen, 'New cupping');
-  return within(await phone.screen.findByTestId('cupping-form'));
+  return findWithin(phone, 'cupping-form');
 }
 
 export async function createSources(creator, names) {

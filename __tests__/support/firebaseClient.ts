@@ -3,7 +3,7 @@ import { terminate } from 'firebase/firestore';
 import type { FirebaseServices } from '../../src/platform/services';
 
 export async function closeFirebase({ auth, firestore }: FirebaseServices) {
-  // `terminate` can wait for ever when it is called while Auth is restoring the user.
+  // `terminate` may never resolve when it is called while Auth is restoring the user.
   await auth.authStateReady();
   await terminate(firestore);
   await deleteApp(auth.app);

@@ -1,5 +1,5 @@
 import { setLogLevel } from 'firebase/firestore';
-import { createEmitter } from './standIns';
+import { createEmitter } from './emitter';
 
 /** How gRPC reports a frame that the emulator interleaved with another. */
 const CORRUPT_FRAME_MESSAGE = 'Received message larger than max';

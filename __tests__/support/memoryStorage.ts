@@ -6,6 +6,8 @@ export function createMemoryDatabase() {
     entries: new Map<string, string>(),
     /** While true, every write rejects, as on a full disk. */
     isFailingWrites: false,
+    /** Returns the stored values as one string, for substring assertions. */
+    getStoredText: () => [...database.entries.values()].join(),
     /** After `signal` aborts, the handle's operations never run, as in a killed process. */
     open(signal?: AbortSignal): KeyValueStorage {
       const { entries } = database;

@@ -4,7 +4,7 @@ export async function pressButton(scope, name) {
   fireEvent.press(await scope.findByRole('button', { name }));
 }
 
-/** Waits until the button is enabled, as one that needs loaded data or a connection becomes. */
+/** Waits until the button is enabled, which can require loaded data or a connection. */
 export async function pressEnabledButton(scope, name) {
   fireEvent.press(await scope.findByRole('button', { name, disabled: false }));
 }
@@ -21,7 +21,23 @@ export async function findWithin(phone, testId) {
   return within(await phone.screen.findByTestId(testId));
 }
 
+export async function pressMenuAction(phone, scope, label) {
+  await pressButton(scope, 'More actions');
+  fireEvent.press(await phone.screen.findByText(label));
+}
+
+export async function pressDialogButton(phone, name) {
+  await pressButton(await findWithin(phone, 'confirm-dialog'), name);
+}
+
+/** Presses a button of the dialog, and waits until no dialog is open. */
 export async function answerDialog(phone, buttonName) {
-  await pressButton(await findWithin(phone, 'confirm-dialog'), buttonName);
+  await pressDialogButton(phone, buttonName);
   await waitFor(() => expect(phone.screen.queryByTestId('confirm-dialog')).not.toBeOnTheScreen());
+}
+
+export function doubleTapButton(scope, name) {
+  const button = scope.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
 }

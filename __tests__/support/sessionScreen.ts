@@ -1,4 +1,4 @@
-import { act, fireEvent, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { readDocument } from '../../dev/fixtures/admin';
 import { createCompany } from '../../dev/fixtures/companies';
@@ -7,8 +7,8 @@ import { getScoreId } from '../../domain/documentIds';
 import { FORM_DEFINITIONS } from '../../domain/scoring';
 import { TRACK_INSET } from '../../src/hooks/session/useSliderGesture';
 import { createSources } from './cuppingActions';
-import { pressButton } from './screenActions';
 import { renderSignedInApp } from './renderApp';
+import { findWithin, pressButton } from './screenActions';
 
 const TRACK_WIDTH = 200;
 const SLIDER_LAYOUT = { x: 0, y: 0, width: TRACK_WIDTH + 2 * TRACK_INSET, height: 50 };
@@ -16,7 +16,7 @@ const SLIDER_LAYOUT = { x: 0, y: 0, width: TRACK_WIDTH + 2 * TRACK_INSET, height
 /** Presses the session's row in the list, and returns the queries of the Session screen. */
 export async function openSession(phone, session) {
   await pressButton(phone.screen, new RegExp(session.title));
-  return within(await phone.screen.findByTestId('session-screen'));
+  return findWithin(phone, 'session-screen');
 }
 
 /** Opens a new personal session with one sample for each of `beanNames`. */
@@ -26,11 +26,6 @@ export async function openSoloSession(options = {}, beanNames = ['Huila']) {
   const { session } = await createSession(owner, { sources, ...options });
   const phone = await renderSignedInApp(owner);
   return { owner, session, phone, screen: await openSession(phone, session) };
-}
-
-export async function pressMenuAction(phone, screen, label) {
-  await pressButton(screen, 'More actions');
-  fireEvent.press(await phone.screen.findByText(label));
 }
 
 export function getSlider(screen, name) {
@@ -45,7 +40,7 @@ function getGestures(slider) {
   return { pan, tap };
 }
 
-function getX(value, form = 'standard') {
+function getTrackX(value, form = 'standard') {
   const { min, max } = FORM_DEFINITIONS[form].scale;
   return TRACK_INSET + (TRACK_WIDTH * (value - min)) / (max - min);
 }
@@ -55,10 +50,10 @@ export function startDrag(slider, value, form) {
   const { pan } = getGestures(slider);
   act(() => {
     pan.begin();
-    pan.activate({ x: getX(value, form) });
+    pan.activate({ x: getTrackX(value, form) });
   });
   return {
-    moveTo: nextValue => act(() => pan.update({ x: getX(nextValue, form) })),
+    moveTo: nextValue => act(() => pan.update({ x: getTrackX(nextValue, form) })),
     release: () => act(() => pan.end()),
   };
 }
@@ -66,7 +61,7 @@ export function startDrag(slider, value, form) {
 /** Taps the track at `value`, or the label when `value` is omitted. */
 export function tapSlider(slider, value) {
   const { tap } = getGestures(slider);
-  const position = value === undefined ? { x: 20, y: 10 } : { x: getX(value), y: 36 };
+  const position = value === undefined ? { x: 20, y: 10 } : { x: getTrackX(value), y: 36 };
   act(() => {
     tap.begin(position);
     tap.activate(position);
@@ -81,4 +76,8 @@ export function waitForScore(user, sampleId, expectedFields) {
     expect(score).toMatchObject(expectedFields);
     return score;
   });
+}
+
+export function waitForSyncStatus(scope, text) {
+  return waitFor(() => expect(scope.getByTestId('sync-status')).toHaveTextContent(text));
 }

@@ -15,6 +15,9 @@ captureFirestoreLog();
 globalThis.requestIdleCallback = callback => setImmediate(callback);
 
 // Snapshots arrive from the emulators at any time, so updates outside `act` are expected.
-beforeEach(() => {
+function disableActWarnings() {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
+}
+
+beforeAll(disableActWarnings);
+beforeEach(disableActWarnings);

@@ -11,6 +11,6 @@ async function clearFirestore() {
 afterEach(closePhones);
 afterAll(async () => {
   await runTeardowns();
-  // The emulator scans a whole collection for each query, so leftovers would slow later files.
+  // The emulator scans a whole collection for each query, so stale documents would slow later files.
   if (process.env.CUPMARK_WORKER_ENVIRONMENTS) await clearFirestore();
 });

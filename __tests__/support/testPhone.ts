@@ -12,15 +12,11 @@ import { registerPhone } from '../../dev/openPhones';
 import { waitForIdle } from '../../src/data/idle';
 import { createFirebaseServices } from '../../src/platform/firebaseServices';
 import type { Services } from '../../src/platform/services';
+import { createEmitter } from './emitter';
+import { createRecordingServices, DATE_PICKER_TEST_ID, TestDatePicker } from './fakeServices';
 import { closeFirebase } from './firebaseClient';
 import { streamCorruptions } from './firestoreLog';
 import { createMemoryDatabase } from './memoryStorage';
-import {
-  createEmitter,
-  createRecordingServices,
-  DATE_PICKER_TEST_ID,
-  TestDatePicker,
-} from './standIns';
 
 /** `fetch` reuses a closed keep-alive socket until the event loop has delivered the close. */
 const SOCKET_CLOSE_DELAY_MS = 20;
@@ -118,7 +114,7 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
     },
     /**
      * Resolves once the emulator has registered the listeners started so far, which it does in
-     * order. A listener can miss a commit that lands during its registration.
+     * order. A listener can miss a commit that occurs during its registration.
      */
     async waitForListeners() {
       await waitForIdle();
@@ -143,7 +139,7 @@ export async function createTestPhone({ user, languageCode, initialUrl }: TestPh
     },
     async close() {
       unsubscribeFromCorruptions();
-      // Ending the streams cleanly spares the next test the error described in `writeDocuments`.
+      // A clean close of the streams prevents the CANCELLED commit described in `writeDocuments`.
       proxy.setState('open');
       await endProcess();
       proxy.close();

@@ -5,8 +5,8 @@ import { revokeTokens } from '../../../dev/fixtures/accounts';
 import { getAdminAuth } from '../../../dev/fixtures/admin';
 import { createCompany } from '../../../dev/fixtures/companies';
 import { signIn } from '../../support/accountActions';
-import { renderSignedInApp } from '../../support/renderApp';
-import { fillField, openTab, pressButton } from '../../support/screenActions';
+import { renderSignedInApp, renderSignedInTab } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/screenActions';
 import {
   getSlider,
   openSession,
@@ -17,7 +17,7 @@ import {
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Disables the account meanwhile, since the emulator renews even a revoked token. */
+/** Disables the account temporarily, since the emulator renews even a revoked token. */
 async function expireSignIn(phone, user) {
   await getAdminAuth().updateUser(user.uid, { disabled: true });
   phone.setForeground(true);
@@ -27,21 +27,27 @@ async function expireSignIn(phone, user) {
 
 async function startBeanForm() {
   const { owner } = await createCompany();
-  const phone = await renderSignedInApp(owner);
-  await openTab(phone, 'Beans');
+  const phone = await renderSignedInTab(owner, 'Beans');
   await pressButton(phone.screen, 'Add bean');
   await fillField(phone.screen, 'Name', 'Guji Hambela');
   return { owner, phone };
 }
 
-test('an expired sign-in covers a form and its keyboard with Sign-in for the same user', async () => {
+test('an expired sign-in covers a form with Sign-in for the same user', async () => {
   const { owner, phone } = await startBeanForm();
-  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
   await expireSignIn(phone, owner);
 
   expect(phone.screen.queryByLabelText('Name')).not.toBeOnTheScreen();
   expect(phone.screen.getByLabelText('E-mail')).toHaveDisplayValue(owner.email);
+});
+
+test('an expired sign-in dismisses the keyboard', async () => {
+  const { owner, phone } = await startBeanForm();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await expireSignIn(phone, owner);
+
   await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
 });
 
@@ -80,7 +86,7 @@ test('signing in again restores the form in progress', async () => {
   expect(await phone.screen.findByLabelText('Name')).toHaveDisplayValue('Guji Hambela');
 });
 
-test('signing in again restores the score in progress, and sends it', async () => {
+test('signing in again loses nothing of an unsent score', async () => {
   const { owner, session, phone, screen } = await openSoloSession({}, ['Huila', 'Guji']);
   fireEvent.press(await screen.findByRole('tab', { name: '2 Guji' }));
   await screen.findByRole('heading', { name: 'Guji' });
@@ -100,7 +106,7 @@ test('signing in again restores the score in progress, and sends it', async () =
   await waitForScore(owner, session.sampleIds[1], { values: { aroma: 8 }, notes: 'Plum' });
 });
 
-test('a launch with a revoked token asks for a sign-in, then shows the unsent score', async () => {
+test('an unsent score survives a launch with a revoked token', async () => {
   const { owner, session, phone, screen } = await openSoloSession();
   await phone.network.cut();
   startDrag(getSlider(screen, 'Aroma'), 8).release();

@@ -2,6 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 import { createAccount } from '../../../dev/fixtures/accounts';
 import { getAdminAuth, readDocument } from '../../../dev/fixtures/admin';
 import { createCompany, createTeam } from '../../../dev/fixtures/companies';
+import { mockCallableResponse } from '../../support/callableMock';
+import { renderSignedInApp, renderSignedInTab } from '../../support/renderApp';
 import {
   answerDialog,
   fillField,
@@ -9,13 +11,8 @@ import {
   pressButton,
   pressEnabledButton,
 } from '../../support/screenActions';
-import { renderSignedInApp } from '../../support/renderApp';
 
-async function renderSettingsScreen(user) {
-  const phone = await renderSignedInApp(user);
-  await openTab(phone, 'Settings');
-  return phone;
-}
+const renderSettingsScreen = user => renderSignedInTab(user, 'Settings');
 
 async function confirmAccountDeletion(phone, password) {
   await fillField(phone.screen, 'Password', password);
@@ -30,8 +27,7 @@ async function expectAccountDeleted(phone, user) {
 }
 
 test('Reset tips shows a dismissed tip again', async () => {
-  const phone = await renderSignedInApp((await createCompany()).owner);
-  await openTab(phone, 'Team');
+  const phone = await renderSignedInTab((await createCompany()).owner, 'Team');
   await pressButton(phone.screen, 'Dismiss tip');
   expect(phone.screen.queryByTestId('tip-team')).not.toBeOnTheScreen();
 
@@ -52,7 +48,7 @@ test('a preference that cannot be stored is reported', async () => {
   );
 });
 
-test('a member who leaves lands on Company setup with no removal notice', async () => {
+test('a member who leaves sees Company setup with no removal notice', async () => {
   const { barista } = await createTeam();
   const phone = await renderSettingsScreen(barista);
   await pressEnabledButton(phone.screen, 'Leave company');
@@ -74,19 +70,29 @@ test.each(['Leave company', 'Delete account'])(
   },
 );
 
-test("a company's only member deletes it after typing its name", async () => {
-  const { company, owner } = await createCompany();
-  const phone = await renderSettingsScreen(owner);
-  await pressEnabledButton(phone.screen, 'Delete company');
+describe("a company's only member", () => {
+  async function confirmCompanyDeletion(typedName) {
+    const { company, owner } = await createCompany();
+    const phone = await renderSettingsScreen(owner);
+    await pressEnabledButton(phone.screen, 'Delete company');
+    await fillField(phone.screen, 'Company name', typedName);
+    await pressEnabledButton(phone.screen, 'Delete for good');
+    return { company, phone };
+  }
 
-  await fillField(phone.screen, 'Company name', 'Harbour');
-  await pressButton(phone.screen, 'Delete for good');
-  expect(await phone.screen.findByText(/does not match/)).toBeOnTheScreen();
+  test('cannot delete it with another name', async () => {
+    const { company, phone } = await confirmCompanyDeletion('Harbour');
 
-  await fillField(phone.screen, 'Company name', 'harbour roastery ');
-  await pressEnabledButton(phone.screen, 'Delete for good');
-  expect(await phone.screen.findByRole('button', { name: 'Create company' })).toBeOnTheScreen();
-  expect(await readDocument('companies', company.id)).toBeUndefined();
+    expect(await phone.screen.findByText(/does not match/)).toBeOnTheScreen();
+    expect(await readDocument('companies', company.id)).toEqual(company);
+  });
+
+  test('deletes it after typing its name', async () => {
+    const { company, phone } = await confirmCompanyDeletion('harbour roastery ');
+
+    expect(await phone.screen.findByRole('button', { name: 'Create company' })).toBeOnTheScreen();
+    expect(await readDocument('companies', company.id)).toBeUndefined();
+  });
 });
 
 test('deleting an account needs its password', async () => {
@@ -123,11 +129,9 @@ test("deleting an account clears only that user's stored data", async () => {
 test('retrying a deletion whose response was lost completes it, from Company setup', async () => {
   const account = await createAccount();
   const phone = await renderSignedInApp(account);
-  const sendRequest = globalThis.fetch;
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
-    const response = await sendRequest(url, options);
-    if (String(url).endsWith('/deleteAccount')) throw new TypeError('The response was lost.');
-    return response;
+  const fetchSpy = mockCallableResponse('deleteAccount', async sendRequest => {
+    await sendRequest();
+    throw new TypeError('The response was lost.');
   });
   await pressButton(phone.screen, 'Delete account');
   await confirmAccountDeletion(phone, account.password);

@@ -6,6 +6,8 @@ import { waitForEmail } from '../../../dev/fixtures/inbox';
 import { createInvite } from '../../../dev/fixtures/invites';
 import { formatInviteCode, getInviteAppLink } from '../../../domain/inviteCode';
 import { registerAccount, renderSignedOutApp } from '../../support/accountActions';
+import { mockCallableResponse } from '../../support/callableMock';
+import { renderSignedInApp, renderSignedInApps, renderSignedInTab } from '../../support/renderApp';
 import {
   answerDialog,
   fillField,
@@ -14,27 +16,17 @@ import {
   pressButton,
   pressEnabledButton,
 } from '../../support/screenActions';
-import { renderApp, renderSignedInApp } from '../../support/renderApp';
-import { createTestPhone } from '../../support/testPhone';
-
-async function renderTeamScreen(user) {
-  const phone = await renderSignedInApp(user);
-  await openTab(phone, 'Team');
-  return phone;
-}
 
 async function renderTeamWithInvite(fields = {}) {
   const { owner } = await createCompany();
   const { invite, code } = await createInvite(owner, fields);
-  const phone = await renderTeamScreen(owner);
+  const phone = await renderSignedInTab(owner, 'Team');
   return { phone, invite, code, card: await findWithin(phone, `invite-${invite.email}`) };
 }
 
 async function openBaristaMenu() {
   const { owner, barista } = await createTeam();
-  const ownerPhone = await createTestPhone({ user: owner });
-  const baristaPhone = await createTestPhone({ user: barista });
-  renderApp(ownerPhone, baristaPhone);
+  const [ownerPhone, baristaPhone] = await renderSignedInApps(owner, barista);
   await baristaPhone.screen.findByText('No cuppings yet');
   await openTab(ownerPhone, 'Team');
   await pressButton(ownerPhone.screen, 'Manage Barista');
@@ -93,7 +85,7 @@ describe('an invite code', () => {
     expect(await phone.screen.findByText('Invite no longer valid')).toBeOnTheScreen();
   });
 
-  test('opened by a member says that they already have a company', async () => {
+  test('opened by a member of a company is refused', async () => {
     const { owner } = await createCompany();
     const phone = await renderSignedInApp(owner, { initialUrl: getInviteAppLink('K7QM4XTD') });
 
@@ -102,6 +94,12 @@ describe('an invite code', () => {
 });
 
 describe('an owner', () => {
+  test('sees when a pending invite expires', async () => {
+    const { card } = await renderTeamWithInvite();
+
+    expect(card.getByText('Barista · expires in 6 days')).toBeOnTheScreen();
+  });
+
   test('resends the same code', async () => {
     const { invite, code, card } = await renderTeamWithInvite();
     await pressButton(card, 'Resend');
@@ -111,7 +109,6 @@ describe('an owner', () => {
 
   test('shares the code of a pending invite', async () => {
     const { phone, code, card } = await renderTeamWithInvite();
-    expect(card.getByText('Barista · expires in 6 days')).toBeOnTheScreen();
     await pressEnabledButton(card, 'Share code');
 
     expect(phone.recorded.texts).toEqual([expect.stringContaining(formatInviteCode(code))]);
@@ -149,14 +146,9 @@ describe('an owner', () => {
   test('is offered the code to share when the e-mail was not sent', async () => {
     const { phone, invite, code, card } = await renderTeamWithInvite();
     // The inbox accepts every message, so this replaces the response of a failed SMTP delivery.
-    const sendRequest = globalThis.fetch;
-    const fetchSpy = jest
-      .spyOn(globalThis, 'fetch')
-      .mockImplementation(async (url, options) =>
-        String(url).endsWith('/resendInvite')
-          ? Response.json({ result: { inviteId: invite.id, code, isEmailSent: false } })
-          : sendRequest(url, options),
-      );
+    const fetchSpy = mockCallableResponse('resendInvite', () =>
+      Response.json({ result: { inviteId: invite.id, code, isEmailSent: false } }),
+    );
 
     await pressButton(card, 'Resend');
     await phone.screen.findByText('The e-mail was not sent').finally(() => fetchSpy.mockRestore());
@@ -165,7 +157,7 @@ describe('an owner', () => {
     expect(phone.recorded.texts).toEqual([expect.stringContaining(formatInviteCode(code))]);
   });
 
-  test('cannot invite or change a role offline', async () => {
+  test('has disabled team controls offline', async () => {
     const { phone, card } = await renderTeamWithInvite();
     await phone.network.cut();
 
@@ -196,7 +188,7 @@ describe('an owner', () => {
 test('a chief sees the members and invites with no controls and no code', async () => {
   const { owner, chief } = await createTeam();
   const { invite } = await createInvite(owner);
-  const phone = await renderTeamScreen(chief);
+  const phone = await renderSignedInTab(chief, 'Team');
 
   await phone.screen.findByText(invite.email);
   expect(phone.screen.getByText(owner.email)).toBeOnTheScreen();

@@ -1,34 +1,47 @@
-import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { findDocuments, readDocument } from '../../../dev/fixtures/admin';
 import { createCompany, createTeam } from '../../../dev/fixtures/companies';
 import { createBean, createBeanWithPack, createPack } from '../../../dev/fixtures/inventory';
 import { createSession } from '../../../dev/fixtures/sessions';
-import { findBeanDetail, openBean, openBeansTab } from '../../support/beanScreens';
-import { pressButton } from '../../support/screenActions';
+import {
+  fillBeanForm,
+  findBeanDetail,
+  openBean,
+  openBeansTab,
+  openOwnBean,
+} from '../../support/beanScreens';
 import { renderSignedInApp } from '../../support/renderApp';
-import { answerDialog, doubleTapSave, openOwnBean } from './support/inventoryActions';
+import {
+  doubleTapButton,
+  fillField,
+  openTab,
+  pressButton,
+  pressDialogButton,
+  pressMenuAction,
+} from '../../support/screenActions';
 
-async function fillNewBean(phone, name) {
-  fireEvent.changeText(await phone.screen.findByLabelText('Name'), name);
-  await pressButton(phone.screen, 'Origin country');
-  fireEvent.changeText(await phone.screen.findByLabelText('Search countries'), 'keny');
-  fireEvent.press(await phone.screen.findByRole('radio', { name: 'Kenya' }));
+async function renderEmptyBeanList() {
+  const { owner } = await createCompany();
+  const phone = await renderSignedInApp(owner);
+  await (await openBeansTab(phone)).findByText('Add your first bean');
+  return { owner, phone };
 }
 
-async function chooseMenuAction(phone, name) {
-  await pressButton(phone.screen, 'More actions');
-  const menu = within(await phone.screen.findByTestId('sheet'));
-  fireEvent.press(menu.getByRole('button', { name }));
+async function saveBeanOffline() {
+  const { owner, phone } = await renderEmptyBeanList();
+  await phone.network.cut();
+  await pressButton(phone.screen, 'Add bean');
+  await fillBeanForm(phone, 'Nyeri AA');
+  await pressButton(phone.screen, 'Save');
+  return { owner, phone, detail: await findBeanDetail(phone) };
 }
 
 describe('beans', () => {
   test('a double tap on Save creates one bean', async () => {
-    const { owner } = await createCompany();
-    const phone = await renderSignedInApp(owner);
-    await (await openBeansTab(phone)).findByText('Add your first bean');
+    const { owner, phone } = await renderEmptyBeanList();
     await pressButton(phone.screen, 'Add bean');
-    await fillNewBean(phone, ' Nyeri AA ');
-    doubleTapSave(phone);
+    await fillBeanForm(phone, ' Nyeri AA ');
+    doubleTapButton(phone.screen, 'Save');
 
     await findBeanDetail(phone);
     expect(await findDocuments('beans', { companyId: owner.companyId })).toMatchObject([
@@ -36,19 +49,17 @@ describe('beans', () => {
     ]);
   });
 
-  test('a bean created offline shows empty sections and syncs later', async () => {
-    const { owner } = await createCompany();
-    const phone = await renderSignedInApp(owner);
-    await (await openBeansTab(phone)).findByText('Add your first bean');
-    await phone.network.cut();
-    await pressButton(phone.screen, 'Add bean');
-    await fillNewBean(phone, 'Nyeri AA');
-    await pressButton(phone.screen, 'Save');
+  test('a bean created offline shows empty sections', async () => {
+    const { detail } = await saveBeanOffline();
 
-    const detail = await findBeanDetail(phone);
     expect(await detail.findByText('No packs yet')).toBeOnTheScreen();
     expect(await detail.findByText('Not cupped yet')).toBeOnTheScreen();
+  });
+
+  test('a bean created offline syncs on reconnect', async () => {
+    const { owner, phone } = await saveBeanOffline();
     await phone.network.restore();
+
     await waitFor(async () =>
       expect(await findDocuments('beans', { companyId: owner.companyId })).toHaveLength(1),
     );
@@ -59,16 +70,16 @@ describe('beans', () => {
     await createBean(owner, { name: 'Guji', originCountry: 'ET' });
     await createBean(owner, { name: 'Nyeri', originCountry: 'KE', region: '' });
     const phone = await renderSignedInApp(owner, { languageCode: 'ru' });
-    fireEvent.press(await phone.screen.findByRole('tab', { name: 'Зерно' }));
-    fireEvent.changeText(await phone.screen.findByLabelText('Поиск зерна'), 'кения');
+    await openTab(phone, 'Зерно');
+    await fillField(phone.screen, 'Поиск зерна', 'кения');
 
     await waitFor(() => expect(phone.screen.getByTestId('bean-row')).toHaveTextContent(/Nyeri/));
   });
 
-  test('deleting an unused bean deletes its packs and returns to the list', async () => {
+  test('an unused bean is deleted with its packs', async () => {
     const { bean, phone } = await openOwnBean();
-    await chooseMenuAction(phone, 'Delete bean');
-    await answerDialog(phone, 'Delete');
+    await pressMenuAction(phone, phone.screen, 'Delete bean');
+    await pressDialogButton(phone, 'Delete');
 
     expect(await phone.screen.findByText('Add your first bean')).toBeOnTheScreen();
     expect(await findDocuments('packs', { beanId: bean.id })).toEqual([]);
@@ -79,33 +90,44 @@ describe('beans', () => {
     const [{ bean }] = (await createSession(owner)).sources;
     const phone = await renderSignedInApp(owner);
     await openBean(phone, bean.name);
-    await chooseMenuAction(phone, 'Delete bean');
+    await pressMenuAction(phone, phone.screen, 'Delete bean');
     await phone.screen.findByText('This bean cannot be deleted');
-    await answerDialog(phone, 'Archive');
+    await pressDialogButton(phone, 'Archive');
     await phone.screen.findByText('Bean archived');
     await waitFor(async () =>
       expect(await readDocument('beans', bean.id)).toMatchObject({ archived: true }),
     );
   });
 
-  test('an archived bean is listed only on request, and can be restored', async () => {
+  test('an archived bean is listed only with the Archived filter', async () => {
+    const { owner } = await createCompany();
+    const bean = await createBean(owner, { archived: true });
+    await createBean(owner, { name: 'Huila' });
+    const list = await openBeansTab(await renderSignedInApp(owner));
+    await list.findByText('Huila');
+    expect(list.queryByText(bean.name)).not.toBeOnTheScreen();
+
+    fireEvent.press(list.getByRole('checkbox', { name: 'Archived' }));
+    expect(await list.findByText(bean.name)).toBeOnTheScreen();
+  });
+
+  test('an archived bean can be restored', async () => {
     const { owner } = await createCompany();
     const bean = await createBean(owner, { archived: true });
     await createBean(owner, { name: 'Huila' });
     const phone = await renderSignedInApp(owner);
     const list = await openBeansTab(phone);
-    await list.findByText('Huila');
-    expect(list.queryByText(bean.name)).not.toBeOnTheScreen();
-    fireEvent.press(list.getByRole('checkbox', { name: 'Archived' }));
+    fireEvent.press(await list.findByRole('checkbox', { name: 'Archived' }));
     fireEvent.press(await list.findByText(bean.name));
     await pressButton(phone.screen, 'Restore');
+
     await phone.screen.findByText('Bean restored');
     await waitFor(async () =>
       expect(await readDocument('beans', bean.id)).toMatchObject({ archived: false }),
     );
   });
 
-  test('a list whose beans are all archived says so', async () => {
+  test('a list whose beans are all archived has its own empty state', async () => {
     const { owner } = await createCompany();
     await createBean(owner, { archived: true });
     const list = await openBeansTab(await renderSignedInApp(owner));
@@ -119,10 +141,10 @@ describe('beans', () => {
     await createPack(chief, bean);
     const phone = await renderSignedInApp(barista);
     await openBean(phone, bean.name);
-    await chooseMenuAction(phone, 'Delete bean');
-    await answerDialog(phone, 'Delete');
+    await pressMenuAction(phone, phone.screen, 'Delete bean');
+    await pressDialogButton(phone, 'Delete');
     await phone.screen.findByText(/A colleague added a pack/);
-    await answerDialog(phone, 'Archive');
+    await pressDialogButton(phone, 'Archive');
 
     expect(await phone.screen.findByText('Bean archived')).toBeOnTheScreen();
   });
@@ -133,8 +155,8 @@ describe('beans', () => {
     await createSession(chief, { sources: [source] });
     const phone = await renderSignedInApp(barista);
     await openBean(phone, source.bean.name);
-    await chooseMenuAction(phone, 'Delete bean');
-    await answerDialog(phone, 'Delete');
+    await pressMenuAction(phone, phone.screen, 'Delete bean');
+    await pressDialogButton(phone, 'Delete');
 
     expect(await phone.screen.findByText('This bean cannot be deleted')).toBeOnTheScreen();
   });
@@ -151,7 +173,7 @@ describe('roles', () => {
   test("a chief edits another member's bean", async () => {
     const { bean, phone } = await openColleagueBean('chief');
     await pressButton(phone.screen, 'Edit bean');
-    fireEvent.changeText(await phone.screen.findByLabelText('Name'), 'Guji Uraga');
+    await fillField(phone.screen, 'Name', 'Guji Uraga');
     await pressButton(phone.screen, 'Save');
 
     expect(await (await findBeanDetail(phone)).findByText('Guji Uraga')).toBeOnTheScreen();
@@ -170,7 +192,7 @@ describe('roles', () => {
     expect(phone.screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
-  test("a barista is not offered to change another member's bean or pack", async () => {
+  test("a barista has no edit controls for another member's bean or pack", async () => {
     const { detail } = await openColleagueBean('barista');
 
     expect((await detail.findByTestId('pack-card')).props.role).toBeUndefined();

@@ -5,11 +5,14 @@ import { findDocuments } from '../../../dev/fixtures/admin';
 import { createTeam } from '../../../dev/fixtures/companies';
 import { getDateDaysAgo } from '../../../dev/fixtures/documents';
 import { createBean } from '../../../dev/fixtures/inventory';
-import { fillNewPack, findBeanDetail, openBean } from '../../support/beanScreens';
-import { pressButton } from '../../support/screenActions';
-import { renderApp } from '../../support/renderApp';
-import { createTestPhone } from '../../support/testPhone';
-import { answerDialog, doubleTapSave, openOwnBean } from './support/inventoryActions';
+import { fillNewPack, findBeanDetail, openBean, openOwnBean } from '../../support/beanScreens';
+import { renderSignedInApps } from '../../support/renderApp';
+import {
+  doubleTapButton,
+  fillField,
+  pressButton,
+  pressDialogButton,
+} from '../../support/screenActions';
 
 const PACK_CODE_TAKEN_MESSAGE = 'This bean already has a pack with this ID';
 
@@ -34,7 +37,7 @@ afterEach(() => jest.useRealTimers());
 test('a double tap on Save creates one pack', async () => {
   const { bean, phone } = await openOwnBean();
   await fillNewPack(phone);
-  doubleTapSave(phone);
+  doubleTapButton(phone.screen, 'Save');
 
   await findBeanDetail(phone);
   expect(await findDocuments('packs', { beanId: bean.id, packCode: 'GH-031' })).toHaveLength(1);
@@ -78,7 +81,7 @@ test('packs added at 00:05 and 23:55 with one roast date have one age', async ()
 test('an edit of remaining grams shows on every screen', async () => {
   const { phone, detail } = await openOwnBean({ weightG: 250 });
   fireEvent.press(await detail.findByTestId('pack-card'));
-  fireEvent.changeText(await phone.screen.findByLabelText('Remaining'), '40');
+  await fillField(phone.screen, 'Remaining', '40');
   await pressButton(phone.screen, 'Save');
 
   await findBeanDetail(phone);
@@ -88,7 +91,7 @@ test('an edit of remaining grams shows on every screen', async () => {
   expect(await phone.screen.findByTestId('bean-row')).toHaveTextContent(/40\sg/);
 });
 
-test('a taken pack ID is an error at its field, in any letter case and offline', async () => {
+test('a duplicate of a normalized pack ID is a field error offline', async () => {
   const { phone } = await openOwnBean({ packCode: 'LOT-1' });
   await phone.network.cut();
   await fillNewPack(phone, { packCode: 'lot-1 ' });
@@ -98,11 +101,10 @@ test('a taken pack ID is an error at its field, in any letter case and offline',
   expect(await form.findByText(PACK_CODE_TAKEN_MESSAGE)).toBeOnTheScreen();
 });
 
-test('of two phones that save one pack ID at once, exactly one succeeds', async () => {
+test('of two phones that save one pack ID concurrently, exactly one succeeds', async () => {
   const { chief, barista } = await createTeam();
   const bean = await createBean(chief);
-  const phones = [await createTestPhone({ user: chief }), await createTestPhone({ user: barista })];
-  renderApp(...phones);
+  const phones = await renderSignedInApps(chief, barista);
   for (const phone of phones) {
     await openBean(phone, bean.name);
     await fillNewPack(phone, { packCode: 'Лот 1/2' });
@@ -124,7 +126,7 @@ test('deleting a pack removes it from the bean', async () => {
   const { bean, phone, detail } = await openOwnBean();
   fireEvent.press(await detail.findByTestId('pack-card'));
   await pressButton(phone.screen, 'Delete pack');
-  await answerDialog(phone, 'Delete');
+  await pressDialogButton(phone, 'Delete');
 
   expect(await phone.screen.findByText('No packs yet')).toBeOnTheScreen();
   expect(await findDocuments('packs', { beanId: bean.id })).toEqual([]);

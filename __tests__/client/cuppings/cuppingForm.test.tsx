@@ -1,4 +1,4 @@
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { findDocuments } from '../../../dev/fixtures/admin';
 import { createTeam } from '../../../dev/fixtures/companies';
 import { writeDocuments } from '../../../dev/fixtures/documents';
@@ -11,8 +11,8 @@ import {
   waitForDraft,
   waitForFormExit,
 } from '../../support/cuppingActions';
-import { pressButton } from '../../support/screenActions';
 import { renderSignedInApp } from '../../support/renderApp';
+import { doubleTapButton, pressButton, pressEnabledButton } from '../../support/screenActions';
 
 test('a ratio typed 5,5 is saved as 5.5', async () => {
   const { owner, form } = await openSoloForm();
@@ -37,16 +37,14 @@ test('the default title follows the date until it is edited', async () => {
 
 test('a double tap on Create makes one cupping with one set of samples', async () => {
   const { owner, phone, form } = await openSoloForm();
-  const button = form.getByRole('button', { name: 'Create' });
-  fireEvent.press(button);
-  fireEvent.press(button);
+  doubleTapButton(form, 'Create');
   await waitForFormExit(phone);
 
   expect(await findDrafts(owner)).toHaveLength(1);
   expect(await findDocuments('samples', { createdBy: owner.userId })).toHaveLength(1);
 });
 
-test('a failed save shows a toast and keeps the form for another try', async () => {
+test('a failed save can be retried with the same values', async () => {
   const { owner, phone, form } = await openSoloForm();
   fireEvent.changeText(form.getByLabelText('Title'), 'Kenya offers');
   await phone.network.cut();
@@ -58,8 +56,7 @@ test('a failed save shows a toast and keeps the form for another try', async () 
 
   phone.databases.outbox.isFailingWrites = false;
   await phone.network.restore();
-  await waitFor(() => expect(form.getByRole('button', { name: 'Create' })).toBeEnabled());
-  await pressButton(form, 'Create');
+  await pressEnabledButton(form, 'Create');
   expect((await waitForDraft(owner)).title).toBe('Kenya offers');
 });
 
@@ -81,7 +78,7 @@ test('values beyond their limits get messages that name the limits', async () =>
   expect(await findDrafts(owner)).toEqual([]);
 });
 
-test('optional attributes can be turned off, and the required ones cannot', async () => {
+test('only the optional attributes can be turned off', async () => {
   const { owner, form } = await openSoloForm();
   for (const name of ['Aroma', 'Flavor', 'Body', 'Balance', 'Sweetness', 'Overall']) {
     fireEvent.press(form.getByLabelText(name));
@@ -138,7 +135,7 @@ test.each([
   expect((await waitForDraft(user)).participantIds).toHaveLength(expectedCount);
 });
 
-test('a cupping created offline opens at once and syncs on reconnect', async () => {
+test('a cupping created offline syncs on reconnect', async () => {
   const { owner, phone, form } = await openSoloForm();
   await pressButton(form, 'Back');
   await phone.network.cut();
@@ -151,7 +148,7 @@ test('a cupping created offline opens at once and syncs on reconnect', async () 
   expect((await waitForDraft(owner)).beanNames).toEqual(['Huila']);
 });
 
-test('leaving a changed form asks first', async () => {
+test('leaving a changed form needs a confirmation', async () => {
   const { phone, form } = await openSoloForm();
   fireEvent.changeText(form.getByLabelText('Title'), 'Kenya offers');
   await pressButton(form, 'Back');

@@ -1,10 +1,10 @@
-import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { createCompany, createTeam } from '../../../dev/fixtures/companies';
 import { getDateDaysAgo, writeDocuments } from '../../../dev/fixtures/documents';
 import { createBeanWithPack } from '../../../dev/fixtures/inventory';
 import { buildSessionDocuments, createSession } from '../../../dev/fixtures/sessions';
-import { pressButton } from '../../support/screenActions';
 import { renderSignedInApp } from '../../support/renderApp';
+import { findWithin, pressButton } from '../../support/screenActions';
 
 /** Creates `sessionCount` revealed personal sessions, one a day, titled by their age in days. */
 async function createHistory(creator, sessionCount) {
@@ -26,28 +26,46 @@ function toggleFilter(phone, name) {
   fireEvent.press(phone.screen.getByRole('checkbox', { name }));
 }
 
-test('filters combine, and reach cuppings beyond the loaded page', async () => {
-  const { owner, chief } = await createTeam();
-  await createHistory(owner, 25);
-  const participants = [chief];
-  const date = getDateDaysAgo;
-  await createSession(owner, { title: 'Own', date: date(100), status: 'closed', participants });
-  await createSession(owner, { title: 'Solo', date: date(101), status: 'closed' });
-  await createSession(chief, { title: 'Other', date: date(102), status: 'closed' });
-  await createSession(chief, { title: 'Running', date: date(103) });
-  const phone = await renderSignedInApp(owner);
-  await phone.screen.findByText('Day 0');
-  expect(getTitles(phone)).not.toContain('Own');
-
-  for (const [filter, expectedTitles] of [
-    ['Closed', ['Own', 'Solo', 'Other']],
-    ['Open', ['Own', 'Solo', 'Other', 'Running']],
-    ['Mine', ['Own', 'Solo']],
-    ['Shared', ['Own']],
-  ]) {
-    toggleFilter(phone, filter);
-    await waitFor(() => expect(getTitles(phone)).toEqual(expectedTitles));
+describe('filters', () => {
+  /** Renders a full page of revealed sessions, followed by four older ones that the filters match. */
+  async function renderLongList() {
+    const { owner, chief } = await createTeam();
+    await createHistory(owner, 25);
+    const olderSessions = [
+      [owner, { title: 'Own', status: 'closed', participants: [chief] }],
+      [owner, { title: 'Solo', status: 'closed' }],
+      [chief, { title: 'Other', status: 'closed' }],
+      [chief, { title: 'Running' }],
+    ];
+    for (const [index, [creator, options]] of olderSessions.entries()) {
+      await createSession(creator, { ...options, date: getDateDaysAgo(100 + index) });
+    }
+    const phone = await renderSignedInApp(owner);
+    await phone.screen.findByText('Day 0');
+    return phone;
   }
+
+  test('match cuppings beyond the loaded page', async () => {
+    const phone = await renderLongList();
+    expect(getTitles(phone)).not.toContain('Own');
+
+    toggleFilter(phone, 'Closed');
+    await waitFor(() => expect(getTitles(phone)).toEqual(['Own', 'Solo', 'Other']));
+  });
+
+  test('combine', async () => {
+    const phone = await renderLongList();
+    toggleFilter(phone, 'Closed');
+
+    for (const [filterName, expectedTitles] of [
+      ['Open', ['Own', 'Solo', 'Other', 'Running']],
+      ['Mine', ['Own', 'Solo']],
+      ['Shared', ['Own']],
+    ]) {
+      toggleFilter(phone, filterName);
+      await waitFor(() => expect(getTitles(phone)).toEqual(expectedTitles));
+    }
+  });
 });
 
 test('the end of the list loads older cuppings, newest first', async () => {
@@ -75,29 +93,37 @@ test('a filter with no match offers to clear the filters', async () => {
   expect(await phone.screen.findByText('Day 0')).toBeOnTheScreen();
 });
 
-test('rows show my submitted total with its scale, and the hero card my progress', async () => {
+async function renderScoredSessions() {
   const { chief, barista } = await createTeam();
   const source = await createBeanWithPack(chief);
-  const shared = { participants: [barista], sources: [source, source, source] };
-  const unsubmitted = { values: { aroma: 10 }, submitted: false };
+  const sharedOptions = { participants: [barista], sources: [source, source, source] };
+  const unsubmittedScore = { values: { aroma: 10 }, submitted: false };
   await createSession(chief, {
-    ...shared,
+    ...sharedOptions,
     title: 'Now',
-    scores: { [barista.userId]: [{}, { values: { aroma: 7 } }, unsubmitted] },
+    scores: { [barista.userId]: [{}, { values: { aroma: 7 } }, unsubmittedScore] },
   });
   await createSession(chief, {
-    ...shared,
+    ...sharedOptions,
     title: 'Graded',
     form: 'cva',
     status: 'revealed',
     scores: { [barista.userId]: [{}], [chief.userId]: [{ values: { aroma: 9 } }] },
   });
-  const { screen } = await renderSignedInApp(barista);
+  return renderSignedInApp(barista);
+}
+
+test("a row shows the user's mean submitted total with its scale", async () => {
+  const { screen } = await renderScoredSessions();
 
   expect(await screen.findByLabelText(/^Now, Open, .* my total 48.50 of 80$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Graded, .*SCA CVA, my total 79.00 of 100$/)).toBeOnTheScreen();
-  const hero = within(screen.getByTestId('open-cupping'));
-  expect(hero.getByText('2 of 3 samples submitted')).toBeOnTheScreen();
+});
+
+test("the open cupping's card shows the user's progress", async () => {
+  const card = await findWithin(await renderScoredSessions(), 'open-cupping');
+
+  expect(await card.findByText('2 of 3 samples submitted')).toBeOnTheScreen();
 });
 
 test('every open cupping in the list has its samples cached without being opened', async () => {

@@ -6,7 +6,8 @@ import { createSession } from '../../../dev/fixtures/sessions';
 import { buildScore, createInitialScoreFields } from '../../../domain/documentBuilders';
 import { SCORE_FORMS } from '../../../domain/scoring';
 import { createSources } from '../../support/cuppingActions';
-import { pressButton } from '../../support/screenActions';
+import { renderSignedInApp } from '../../support/renderApp';
+import { doubleTapButton, fillField, pressButton } from '../../support/screenActions';
 import {
   getSlider,
   openSession,
@@ -14,14 +15,8 @@ import {
   startDrag,
   tapSlider,
   waitForScore,
+  waitForSyncStatus,
 } from '../../support/sessionScreen';
-import { renderSignedInApp } from '../../support/renderApp';
-
-const readOutbox = phone => [...phone.databases.outbox.entries.values()].join();
-
-function waitForSyncStatus(screen, text) {
-  return waitFor(() => expect(screen.getByTestId('sync-status')).toHaveTextContent(text));
-}
 
 function writeScoreFromOtherPhone(session, user, values, notes) {
   const fields = createInitialScoreFields(session);
@@ -60,11 +55,11 @@ test('a drag writes once, on release', async () => {
   [8, 9, 12].forEach(drag.moveTo);
   await screen.findByText('52.00');
   expect(screen.getByTestId('sync-status')).toHaveTextContent('Saved');
-  expect(readOutbox(phone)).toBe('');
+  expect(phone.databases.outbox.getStoredText()).toBe('');
 
   drag.release();
   await waitForSyncStatus(screen, 'Saved on this phone');
-  expect(readOutbox(phone)).toContain('"aroma":10');
+  expect(phone.databases.outbox.getStoredText()).toContain('"aroma":10');
 });
 
 test.each(SCORE_FORMS)(
@@ -80,7 +75,7 @@ test.each(SCORE_FORMS)(
     async function dragAndSync(aroma) {
       startDrag(getSlider(screen, 'Aroma'), aroma, form).release();
       await waitForScore(owner, session.sampleIds[0], { values: { aroma } });
-      await waitFor(() => expect(readOutbox(phone)).toBe(''));
+      await waitFor(() => expect(phone.databases.outbox.getStoredText()).toBe(''));
     }
     // The first round trip lets the screen's listeners connect.
     await dragAndSync(7);
@@ -128,22 +123,46 @@ test.each([
   timeoutSpy.mockRestore();
 
   interruptTyping(phone, screen);
-  await waitFor(() => expect(readOutbox(phone)).toContain('Plum'));
+  await waitFor(() => expect(phone.databases.outbox.getStoredText()).toContain('Plum'));
 });
 
-test('notes over the limit show a message, survive a restart and sync once shortened', async () => {
-  const { owner, session, phone, screen } = await openSoloSession();
-  const longNotes = 'a'.repeat(2003);
-  fireEvent.changeText(screen.getByLabelText('Notes'), longNotes);
-  expect(screen.getByText(/up to 2,000 characters; remove 3/)).toBeOnTheScreen();
-  await pressButton(screen, 'Submit');
-  await phone.screen.findByText('Shorten the notes before you submit.');
+describe('notes over the limit', () => {
+  const VALID_NOTES = 'a'.repeat(2000);
+  const LONG_NOTES = `${VALID_NOTES}aaa`;
 
-  await phone.restart();
-  const restartedScreen = await openSession(phone, session);
-  fireEvent.changeText(await restartedScreen.findByDisplayValue(longNotes), longNotes.slice(3));
-  await waitForScore(owner, session.sampleIds[0], { notes: longNotes.slice(3), submitted: false });
-  expect([...phone.databases.settings.entries.values()].join()).not.toContain(longNotes);
+  async function typeLongNotes() {
+    const soloSession = await openSoloSession();
+    await fillField(soloSession.screen, 'Notes', LONG_NOTES);
+    return soloSession;
+  }
+
+  test('show the number of excess characters', async () => {
+    const { screen } = await typeLongNotes();
+
+    expect(screen.getByText(/up to 2,000 characters; remove 3/)).toBeOnTheScreen();
+  });
+
+  test('block Submit', async () => {
+    const { owner, session, phone, screen } = await typeLongNotes();
+    await pressButton(screen, 'Submit');
+    await phone.screen.findByText('Shorten the notes before you submit.');
+
+    await fillField(screen, 'Notes', VALID_NOTES);
+    await waitForScore(owner, session.sampleIds[0], { notes: VALID_NOTES, submitted: false });
+  });
+
+  test('stay on the phone across a restart until they are shortened', async () => {
+    const { owner, session, phone } = await typeLongNotes();
+    const { settings } = phone.databases;
+    await waitFor(() => expect(settings.getStoredText()).toContain(LONG_NOTES));
+
+    await phone.restart();
+    const screen = await openSession(phone, session);
+    fireEvent.changeText(await screen.findByDisplayValue(LONG_NOTES), VALID_NOTES);
+
+    await waitForScore(owner, session.sampleIds[0], { notes: VALID_NOTES });
+    expect(settings.getStoredText()).not.toContain(LONG_NOTES);
+  });
 });
 
 test('a failed storage write is shown', async () => {
@@ -153,27 +172,6 @@ test('a failed storage write is shown', async () => {
   await pressButton(screen, 'Increase Aroma');
   await waitForSyncStatus(screen, 'Not synced');
   expect(await phone.screen.findByTestId('toast')).toHaveTextContent(/Could not save/);
-});
-
-test('a card warns until the own scores have loaded, and can be scored meanwhile', async () => {
-  const { owner } = await createCompany();
-  const { session } = await createSession(owner);
-  const phone = await renderSignedInApp(owner);
-  await waitFor(() =>
-    expect([...phone.databases.cache.entries.values()].join()).toContain(session.title),
-  );
-  await phone.network.cut();
-  await phone.kill();
-  phone.databases.cache.entries.delete(`v1/${owner.userId}/scores/queries`);
-  phone.launch();
-  const screen = await openSession(phone, session);
-
-  await pressButton(screen, 'Increase Aroma');
-  await waitForSyncStatus(screen, 'Saved on this phone');
-  expect(screen.getByText(/replaces that score/)).toBeOnTheScreen();
-
-  await phone.network.restore();
-  await waitFor(() => expect(screen.queryByText(/replaces that score/)).not.toBeOnTheScreen());
 });
 
 test('a score that missed the reveal is not counted until the session reopens', async () => {
@@ -195,12 +193,11 @@ test('a score that missed the reveal is not counted until the session reopens', 
   });
 });
 
-test('a double tap on Submit submits one sample and moves to the next', async () => {
+test('a double tap on Submit advances by one sample', async () => {
   const { owner, session, screen } = await openSoloSession({}, ['Huila', 'Guji', 'Nyeri']);
-  const button = await screen.findByRole('button', { name: 'Submit and next' });
+  await screen.findByRole('button', { name: 'Submit and next' });
   const clockSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-  fireEvent.press(button);
-  fireEvent.press(button);
+  doubleTapButton(screen, 'Submit and next');
   clockSpy.mockRestore();
 
   await waitForScore(owner, session.sampleIds[0], { submitted: true, total: 48 });

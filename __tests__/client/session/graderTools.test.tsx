@@ -1,19 +1,17 @@
 import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createTeam } from '../../../dev/fixtures/companies';
 import { createSession } from '../../../dev/fixtures/sessions';
 import { createSources } from '../../support/cuppingActions';
-import { pressButton } from '../../support/screenActions';
+import { renderSignedInApp } from '../../support/renderApp';
+import { findWithin, pressButton, pressMenuAction } from '../../support/screenActions';
 import {
   getSlider,
   openSession,
   openSoloSession,
-  pressMenuAction,
   tapSlider,
   waitForScore,
 } from '../../support/sessionScreen';
-import { renderSignedInApp } from '../../support/renderApp';
-
-const MINUTE_MS = 60_000;
 
 function pressCheckbox(scope, name) {
   fireEvent.press(scope.getByRole('checkbox', { name }));
@@ -21,12 +19,22 @@ function pressCheckbox(scope, name) {
 
 async function openDescriptorPicker(phone, screen) {
   await pressButton(screen, 'Add flavors');
-  return within(await phone.screen.findByTestId('sheet'));
+  return findWithin(phone, 'sheet');
+}
+
+async function openBlindSessionOffline() {
+  const { session, phone, screen } = await openSoloSession({ blind: true });
+  await waitFor(() => {
+    phone.setForeground(false);
+    expect(phone.databases.cache.getStoredText()).toContain('"beanName"');
+  });
+  await phone.network.cut();
+  return { session, phone, screen };
 }
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a faulty mark on the SCA 2004 form replaces a taint and shows its deduction', async () => {
+test('cup marks on the SCA 2004 form are deducted from the total', async () => {
   const { owner, session, screen } = await openSoloSession({ form: 'sca2004' });
   ['Tainted, cup 2', 'Faulty, cup 2', 'Unclean, cup 2'].forEach(name =>
     pressCheckbox(screen, name),
@@ -38,7 +46,7 @@ test('a faulty mark on the SCA 2004 form replaces a taint and shows its deductio
   });
 });
 
-test('a defective cup on the CVA form asks for its type and becomes non-uniform', async () => {
+test('a defective cup on the CVA form is saved with the chosen defect type', async () => {
   const { owner, session, phone, screen } = await openSoloSession({ form: 'cva' });
   pressCheckbox(screen, 'Defective, cup 3');
   fireEvent.press(await phone.screen.findByText('Potato'));
@@ -49,29 +57,29 @@ test('a defective cup on the CVA form asks for its type and becomes non-uniform'
   });
 });
 
-test('a tap on an attribute name explains it and leaves its value', async () => {
+test('a tap on an attribute name shows its hint without changing its value', async () => {
   const { screen } = await openSoloSession();
   tapSlider(getSlider(screen, 'Body'));
   expect(screen.getByText('Weight and texture in the mouth.')).toBeOnTheScreen();
   expect(screen.getByText('48.00')).toBeOnTheScreen();
 });
 
-test('the creator of a blind session sees codes, and the key on request even offline', async () => {
-  const { session, phone, screen } = await openSoloSession({ blind: true });
-  await waitFor(() => {
-    phone.setForeground(false);
-    expect([...phone.databases.cache.entries.values()].join()).toContain('"beanName"');
-  });
-  await phone.network.cut();
+test('the creator of a blind session sees codes although the key is cached', async () => {
+  const { session, screen } = await openBlindSessionOffline();
+
   expect(screen.getByRole('heading', { name: session.sampleCodes[0] })).toBeOnTheScreen();
   expect(screen.queryByText(/Huila/)).not.toBeOnTheScreen();
+});
+
+test('the creator of a blind session can show the key offline', async () => {
+  const { phone, screen } = await openBlindSessionOffline();
 
   await pressMenuAction(phone, screen, 'Show key');
   const key = within(await phone.screen.findByLabelText('Key to the codes'));
   expect(await key.findByText('Huila')).toBeOnTheScreen();
 });
 
-test('another cupper of a blind session has no route to the beans, even as the owner', async () => {
+test('another cupper of a blind session has no access to the beans, even as the owner', async () => {
   const { owner, chief } = await createTeam();
   const sources = await createSources(chief, ['Huila']);
   const { session } = await createSession(chief, { blind: true, sources, participants: [owner] });
@@ -81,20 +89,23 @@ test('another cupper of a blind session has no route to the beans, even as the o
   expect(phone.screen.queryByText(/Huila|Show key|Cup again/)).not.toBeOnTheScreen();
 });
 
-test('descriptors are found in either language, and other text is saved as typed', async () => {
+test('a descriptor is found by its name in another language', async () => {
   const { owner, session, phone, screen } = await openSoloSession();
   const picker = await openDescriptorPicker(phone, screen);
   fireEvent.changeText(picker.getByRole('searchbox'), 'мед');
   pressCheckbox(picker, 'Honey');
-  fireEvent.changeText(picker.getByRole('searchbox'), '  Rye  bread ');
-  await pressButton(picker, 'Add “Rye bread”');
-  await waitForScore(owner, session.sampleIds[0], {
-    descriptors: ['honey'],
-    customDescriptors: ['Rye bread'],
-  });
+  await waitForScore(owner, session.sampleIds[0], { descriptors: ['honey'] });
 });
 
-test('a custom descriptor over the limit gets a message and stays in the field', async () => {
+test('unlisted text is saved as a custom descriptor', async () => {
+  const { owner, session, phone, screen } = await openSoloSession();
+  const picker = await openDescriptorPicker(phone, screen);
+  fireEvent.changeText(picker.getByRole('searchbox'), '  Rye  bread ');
+  await pressButton(picker, 'Add “Rye bread”');
+  await waitForScore(owner, session.sampleIds[0], { customDescriptors: ['Rye bread'] });
+});
+
+test('a custom descriptor over the limit is rejected without clearing the field', async () => {
   const { phone, screen } = await openSoloSession();
   const picker = await openDescriptorPicker(phone, screen);
   fireEvent.changeText(picker.getByRole('searchbox'), 'x'.repeat(31));
@@ -112,22 +123,37 @@ test('recent descriptors come first', async () => {
   expect(picker.getAllByRole('checkbox')[0]).toHaveAccessibleName('Cedar');
 });
 
-test('the timer includes time in the background and survives a restart', async () => {
-  const { session, phone, screen } = await openSoloSession();
-  await pressButton(screen, 'Table timer');
-  const startTime = Date.now();
-  const clockSpy = jest.spyOn(Date, 'now').mockReturnValue(startTime);
-  await pressButton(phone.screen, 'Start timer');
-  clockSpy.mockReturnValue(startTime + MINUTE_MS);
-  await screen.findByText('1:00');
+describe('the table timer', () => {
+  async function runTimerForOneMinute() {
+    const { session, phone, screen } = await openSoloSession();
+    await pressButton(screen, 'Table timer');
+    const startTime = Date.now();
+    const clockSpy = jest.spyOn(Date, 'now').mockReturnValue(startTime);
+    const setElapsedMinutes = minuteCount =>
+      clockSpy.mockReturnValue(startTime + minuteCount * millisecondsInMinute);
+    await pressButton(phone.screen, 'Start timer');
+    setElapsedMinutes(1);
+    await screen.findByText('1:00');
+    return { session, phone, screen, setElapsedMinutes };
+  }
 
-  phone.setForeground(false);
-  clockSpy.mockReturnValue(startTime + 4 * MINUTE_MS);
-  phone.setForeground(true);
-  await screen.findByText('4:00 · Crust');
-  expect(phone.recorded.haptics).toEqual(['alert']);
+  test('signals a cue that it passed in the background', async () => {
+    const { phone, screen, setElapsedMinutes } = await runTimerForOneMinute();
 
-  await phone.restart();
-  clockSpy.mockReturnValue(startTime + 10 * MINUTE_MS);
-  expect(await (await openSession(phone, session)).findByText('10:00 · Taste')).toBeOnTheScreen();
+    phone.setForeground(false);
+    setElapsedMinutes(4);
+    phone.setForeground(true);
+
+    await screen.findByText('4:00 · Crust');
+    expect(phone.recorded.haptics).toEqual(['alert']);
+  });
+
+  test('survives a restart', async () => {
+    const { session, phone, setElapsedMinutes } = await runTimerForOneMinute();
+
+    await phone.restart();
+    setElapsedMinutes(10);
+
+    expect(await (await openSession(phone, session)).findByText('10:00 · Taste')).toBeOnTheScreen();
+  });
 });

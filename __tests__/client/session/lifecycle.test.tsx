@@ -1,22 +1,30 @@
-import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { getAdminFirestore, readDocument } from '../../../dev/fixtures/admin';
 import { createCompany, createTeam } from '../../../dev/fixtures/companies';
 import { writeDocuments } from '../../../dev/fixtures/documents';
 import { createSession } from '../../../dev/fixtures/sessions';
 import { getScoreId } from '../../../domain/documentIds';
+import { callAs } from '../../support/callableClient';
 import { createSources } from '../../support/cuppingActions';
-import { answerDialog, pressButton } from '../../support/screenActions';
+import { renderSignedInApp } from '../../support/renderApp';
 import {
-  getSlider,
-  openSession,
-  openSoloSession,
+  answerDialog,
+  findWithin,
+  pressButton,
   pressMenuAction,
-  waitForScore,
-} from '../../support/sessionScreen';
-import { renderApp, renderSignedInApp } from '../../support/renderApp';
-import { createTestPhone } from '../../support/testPhone';
+} from '../../support/screenActions';
+import { getSlider, openSession, openSoloSession, waitForScore } from '../../support/sessionScreen';
 
-test('a draft shows its set-up', async () => {
+async function createSessionScoredByChief() {
+  const { chief, barista } = await createTeam();
+  const { session } = await createSession(chief, {
+    participants: [barista],
+    scores: { [chief.userId]: [{}] },
+  });
+  return { chief, barista, session };
+}
+
+test('a draft shows the dose per cup', async () => {
   const { screen } = await openSoloSession({ status: 'draft' });
   expect(screen.getByText('8.25 g')).toBeOnTheScreen();
 });
@@ -32,27 +40,21 @@ test('the display stays on from Start until the user leaves', async () => {
   await waitFor(() => expect(phone.recorded.isKeptAwake).toBe(false));
 });
 
-test('Edit opens the draft in the form', async () => {
-  const { session, phone, screen } = await openSoloSession({ status: 'draft' });
-  await pressButton(screen, 'Edit');
-  expect(await phone.screen.findByDisplayValue(session.title)).toBeOnTheScreen();
-});
-
-test('Cup again opens the form with the same packs', async () => {
-  const { phone, screen } = await openSoloSession({ status: 'closed' });
-  await pressMenuAction(phone, screen, 'Cup again');
-  const form = within(await phone.screen.findByTestId('cupping-form'));
-  expect(await form.findByText('Huila')).toBeOnTheScreen();
-});
-
-test('the last Submit shows the own totals and offers Reveal', async () => {
+test("the last Submit shows a summary of the user's totals", async () => {
   const { phone, screen } = await openSoloSession();
   await pressButton(screen, 'Submit');
-  const summary = within(await phone.screen.findByTestId('sheet'));
-  expect(await summary.findByText('48.00')).toBeOnTheScreen();
 
-  await pressButton(summary, 'Reveal');
+  const summary = await findWithin(phone, 'sheet');
+  expect(await summary.findByText('48.00')).toBeOnTheScreen();
+});
+
+test('Reveal in the summary returns to the revealed session', async () => {
+  const { phone, screen } = await openSoloSession();
+  await pressButton(screen, 'Submit');
+
+  await pressButton(await findWithin(phone, 'sheet'), 'Reveal');
   await answerDialog(phone, 'Reveal');
+
   expect(await screen.findByRole('button', { name: 'See results' })).toBeOnTheScreen();
   expect(phone.screen.queryByText('All samples submitted')).not.toBeOnTheScreen();
 });
@@ -64,12 +66,12 @@ test('offline, the last Submit of a blind session offers the key to its creator'
   await phone.network.cut();
   await pressButton(screen, 'Submit');
 
-  await pressButton(within(await phone.screen.findByTestId('sheet')), 'Show key');
+  await pressButton(await findWithin(phone, 'sheet'), 'Show key');
 
   expect(await phone.screen.findByText('Huila')).toBeOnTheScreen();
 });
 
-test('Reveal sends the own edits before it asks', async () => {
+test("Reveal sends the user's edits before its dialog opens", async () => {
   const { owner, session, phone, screen } = await openSoloSession();
   fireEvent.changeText(screen.getByLabelText('Notes'), 'Plum');
 
@@ -80,30 +82,32 @@ test('Reveal sends the own edits before it asks', async () => {
   expect(await readDocument('scores', scoreId)).toMatchObject({ notes: 'Plum' });
 });
 
-test('Reveal names who has not finished, and locks their phone', async () => {
-  const { chief, barista } = await createTeam();
-  const { session } = await createSession(chief, {
-    participants: [barista],
-    scores: { [chief.userId]: [{}] },
-  });
-  const chiefPhone = await createTestPhone({ user: chief });
-  const baristaPhone = await createTestPhone({ user: barista });
-  renderApp(chiefPhone, baristaPhone);
-  const chiefScreen = await openSession(chiefPhone, session);
-  const baristaScreen = await openSession(baristaPhone, session);
-  await chiefScreen.findByText('Open · 1 of 2 done');
+test('the Reveal dialog names the cuppers who have not finished', async () => {
+  const { chief, barista, session } = await createSessionScoredByChief();
+  const phone = await renderSignedInApp(chief);
+  const screen = await openSession(phone, session);
+  await screen.findByText('Open · 1 of 2 done');
 
-  await pressButton(chiefScreen, 'Reveal');
-  expect(await chiefPhone.screen.findByText(/Not finished/)).toHaveTextContent(
+  await pressButton(screen, 'Reveal');
+
+  expect(await phone.screen.findByText(/Not finished/)).toHaveTextContent(
     `Not finished: ${barista.displayName} Unsubmitted`,
     { exact: false },
   );
+});
 
-  await answerDialog(chiefPhone, 'Reveal');
-  await baristaScreen.findByText('Locked: the results are revealed');
-  expect(baristaScreen.getByText(/You did not submit this sample/)).toBeOnTheScreen();
-  expect(getSlider(baristaScreen, 'Aroma')).toBeDisabled();
-  expect(baristaScreen.queryByText('48.00')).not.toBeOnTheScreen();
+test('Reveal locks the screen of a cupper who has not finished', async () => {
+  const { chief, barista, session } = await createSessionScoredByChief();
+  const phone = await renderSignedInApp(barista);
+  const screen = await openSession(phone, session);
+  await phone.waitForListeners();
+
+  await callAs(chief, 'revealSession', { sessionId: session.id });
+
+  await screen.findByText('Locked: the results are revealed');
+  expect(screen.getByText(/You did not submit this sample/)).toBeOnTheScreen();
+  expect(getSlider(screen, 'Aroma')).toBeDisabled();
+  expect(screen.queryByText('48.00')).not.toBeOnTheScreen();
 });
 
 test('Reveal needs a connection', async () => {
@@ -113,19 +117,15 @@ test('Reveal needs a connection', async () => {
   expect(screen.getByRole('button', { name: 'Reveal' })).toBeDisabled();
 });
 
-test('a correction closes and reopens in one action', async () => {
+test('Reopen for a correction unlocks a revealed session', async () => {
   const { phone, screen } = await openSoloSession({ status: 'revealed' });
   await pressMenuAction(phone, screen, 'Reopen for a correction');
   await answerDialog(phone, 'Reopen');
   await waitFor(() => expect(getSlider(screen, 'Aroma')).toBeEnabled());
 });
 
-test('progress leaves out a removed member', async () => {
-  const { chief, barista } = await createTeam();
-  const { session } = await createSession(chief, {
-    participants: [barista],
-    scores: { [chief.userId]: [{}] },
-  });
+test('progress excludes a removed member', async () => {
+  const { chief, barista, session } = await createSessionScoredByChief();
   await getAdminFirestore().doc(`members/${barista.userId}`).delete();
   const screen = await openSession(await renderSignedInApp(chief), session);
 
@@ -204,7 +204,7 @@ test('deleting a session returns to the list', async () => {
   expect(await readDocument('sessions', session.id)).toBeUndefined();
 });
 
-test('a session that is deleted elsewhere says so', async () => {
+test('a session that is deleted by another client shows a notice', async () => {
   const { session, phone } = await openSoloSession();
   await phone.waitForListeners();
   await getAdminFirestore().doc(`sessions/${session.id}`).delete();

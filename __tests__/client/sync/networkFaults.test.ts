@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { revokeTokens } from '../../../dev/fixtures/accounts';
 import { readDocument } from '../../../dev/fixtures/admin';
@@ -12,7 +13,6 @@ import {
   waitUntil,
 } from './support/syncPhone';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_OFFSET_KEY = 'v1/clockOffsetMs';
 
 afterEach(() => jest.restoreAllMocks());
@@ -120,8 +120,16 @@ describe('two phones', () => {
   test.each([
     { replay: 'the older edit replays first', skewMs: [0, 0], order: [0, 1] },
     { replay: 'the newer edit replays first', skewMs: [0, 0], order: [1, 0] },
-    { replay: 'the older edit has a clock a day ahead', skewMs: [DAY_MS, 0], order: [0, 1] },
-    { replay: 'the newer edit has a clock a day behind', skewMs: [0, -DAY_MS], order: [0, 1] },
+    {
+      replay: 'the older edit has a clock a day ahead',
+      skewMs: [millisecondsInDay, 0],
+      order: [0, 1],
+    },
+    {
+      replay: 'the newer edit has a clock a day behind',
+      skewMs: [0, -millisecondsInDay],
+      order: [0, 1],
+    },
   ])('end with the newer edit when $replay', async ({ skewMs, order }) => {
     const { owner, session, phone } = await createScoringOwner();
     const phones = [phone, await createSyncPhone(owner)];
@@ -144,9 +152,9 @@ describe('two phones', () => {
     expect(await readServerNotes(session, owner)).toBe('Newer');
   });
 
-  test('can still edit a score that was stamped a day ahead', async () => {
+  test('can still edit a score whose updatedAt is a day ahead', async () => {
     const { owner, session, phone } = await createScoringOwner();
-    phone.client.clock.getTime = () => Date.now() + DAY_MS;
+    phone.client.clock.getTime = () => Date.now() + millisecondsInDay;
     await phone.saveNotes(session, 'Ahead');
     await phone.waitForSync();
 
@@ -158,7 +166,7 @@ describe('two phones', () => {
   });
 });
 
-test('a score outlasts a revoked token, and is sent after the next sign-in', async () => {
+test('a score queued under a revoked token is sent after the next sign-in', async () => {
   const { owner, session, phone } = await createScoringOwner();
   await phone.network.cut();
   await phone.saveNotes(session, 'Plum');
@@ -176,18 +184,35 @@ test('a score outlasts a revoked token, and is sent after the next sign-in', asy
   expect(await readServerNotes(session, owner)).toBe('Plum');
 });
 
-test('a callable that times out and later succeeds is shown, and is safe to repeat', async () => {
-  const { session, phone } = await createScoringOwner();
-  const request = { sessionId: session.id };
-  const getSession = phone.watchQuery(queryDocument('sessions', session.id));
-  await phone.network.holdResponses();
-  enableTimerSkipping();
-  const errorCode = phone.client.callFunction('revealSession', request).catch(error => error.code);
-  await waitUntil(async () => (await readDocument('sessions', session.id)).status === 'revealed');
-  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
-  expect(await errorCode).toBe('timeout');
+describe('a callable whose response is delayed beyond the timeout', () => {
+  async function revealWithHeldResponse() {
+    const { session, phone } = await createScoringOwner();
+    const revealSession = () =>
+      phone.client.callFunction('revealSession', { sessionId: session.id });
+    const getSession = phone.watchQuery(queryDocument('sessions', session.id));
+    await phone.network.holdResponses();
+    enableTimerSkipping();
+    const errorCodePromise = revealSession().catch(error => error.code);
+    await waitUntil(async () => (await readDocument('sessions', session.id)).status === 'revealed');
+    jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+    return { phone, getSession, revealSession, errorCode: await errorCodePromise };
+  }
 
-  await phone.network.restore();
-  await waitUntil(() => getSession().documents[0].status === 'revealed');
-  await phone.client.callFunction('revealSession', request);
+  test('rejects with the code timeout', async () => {
+    expect((await revealWithHeldResponse()).errorCode).toBe('timeout');
+  });
+
+  test('has its effect delivered by the listener', async () => {
+    const { phone, getSession } = await revealWithHeldResponse();
+    await phone.network.restore();
+    await waitUntil(() => getSession().documents[0].status !== 'open');
+    expect(getSession().documents).toMatchObject([{ status: 'revealed' }]);
+  });
+
+  test('succeeds when repeated', async () => {
+    const { phone, getSession, revealSession } = await revealWithHeldResponse();
+    await phone.network.restore();
+    await waitUntil(() => getSession().documents[0].status === 'revealed');
+    await expect(revealSession()).resolves.toBeNull();
+  });
 });

@@ -9,11 +9,11 @@ import { queryBeanPacks, queryDocument } from '../../../src/data/queries';
 import { saveBean, savePack } from '../../../src/data/writes/inventoryWrites';
 import { enableTimerSkipping } from '../../support/timers';
 import {
-  queueNewPackCupping,
-  queueTakenCodeCupping,
   PACK_FIELDS,
+  queueNewPackCupping,
   queueScore,
-} from './support/offlineWork';
+  queueTakenCodeCupping,
+} from './support/queuedWrites';
 import { createSyncPhone, readServerNotes, waitUntil } from './support/syncPhone';
 
 const BEAN_FIELDS = {
@@ -29,11 +29,11 @@ const BEAN_FIELDS = {
 
 describe('a score queued offline', () => {
   test.each([
-    { event: 'revealed', calls: ['revealSession'], refusal: 'session-not-open' },
-    { event: 'closed', calls: ['revealSession', 'closeSession'], refusal: 'session-not-open' },
-    { event: 'deleted', calls: ['deleteSession'], refusal: 'session-deleted' },
-    { event: 'left by a removal', calls: ['removeMember'], refusal: 'not-member' },
-  ])('stays with its cause and name when the session was $event', async ({ calls, refusal }) => {
+    { event: 'Reveal', calls: ['revealSession'], refusal: 'session-not-open' },
+    { event: 'Close', calls: ['revealSession', 'closeSession'], refusal: 'session-not-open' },
+    { event: 'a session deletion', calls: ['deleteSession'], refusal: 'session-deleted' },
+    { event: 'a member removal', calls: ['removeMember'], refusal: 'not-member' },
+  ])('is stored with its refusal and label after $event', async ({ calls, refusal }) => {
     const { phone, callAsOwner } = await queueScore();
     for (const name of calls) await callAsOwner(name);
     await phone.network.restore();
@@ -49,7 +49,7 @@ describe('a score queued offline', () => {
     ]);
   });
 
-  test('goes in by itself after Reopen, also across a restart', async () => {
+  test('is resent after a restart and a Reopen', async () => {
     const { barista, session, phone, callAsOwner } = await queueScore();
     await callAsOwner('revealSession');
     await phone.network.restore();
@@ -62,7 +62,7 @@ describe('a score queued offline', () => {
     expect(await readServerNotes(session, barista)).toBe('Plum');
   });
 
-  test('goes in when its refusal arrives after the Reopen', async () => {
+  test('is resent when its refusal arrives after the Reopen', async () => {
     const { barista, session, phone } = await queueScore();
     phone.client.sender.stop();
     await phone.network.restore();
@@ -77,7 +77,7 @@ describe('a score queued offline', () => {
     expect(await readServerNotes(session, barista)).toBe('Plum');
   });
 
-  test('goes in after a Reopen that no listener reports', async () => {
+  test('is resent after a Reopen that no listener reports', async () => {
     const { barista, session, phone } = await queueScore();
     await writeDocuments({ sessions: [{ ...session, status: 'closed' }] });
     await phone.kill();
@@ -100,7 +100,7 @@ describe('a score queued offline', () => {
     expect(phone.refusals).toEqual(['invalid-data']);
   });
 
-  test('reports the deletion of a session that it had missed the reveal of', async () => {
+  test('changes its refusal when the revealed session is deleted', async () => {
     const { phone, callAsOwner } = await queueScore();
     await callAsOwner('revealSession');
     await phone.network.restore();
@@ -133,10 +133,13 @@ describe('a cupping made offline', () => {
     expect(await findDocuments('participants', filter)).toMatchObject([{ submittedCount: 1 }]);
   });
 
-  test('waits behind a taken pack ID, and syncs when the pack is renamed', async () => {
-    const { owner, bean, packId, session, phone } = await queueTakenCodeCupping();
+  test('is blocked by a taken pack ID', async () => {
+    const { phone } = await queueTakenCodeCupping();
     expect(phone.refusals).toEqual(Array(4).fill('pack-code-taken'));
+  });
 
+  test('syncs once a taken pack ID is changed', async () => {
+    const { owner, bean, packId, session, phone } = await queueTakenCodeCupping();
     const fields = { ...PACK_FIELDS, packCode: 'LOT-2' };
     await savePack(phone.client, owner, { beanId: bean.id, packId }, fields);
     await phone.waitForSync();
@@ -146,7 +149,7 @@ describe('a cupping made offline', () => {
     expect(await readServerNotes(session, owner)).toBe('Plum');
   });
 
-  test('depends on its new pack down to the progress', async () => {
+  test('depends transitively on its new pack', async () => {
     const { phone } = await queueTakenCodeCupping();
     const dependents = phone.client.outbox.getDependents([phone.entries[0]]);
     const collections = dependents.map(({ mutation }) => mutation.collection);
@@ -154,7 +157,7 @@ describe('a cupping made offline', () => {
   });
 });
 
-test('a new pack can take the ID that an earlier offline edit gave up', async () => {
+test('a new pack can reserve the ID that an earlier offline edit released', async () => {
   const { owner } = await createCompany();
   const { bean, pack } = await createBeanWithPack(owner, {}, PACK_FIELDS);
   const phone = await createSyncPhone(owner);

@@ -38,7 +38,7 @@ test('the rules accept full batches of new scores, so that none is sent alone', 
   expect(sendMutationSpy).not.toHaveBeenCalled();
 });
 
-test('a restored network carries the queued scores before the listeners', async () => {
+test('on reconnect, the queued scores are sent before the listeners start', async () => {
   const { session, phone } = await queueScores(20);
   const spec = queryDocument('sessions', session.id);
   const entryCountPromise = new Promise(resolve =>
@@ -52,7 +52,7 @@ test('a restored network carries the queued scores before the listeners', async 
   expect(await entryCountPromise).toBe(0);
 });
 
-test('a stale score does not hold back the rest of its batch', async () => {
+test('a stale score does not block the rest of its batch', async () => {
   const { owner, session, phone, readAllNotes } = await queueScores(3);
   await saveFromOtherPhone(owner, session, 'Newer', 1);
 

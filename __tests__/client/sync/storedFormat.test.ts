@@ -23,12 +23,15 @@ async function launchWithStorage(contents) {
   return { owner, phone };
 }
 
-test('a version 1 cache and outbox open offline and sync', async () => {
+test('version 1 storage opens offline', async () => {
   const { owner, phone } = await launchWithStorage(formatVersion1);
   const getBeans = phone.watchQuery(queryBeans(owner, false));
   await waitUntil(() => getBeans().completeStatus === 'ready');
   expect(getBeans().documents.map(({ name }) => name)).toEqual(['Huila', 'Nyeri']);
+});
 
+test('a version 1 outbox syncs', async () => {
+  const { owner, phone } = await launchWithStorage(formatVersion1);
   await phone.network.restore();
   await phone.waitForRefusal();
   expect(await findDocuments('scores', { userId: owner.userId })).toMatchObject([
@@ -36,17 +39,22 @@ test('a version 1 cache and outbox open offline and sync', async () => {
   ]);
 });
 
-test('an unreadable outbox entry is reported, and kept until it is discarded', async () => {
-  const { phone } = await launchWithStorage({
-    outbox: { ...formatVersion1.outbox, 'USER_ID/scores/other': { version: 2 } },
-  });
-  expect(phone.client.outbox.state.getState().hasReadError).toBe(true);
-  expect(phone.databases.outbox.entries.size).toBe(5);
+describe('an unreadable outbox entry', () => {
+  const contents = { outbox: { ...formatVersion1.outbox, 'USER_ID/scores/other': { version: 2 } } };
 
-  await phone.client.outbox.discardUnreadableEntries();
-  await phone.restart();
-  expect(phone.client.outbox.state.getState().hasReadError).toBe(false);
-  expect(phone.entries).toHaveLength(4);
+  test('is reported without being deleted', async () => {
+    const { phone } = await launchWithStorage(contents);
+    expect(phone.client.outbox.state.getState().hasReadError).toBe(true);
+    expect(phone.databases.outbox.entries.size).toBe(5);
+  });
+
+  test('can be discarded without the other entries', async () => {
+    const { phone } = await launchWithStorage(contents);
+    await phone.client.outbox.discardUnreadableEntries();
+    await phone.restart();
+    expect(phone.client.outbox.state.getState().hasReadError).toBe(false);
+    expect(phone.entries).toHaveLength(4);
+  });
 });
 
 test("another user's outbox is neither shown nor removed", async () => {

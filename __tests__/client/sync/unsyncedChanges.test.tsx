@@ -1,7 +1,7 @@
-import { fireEvent, waitFor, within } from '@testing-library/react-native';
-import { pressButton } from '../../support/screenActions';
+import { waitFor, within } from '@testing-library/react-native';
 import { renderApp } from '../../support/renderApp';
-import { queueTakenCodeCupping, queueScore } from './support/offlineWork';
+import { fillField, findWithin, pressButton } from '../../support/screenActions';
+import { queueScore, queueTakenCodeCupping } from './support/queuedWrites';
 import { readServerNotes } from './support/syncPhone';
 
 /** Replaces the screenless client of `phone` with the app, on the same storage. */
@@ -19,12 +19,17 @@ async function openChanges(screen, bannerText) {
   return (await screen.findAllByTestId('unsynced-change')).map(within);
 }
 
-test('a waiting score is listed by name, and the notice goes once it syncs', async () => {
+test('a queued score is listed by name', async () => {
   const { phone } = await queueScore();
-  const screen = await launchApp(phone);
-  const [card] = await openChanges(screen, '1 change saved on this phone');
+  const [card] = await openChanges(await launchApp(phone), '1 change saved on this phone');
   expect(card.getByText('Guji Hambela')).toBeOnTheScreen();
   expect(card.getByText('Saved on this phone')).toBeOnTheScreen();
+});
+
+test('the notices clear once a queued score syncs', async () => {
+  const { phone } = await queueScore();
+  const screen = await launchApp(phone);
+  await openChanges(screen, '1 change saved on this phone');
 
   await phone.network.restore();
   await screen.findByText('Nothing left to sync');
@@ -35,7 +40,7 @@ test('a waiting score is listed by name, and the notice goes once it syncs', asy
 test.each([
   { call: 'deleteSession', cause: /The cupping was deleted/ },
   { call: 'removeMember', cause: /You are no longer in this company/ },
-])('a score can be read and shared after $call', async ({ call, cause }) => {
+])('a refused score stays available after $call', async ({ call, cause }) => {
   const { phone, callAsOwner } = await queueScore();
   await callAsOwner(call);
   await phone.network.restore();
@@ -50,31 +55,42 @@ test.each([
   ]);
 });
 
-test('changing a taken pack ID syncs the cupping that waited for it', async () => {
+test('changing a taken pack ID syncs the cupping that depends on it', async () => {
   const { owner, session, phone } = await queueTakenCodeCupping();
   const screen = await launchApp(phone);
   const [packCard] = await openChanges(screen, '3 changes not synced');
   await pressButton(packCard, 'Change pack ID');
-  fireEvent.changeText(await screen.findByLabelText('Pack ID'), 'lot-2');
+  await fillField(screen, 'Pack ID', 'lot-2');
   await pressButton(screen, 'Save');
 
   await screen.findByText('Nothing left to sync');
   expect(await readServerNotes(session, owner)).toBe('Plum');
 });
 
-test('discarding a pack names its dependents, and sends none of them', async () => {
-  const { owner, session, phone } = await queueTakenCodeCupping();
-  const screen = await launchApp(phone);
-  const [packCard] = await openChanges(screen, '3 changes not synced');
-  await pressButton(packCard, 'More actions');
-  await pressButton(screen, 'Discard');
-  const dialog = within(await screen.findByTestId('confirm-dialog'));
-  expect(dialog.getByText(/Cupping: Farm visit.*Score: Guji Hambela/s)).toBeOnTheScreen();
-  await pressButton(dialog, 'Discard');
+describe('discarding a refused pack', () => {
+  async function openDiscardDialog() {
+    const { owner, session, phone } = await queueTakenCodeCupping();
+    const screen = await launchApp(phone);
+    const [packCard] = await openChanges(screen, '3 changes not synced');
+    await pressButton(packCard, 'More actions');
+    await pressButton(screen, 'Discard');
+    return { owner, session, phone, dialog: await findWithin(phone.device, 'confirm-dialog') };
+  }
 
-  await screen.findByText('Nothing left to sync');
-  await waitFor(() => expect(phone.databases.outbox.entries.size).toBe(0));
-  expect(await readServerNotes(session, owner)).toBeUndefined();
+  test('names its dependents in the dialog', async () => {
+    const { dialog } = await openDiscardDialog();
+
+    expect(dialog.getByText(/Cupping: Farm visit.*Score: Guji Hambela/s)).toBeOnTheScreen();
+  });
+
+  test('discards its dependents', async () => {
+    const { owner, session, phone, dialog } = await openDiscardDialog();
+    await pressButton(dialog, 'Discard');
+
+    await phone.device.screen.findByText('Nothing left to sync');
+    await waitFor(() => expect(phone.databases.outbox.entries.size).toBe(0));
+    expect(await readServerNotes(session, owner)).toBeUndefined();
+  });
 });
 
 test('a failed cache write is shown until storage works again', async () => {

@@ -8,7 +8,7 @@ import { queryDocument, querySessionSamples } from '../../../../src/data/queries
 import { savePack } from '../../../../src/data/writes/inventoryWrites';
 import { saveProgress } from '../../../../src/data/writes/scoreWrites';
 import { applySessionAction, saveDraft } from '../../../../src/data/writes/sessionWrites';
-import { createClient } from '../../../support/callableClient';
+import { callAs } from '../../../support/callableClient';
 import { createSyncPhone } from './syncPhone';
 
 export const PACK_FIELDS = {
@@ -27,8 +27,8 @@ export async function queueScore() {
   await phone.loadQuery(querySessionSamples(barista, session));
   await phone.network.cut();
   await phone.saveNotes(session, 'Plum');
-  const { callFunction } = await createClient(owner);
-  const callAsOwner = name => callFunction(name, { sessionId: session.id, userId: barista.userId });
+  const callAsOwner = name =>
+    callAs(owner, name, { sessionId: session.id, userId: barista.userId });
   return { barista, session, phone, callAsOwner };
 }
 

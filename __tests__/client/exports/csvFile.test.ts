@@ -33,7 +33,7 @@ test.each(
 });
 
 test.each(['Кения; "АА"', '<img src=x>', 'a\tb\nc', 'GH-031', 'E-12', 'Decaf 2', 'May', '#1, #3'])(
-  '%j is written as it is',
+  '%j is written unchanged',
   text => {
     expect(roundTripCell(text)).toBe(text);
   },
