@@ -46,6 +46,8 @@ module.exports = {
   testTimeout: 120_000,
   // Workers cannot share a backend. `npm test` starts two, and raises this.
   maxWorkers: 1,
+  // A worker's heap grows with each file. At 2 to 3 GB, its exit exceeds Jest's timeout of 500 ms.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('node', ['domain', 'rules', 'functions', 'e2e'], nodeConfig),
     createProject('app', ['client', 'acceptance'], reactNativeConfig),
