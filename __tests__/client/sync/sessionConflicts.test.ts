@@ -4,7 +4,7 @@ import { createSession } from '../../../dev/fixtures/sessions';
 import { queryDocument } from '../../../src/data/queries';
 import { deleteBean, deletePack } from '../../../src/data/writes/inventoryWrites';
 import { applySessionAction, saveDraft } from '../../../src/data/writes/sessionWrites';
-import { queueTakenCodeCupping } from './support/offlineWork';
+import { queueTakenCodeCupping } from './support/queuedWrites';
 import { createSyncPhone, readServerNotes } from './support/syncPhone';
 
 /** Leaves one of an owner's two phones offline, with a started and scored draft in its outbox. */
