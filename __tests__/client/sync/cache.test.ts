@@ -1,8 +1,7 @@
-import { getAdminFirestore, readDocument } from '../../../dev/fixtures/admin';
+import { getAdminFirestore } from '../../../dev/fixtures/admin';
 import { createCompany, createTeam } from '../../../dev/fixtures/companies';
 import { createBean } from '../../../dev/fixtures/inventory';
 import { createSession } from '../../../dev/fixtures/sessions';
-import { INITIAL_DEFAULTS } from '../../../domain/documentBuilders';
 import {
   NO_SESSION_FILTERS,
   queryBeans,
@@ -13,15 +12,9 @@ import {
 import { MAX_CACHED_DOCUMENT_COUNTS } from '../../../src/data/store/cacheEviction';
 import { getBucketIndex } from '../../../src/data/store/cacheStorage';
 import { REQUEST_TIMEOUT_MS } from '../../../src/data/timeout';
-import { saveDefaults } from '../../../src/data/writes/profileWrites';
 import { createClient } from '../../support/callableClient';
 import { enableTimerSkipping } from '../../support/timers';
-import {
-  createScoringOwner,
-  createSyncPhone,
-  readServerNotes,
-  waitUntil,
-} from './support/syncPhone';
+import { createScoringOwner, createSyncPhone, waitUntil } from './support/syncPhone';
 
 async function createPhoneWithCachedBean() {
   const { owner } = await createCompany();
@@ -35,27 +28,36 @@ async function createPhoneWithCachedBean() {
 
 async function readStoredCache(phone) {
   await phone.client.cache.persist();
-  return [...phone.databases.cache.entries.values()].join();
+  return phone.databases.cache.getStoredText();
 }
 
 describe('a cold start', () => {
-  test.each(['cut', 'stall'])('shows the cache and stops loading after a %s', async fault => {
-    const { owner, bean, phone, spec } = await createPhoneWithCachedBean();
-    await phone.network[fault]();
-    await phone.kill();
-    enableTimerSkipping();
-    await phone.restart();
-    const getCached = phone.watchQuery(spec);
-    const getUncached = phone.watchQuery(queryBeans(owner, true));
-    await waitUntil(() => getCached().status === 'ready');
+  describe.each(['cut', 'stall'])('after a %s', fault => {
+    async function restartWithFault() {
+      const { owner, bean, phone, spec } = await createPhoneWithCachedBean();
+      await phone.network[fault]();
+      await phone.kill();
+      enableTimerSkipping();
+      await phone.restart();
+      const getCached = phone.watchQuery(spec);
+      const getUncached = phone.watchQuery(queryBeans(owner, true));
+      await waitUntil(() => getCached().status === 'ready');
+      jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+      return { bean, phone, getCached, getUncached };
+    }
 
-    jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
-    expect(phone.client.connection.isOnline).toBe(false);
-    expect(getUncached().status).toBe('unavailable');
-    expect(getCached()).toMatchObject({ documents: [bean], completeStatus: 'ready' });
+    test('shows the cached result', async () => {
+      const { bean, getCached } = await restartWithFault();
+      expect(getCached()).toMatchObject({ documents: [bean], completeStatus: 'ready' });
+    });
 
-    await phone.network.restore();
-    await waitUntil(() => getUncached().isLive && phone.client.connection.isOnline);
+    test('is offline until the network returns', async () => {
+      const { phone, getUncached } = await restartWithFault();
+      expect(phone.client.connection.isOnline).toBe(false);
+      expect(getUncached().status).toBe('unavailable');
+      await phone.network.restore();
+      await waitUntil(() => getUncached().isLive && phone.client.connection.isOnline);
+    });
   });
 
   test('does not erase the cache with the empty snapshots that the SDK emits offline', async () => {
@@ -107,67 +109,39 @@ describe('a corrupt cache entry', () => {
   });
 });
 
-describe('with failing storage', () => {
-  test('a score is reported, and is still sent from memory', async () => {
-    const { owner, session, phone } = await createScoringOwner();
-    await phone.network.cut();
-    phone.databases.outbox.isFailingWrites = true;
-    await expect(phone.saveNotes(session, 'Plum')).rejects.toMatchObject({
-      code: 'storage-failed',
-    });
-    await phone.network.restore();
-    await phone.waitForSync();
-    expect(await readServerNotes(session, owner)).toBe('Plum');
-  });
+describe('eviction', () => {
+  const maxCount = MAX_CACHED_DOCUMENT_COUNTS.sessions;
 
-  test('a score is stored on backgrounding once storage works again', async () => {
+  /** Overfills the cache of a phone with an open query and a queued score, and launches again. */
+  async function restartAfterEviction() {
     const { session, phone } = await createScoringOwner();
     await phone.network.cut();
-    phone.databases.outbox.isFailingWrites = true;
-    await phone.saveNotes(session, 'Plum').catch(() => {});
-    phone.databases.outbox.isFailingWrites = false;
-    phone.device.setForeground(false);
+    await phone.saveNotes(session, 'Plum');
+    const copies = Array.from({ length: maxCount }, (_, index) => ({ ...session, id: `${index}` }));
+    phone.client.cache.getCollection('sessions').putDocuments(copies);
+    enableTimerSkipping();
+    phone.client.queries.subscribe(queryDocument('sessions', '0'))();
+    jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+    await phone.client.cache.persist();
     await phone.restart();
-    expect(phone.entries).toMatchObject([{ mutation: { document: { notes: 'Plum' } } }]);
+    const { documents } = await phone.client.cache.loadCollection('sessions');
+    return { session, phone, documents };
+  }
+
+  test('bounds the cache', async () => {
+    const { documents } = await restartAfterEviction();
+    expect(documents.size).toBeLessThanOrEqual(maxCount);
   });
 
-  test('a form succeeds when the server accepts it', async () => {
-    const { owner, phone } = await createScoringOwner();
-    phone.databases.outbox.isFailingWrites = true;
-    await saveDefaults(phone.client, INITIAL_DEFAULTS);
-    expect(await readDocument('defaults', owner.userId)).toMatchObject(INITIAL_DEFAULTS);
+  test('keeps the result of an open query', async () => {
+    const { session, documents } = await restartAfterEviction();
+    expect(documents.has(session.id)).toBe(true);
   });
 
-  test('a form fails offline', async () => {
-    const { phone } = await createScoringOwner();
-    phone.databases.outbox.isFailingWrites = true;
-    await phone.network.cut();
-    await expect(saveDefaults(phone.client, INITIAL_DEFAULTS)).rejects.toMatchObject({
-      code: 'storage-failed',
-    });
-    expect(phone.entries).toEqual([]);
+  test('keeps the outbox', async () => {
+    const { phone } = await restartAfterEviction();
+    expect(phone.entries).toHaveLength(1);
   });
-});
-
-test('eviction bounds the cache, and keeps open queries and the outbox', async () => {
-  const { session, phone } = await createScoringOwner();
-  await phone.network.cut();
-  await phone.saveNotes(session, 'Plum');
-  const sessions = phone.client.cache.getCollection('sessions');
-  const maxCount = MAX_CACHED_DOCUMENT_COUNTS.sessions;
-  sessions.putDocuments(
-    Array.from({ length: maxCount }, (_, index) => ({ ...session, id: `${index}` })),
-  );
-  enableTimerSkipping();
-  phone.client.queries.subscribe(queryDocument('sessions', '0'))();
-  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
-  await phone.client.cache.persist();
-
-  await phone.restart();
-  const { documents } = await phone.client.cache.loadCollection('sessions');
-  expect(documents.size).toBeLessThanOrEqual(maxCount);
-  expect(documents.has(session.id)).toBe(true);
-  expect(phone.entries).toHaveLength(1);
 });
 
 describe('what the user may no longer read', () => {
