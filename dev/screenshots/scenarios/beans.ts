@@ -1,4 +1,5 @@
 import { STANDARD_ATTRIBUTES } from '../../../domain/scoring';
+import { BEAN_SAMPLE_PAGE_SIZE } from '../../../src/data/queries';
 import { getAdminFirestore } from '../../fixtures/admin';
 import { createCompany, createTeam } from '../../fixtures/companies';
 import { getDateDaysAgo } from '../../fixtures/documents';
@@ -59,6 +60,9 @@ export const firstBean: Scenario = async context => {
   await page.getByLabel(t('beans.form.name'), { exact: true }).fill('Kayanza');
   await pressButton(t('beans.form.originCountry'));
   await capture('countries');
+  await page.getByTestId('sheet').getByRole('searchbox').fill('xyz');
+  await capture('countries-no-results');
+  await pressButton(t('common.clearSearch'));
   await page.getByTestId('sheet').getByRole('radio').first().click();
   await pressButton(t('common.save'));
   await page.getByTestId('bean-hero').waitFor();
@@ -67,6 +71,42 @@ export const firstBean: Scenario = async context => {
   await page.getByLabel(t('beans.pack.weight'), { exact: true }).fill('1,000');
   await pressButton(t('common.save'));
   await capture('pack-errors');
+};
+
+export const allArchived: Scenario = async context => {
+  const { page, t, signIn, capture, pressButton, dismissTip, openTab, openBean } = context;
+  const { owner } = await createCompany();
+  const bean = await createBean(owner, { archived: true });
+  await signIn(owner);
+  await openTab('beans');
+  await dismissTip();
+  await page.getByText(t('beans.list.allArchivedTitle')).waitFor();
+  await capture('all-archived');
+  await page.getByRole('checkbox', { name: t('beans.list.archived') }).click();
+  await openBean(bean.name);
+  await pressButton(t('common.moreActions'));
+  await pressButton(t('beans.actions.delete'));
+  await page.getByTestId('confirm-dialog').waitFor();
+  await capture('delete');
+};
+
+export const longHistory: Scenario = async context => {
+  const { page, t, signIn, capture, openTab, openBean } = context;
+  const { owner } = await createCompany();
+  const source = await createBeanWithPack(owner);
+  for (const dayCount of [10, 20, 30, 40]) {
+    await createPack(owner, source.bean, { roastDate: getDateDaysAgo(dayCount) });
+  }
+  for (let index = 0; index <= BEAN_SAMPLE_PAGE_SIZE; index++) {
+    const scores = { [owner.userId]: [{}] };
+    await createSession(owner, { status: 'closed', sources: [source], scores });
+  }
+  await signIn(owner);
+  await openTab('beans');
+  await openBean(source.bean.name);
+  await scrollDetail(context, 700);
+  await page.getByText(t('beans.trend.includeEarlier')).scrollIntoViewIfNeeded();
+  await capture('long-history');
 };
 
 export const trend: Scenario = async context => {
@@ -160,6 +200,10 @@ export const editing: Scenario = async context => {
   await pressButton(t('common.discard.confirm'));
   await page.getByTestId('pack-card').click();
   await capture('pack');
+  await pressButton(t('beans.pack.delete'));
+  await page.getByTestId('confirm-dialog').waitFor();
+  await capture('pack-delete');
+  await pressButton(t('common.cancel'));
   await getAdminFirestore().doc(`beans/${bean.id}`).delete();
   await page.getByText(t('beans.missing.bean')).last().waitFor();
   await capture('deleted');

@@ -1,6 +1,6 @@
 import { createCompany, createMember, type User } from '../../fixtures/companies';
 import { getAdminFirestore } from '../../fixtures/admin';
-import { createBeanWithPack } from '../../fixtures/inventory';
+import { createBeanWithPack, createPack } from '../../fixtures/inventory';
 import { buildScoreWithTotal, createPanelSession } from '../../fixtures/panels';
 import { createSession, type SessionOptions } from '../../fixtures/sessions';
 import type { Scenario, ScenarioContext } from '../scenario';
@@ -114,6 +114,47 @@ export const longText: Scenario = async context => {
   await capture('single');
   await scrollBy(2000);
   await capture('single-end');
+};
+
+export const packsOfOneBean: Scenario = async context => {
+  const { page, capture, scrollBy } = context;
+  const { owner } = await createCompany();
+  const chief = await createMember(owner.companyId, 'chief');
+  const { bean, pack } = await createBeanWithPack(owner, {}, { packCode: 'GH-027' });
+  const sources = [
+    { bean, pack },
+    { bean, pack: await createPack(owner, bean, { packCode: 'GH-031' }) },
+    { bean, pack: await createPack(owner, bean, { packCode: 'HAMBELA-2026/12-BATCH-00419' }) },
+  ];
+  const scores = { [owner.userId]: [null, {}, {}], [chief.userId]: [null, {}, {}] };
+  await createSession(owner, {
+    title: TITLE,
+    status: 'revealed',
+    sources,
+    participants: [chief],
+    scores,
+  });
+  await openComparison(context, owner);
+  await page.getByTestId('sample-detail').waitFor();
+  await capture('pack-codes');
+  await page
+    .getByTestId('comparison-row')
+    .first()
+    .click({ position: { x: 20, y: 20 } });
+  await scrollBy(2000);
+  await capture('unscored-sample');
+};
+
+export const ownScoresOnly: Scenario = async context => {
+  const { page, t, capture } = context;
+  const { company } = await createCompany();
+  const barista = await createMember(company.id, 'barista');
+  const chief = await createMember(company.id, 'chief');
+  const scores = { [barista.userId]: [{}] };
+  await createSession(barista, { title: TITLE, participants: [chief], scores });
+  await openComparison(context, barista);
+  await page.getByText(t('comparison.ownOnly.title')).waitFor();
+  await capture('own-only');
 };
 
 export const blind: Scenario = async context => {

@@ -1,8 +1,11 @@
+import { SESSION_PAGE_SIZE } from '../../../src/data/queries';
+import { getAdminFirestore } from '../../fixtures/admin';
 import { createCompany, createMember, createTeam } from '../../fixtures/companies';
 import { getDateDaysAgo } from '../../fixtures/documents';
 import { createBean, createBeanWithPack } from '../../fixtures/inventory';
 import { createSession } from '../../fixtures/sessions';
 import { getDemoRoastery } from '../demoRoastery';
+import { injectQueryFault } from '../queryFaults';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const LONG_NAME =
@@ -95,6 +98,43 @@ export const longText: Scenario = async context => {
   await page.getByRole('switch', { name: t('cuppings.share.title') }).click();
   await pressButton(t('cuppings.share.choose'));
   await capture('cuppers-long');
+};
+
+export const draft: Scenario = async context => {
+  const { page, t, signIn, capture, pressButton, openCupping } = context;
+  const { chief, barista } = await createTeam();
+  const deletedSource = await createBeanWithPack(chief, { name: 'Huila' });
+  const { session } = await createSession(chief, {
+    status: 'draft',
+    sources: [await createBeanWithPack(chief), deletedSource],
+    participants: [barista],
+  });
+  await signIn(chief);
+  await openCupping(session.title);
+  await pressButton(t('common.edit'));
+  await page.getByTestId('sample-row').getByText('Huila').waitFor();
+  await capture('draft-form');
+  await getAdminFirestore().doc(`packs/${deletedSource.pack.id}`).delete();
+  await page.getByText(t('cuppings.samples.deletedPack')).first().waitFor();
+  await capture('draft-deleted-pack');
+  await pressButton(t('cuppings.samples.add'));
+  await page.getByRole('searchbox').fill('robusta');
+  await capture('picker-no-results');
+};
+
+export const nextPageError: Scenario = async ({ page, t, signIn, capture, scrollBy }) => {
+  const { owner } = await createCompany();
+  const sources = [await createBeanWithPack(owner)];
+  for (let dayCount = 0; dayCount <= SESSION_PAGE_SIZE; dayCount++) {
+    await createSession(owner, { status: 'closed', date: getDateDaysAgo(dayCount), sources });
+  }
+  await signIn(owner);
+  await page.getByTestId('cupping-row').first().waitFor();
+  await injectQueryFault(page, 'fail', ['sessions']);
+  await scrollBy(5000);
+  await page.getByText(t('cuppings.list.moreFailed')).waitFor();
+  await scrollBy(5000);
+  await capture('list-next-page-error');
 };
 
 export const defaults: Scenario = async context => {

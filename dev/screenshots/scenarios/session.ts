@@ -101,6 +101,15 @@ export const summary: Scenario = async context => {
   await capture('summary');
 };
 
+export const baristaSummary: Scenario = async context => {
+  const { t, capture, pressButton } = context;
+  await openTable(context, { viewer: 'barista' });
+  await pressButton(t('session.summary.action'));
+  await capture('summary-barista');
+  await pressButton(t('common.done'));
+  await capture('awaiting-reveal');
+};
+
 export const blindSummaryOffline: Scenario = async context => {
   const { page, phone, t, capture, pressButton } = context;
   await openTable(context, { blind: true, beanNames: BEAN_NAMES.slice(0, 2) });
@@ -159,6 +168,12 @@ export const revealed: Scenario = async context => {
   await capture('revealed');
   await pressButton(t('common.moreActions'));
   await capture('menu');
+  await pressButton(t('session.correct'));
+  await capture('reopen');
+  await pressButton(t('common.cancel'));
+  await pressButton(t('common.moreActions'));
+  await pressButton(t('session.delete.action'));
+  await capture('delete');
 };
 
 export const closed: Scenario = async context => {

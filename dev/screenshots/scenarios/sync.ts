@@ -57,3 +57,30 @@ export const changes: Scenario = async context => {
   await page.getByText(t('sync.empty.title')).waitFor();
   await capture('empty');
 };
+
+/** Two scores that wait on a stalled connection, and are refused once their cupping is deleted. */
+export const severalChanges: Scenario = async context => {
+  const { page, phone, t, signIn, capture, pressButton, goBack, openCupping, scrollBy } = context;
+  const { chief, barista } = await createTeam();
+  const { session } = await createSession(chief, {
+    sources: [await createBeanWithPack(chief), await createBeanWithPack(chief, { name: 'Huila' })],
+    participants: [barista],
+  });
+  await signIn(barista);
+  await openCupping(session.title);
+  await page.getByRole('tab', { name: 'Huila' }).waitFor();
+  await phone.network.stall();
+  await pressButton(t('session.submitAndNext'));
+  await pressButton(t('session.increase', { name: t('attributes.aroma') }));
+  await goBack();
+  await page.getByText(t('sync.syncing')).waitFor();
+  await capture('banner-syncing');
+  await pressButton(t('sync.view'));
+  await getAdminFirestore().doc(`sessions/${session.id}`).delete();
+  await phone.network.restore();
+  await page.getByText(t('sync.refusals.session-deleted')).first().waitFor();
+  await scrollBy(2000);
+  await capture('bulk-actions');
+  await pressButton(t('common.moreActions'));
+  await capture('menu');
+};
