@@ -21,6 +21,9 @@ interface BannerProps {
 
 /** The action wraps to its own line when it would leave the text less than this. */
 const MIN_BODY_WIDTH = 170;
+/** Replaces `MIN_BODY_WIDTH` for a title and message longer than `LONG_TEXT_LENGTH` together. */
+const MIN_LONG_BODY_WIDTH = 240;
+const LONG_TEXT_LENGTH = 64;
 
 export function Banner({
   title,
@@ -33,7 +36,9 @@ export function Banner({
 }: BannerProps) {
   const { container, content } = useAppTheme().tones[tone];
   const { fontScale } = useWindowDimensions();
-  const bodyStyle = [styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }];
+  const isLong = title.length + (message?.length ?? 0) > LONG_TEXT_LENGTH;
+  const minBodyWidth = isLong ? MIN_LONG_BODY_WIDTH : MIN_BODY_WIDTH;
+  const bodyStyle = [styles.body, { flexBasis: minBodyWidth * fontScale }];
   const body = (
     <Row gap="md">
       {icon && <Icon source={icon} color={content} />}

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { spacing } from '../theme/tokens';
@@ -23,6 +23,9 @@ export interface ListRowProps extends Pick<
   onPress?(): void;
 }
 
+/** `trailing` wraps to its own line when it would leave the text less than this. */
+const MIN_TEXT_WIDTH = 88;
+
 export function ListRow({
   title,
   subtitle,
@@ -37,22 +40,25 @@ export function ListRow({
   ...viewProps
 }: ListRowProps) {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const stateColor = disabled ? 'onSurfaceDisabled' : isDestructive && 'error';
   const content = (
     <>
       {icon && <Icon source={icon} color={colors[stateColor || 'primary']} />}
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="titleMedium" color={stateColor || 'onSurface'}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="bodySmall" color="onSurfaceVariant">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="titleMedium" color={stateColor || 'onSurface'}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {hasChevron && <Icon source={ChevronRight} color={colors.onSurfaceVariant} />}
     </>
   );
@@ -86,5 +92,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  texts: { flex: 1, paddingVertical: spacing.xs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { PROMINENT_FONT_SCALE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
-import { Row } from './Row';
 
 interface SectionHeaderProps {
   title: string;
@@ -15,7 +14,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, hint, action, variant = 'titleLarge' }: SectionHeaderProps) {
   return (
     <View style={styles.header}>
-      <Row wraps align="baseline" gap="xs" style={styles.titles}>
+      <View style={styles.titles}>
         <AppText
           role="heading"
           variant={variant}
@@ -29,7 +28,7 @@ export function SectionHeader({ title, hint, action, variant = 'titleLarge' }: S
             {hint}
           </AppText>
         ) : null}
-      </Row>
+      </View>
       {action && <Button {...action} variant="text" style={styles.action} />}
     </View>
   );
@@ -43,7 +42,14 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: spacing.xs,
   },
-  titles: { flexShrink: 1, columnGap: spacing.sm },
+  titles: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   text: { flexShrink: 1 },
   // The margins cancel the button's padding, so its label aligns with the screen margin.
   action: { marginHorizontal: -spacing.md, marginVertical: -spacing.sm },

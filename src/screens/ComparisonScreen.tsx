@@ -11,7 +11,7 @@ import { useMember } from '../context/MemberContext';
 import { useDocument } from '../hooks/useDocument';
 import type { ScreenProps } from '../navigation/types';
 
-export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
+export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'>) {
   const { t } = useTranslation();
   const member = useMember();
   const { document: session, status } = useDocument('sessions', route.params.sessionId);
@@ -23,7 +23,10 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
         header={<StackHeader title={t('comparison.title')} />}
         testID="comparison"
       >
-        <QueryFallback status={status === 'ready' ? 'denied' : status} />
+        <QueryFallback
+          status={status === 'ready' ? 'denied' : status}
+          onGoBack={navigation.goBack}
+        />
       </Screen>
     );
   }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { canViewCalibration } from '../../domain/permissions';
-import { AppText } from '../components/AppText';
 import { MemberCalibration } from '../components/calibration/MemberCalibration';
+import { EmailText } from '../components/EmailText';
 import { EmptyStateWithBack } from '../components/EmptyStateWithBack';
 import { HeroCard } from '../components/HeroCard';
 import { QueryFallback } from '../components/QueryFallback';
@@ -39,9 +39,9 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
           title={member.displayName}
           titleVariant="headlineMedium"
         >
-          <AppText selectable color="onPrimaryContainer">
+          <EmailText selectable color="onPrimaryContainer">
             {member.email}
-          </AppText>
+          </EmailText>
         </HeroCard>
         {canViewCalibration(viewer, userId) ? (
           <MemberCalibration userId={userId} />

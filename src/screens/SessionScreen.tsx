@@ -27,7 +27,10 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
             message={t('session.deleted.message')}
           />
         ) : (
-          <QueryFallback status={status === 'ready' ? 'denied' : status} />
+          <QueryFallback
+            status={status === 'ready' ? 'denied' : status}
+            onGoBack={navigation.goBack}
+          />
         )}
       </Screen>
     );

@@ -104,6 +104,9 @@ export const longHistory: Scenario = async context => {
   await signIn(owner);
   await openTab('beans');
   await openBean(source.bean.name);
+  await scrollDetail(context, 400);
+  await page.getByText(t('beans.detail.showAllPacks', { packCount: 5 })).scrollIntoViewIfNeeded();
+  await capture('many-packs');
   await scrollDetail(context, 700);
   await page.getByText(t('beans.trend.includeEarlier')).scrollIntoViewIfNeeded();
   await capture('long-history');

@@ -14,6 +14,7 @@ export const demoRoastery: Scenario = async context => {
   await page.getByTestId('open-cupping').getByRole('button').click();
   await dismissTip();
   await page.getByRole('tab', { name: 'Guji Hambela' }).click();
+  await context.scrollBy(-1000);
   await capture('session');
   await goBack();
   await page.getByRole('checkbox', { name: t('cuppings.filters.closed') }).click();

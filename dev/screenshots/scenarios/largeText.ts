@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { createAccount } from '../../fixtures/accounts';
-import { createCompany } from '../../fixtures/companies';
+import { createCompany, createTeam } from '../../fixtures/companies';
+import { createInvite } from '../../fixtures/invites';
 import { createSession } from '../../fixtures/sessions';
 import { getDemoRoastery } from '../demoRoastery';
 import type { Scenario } from '../scenario';
@@ -91,6 +93,37 @@ export const tabs: Scenario = async context => {
   await capture('export');
 };
 
+export const longEmails: Scenario = async context => {
+  const { page, t, signIn, capture, goBack, dismissTip, openTab } = context;
+  await context.setFontScale(FONT_SCALE);
+  const email = `quality.control.${randomUUID().slice(0, 6)}@roastery.example.com`;
+  const { owner } = await createCompany({ owner: { email } });
+  await createInvite(owner, { email: 'green.coffee.buyer@importer.example.com' });
+  await signIn(owner);
+  await openTab('settings');
+  await capture('email-settings');
+  await openTab('team');
+  await dismissTip();
+  await capture('email-team');
+  await page.getByTestId(`member-${owner.userId}`).getByText(email).click();
+  await capture('email-member');
+  await goBack();
+  await page.getByText(t('team.invite.resend')).waitFor();
+  await context.scrollBy(2000);
+  await capture('email-invite');
+};
+
+export const cuppers: Scenario = async ({ page, setFontScale, signIn, capture, openCupping }) => {
+  await setFontScale(FONT_SCALE);
+  const { chief, barista } = await createTeam();
+  const scores = { [barista.userId]: [{}] };
+  const { session } = await createSession(chief, { participants: [barista], scores });
+  await signIn(chief);
+  await openCupping(session.title);
+  await page.getByTestId('session-status').getByRole('button').first().click();
+  await capture('cuppers');
+};
+
 export const companySetup: Scenario = async ({ page, t, setFontScale, signIn, capture }) => {
   await setFontScale(FONT_SCALE);
   await signIn(await createAccount());
@@ -111,13 +144,22 @@ export const offlineDraft: Scenario = async context => {
   await phone.network.cut();
   await pressButton(t('session.timer.title'));
   await capture('timer');
+  await page.getByText(t('session.timer.cues.taste.title')).scrollIntoViewIfNeeded();
+  await capture('timer-cues');
   await closeSheet();
   await page.getByTestId('mark-tainted').getByRole('checkbox').first().click();
   await capture('cup-marks');
   await pressButton(t('session.submit'));
   await capture('summary');
+  await page
+    .getByTestId('sheet')
+    .getByText(/70[.,]00/)
+    .scrollIntoViewIfNeeded();
+  await capture('summary-samples');
   await closeSheet();
   await goBack();
+  await context.scrollBy(250);
+  await capture('reveal-prompt');
   await pressButton(t('sync.view'));
   await page.getByTestId('unsynced-change').first().waitFor();
   await context.scrollBy(250);

@@ -191,5 +191,6 @@ export const lateScore: Scenario = async context => {
     .update({ status: 'closed', updatedAt: Date.now() });
   await phone.network.restore();
   await screen.getByText(t('session.late.title')).waitFor();
+  await screen.getByTestId('session-status').getByText(t('statuses.closed')).waitFor();
   await capture('late-score');
 };

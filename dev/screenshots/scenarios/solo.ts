@@ -18,8 +18,7 @@ export const oneBag: Scenario = async context => {
   await capture('submitted-offline');
   await phone.network.restore();
   await pressButton(t('session.actions.reveal'));
-  const dialog = page.getByTestId('confirm-dialog');
-  await dialog.waitFor();
+  await page.getByTestId('confirm-dialog').waitFor();
   await capture('reveal');
   await pressButton(t('session.actions.reveal'));
   await page.getByTestId('open-cupping').waitFor({ state: 'detached' });

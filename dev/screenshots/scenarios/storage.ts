@@ -44,7 +44,7 @@ export const outboxReadError: Scenario = async context => {
   await openOfflineCupping(context);
   await corruptStorageWrites(page, 'outbox');
   await pressButton(t('session.increase', { name: t('attributes.aroma') }));
-  await page.getByText(t('session.sync.savedLocally')).waitFor();
+  await page.getByTestId('sync-status').getByText(t('session.sync.savedLocally')).waitFor();
   await goBack();
   await page.getByTestId('sync-banner').waitFor();
   await phone.restart();

@@ -60,7 +60,7 @@ export const changes: Scenario = async context => {
 
 /** Two scores that wait on a stalled connection, and are refused once their cupping is deleted. */
 export const severalChanges: Scenario = async context => {
-  const { page, phone, t, signIn, capture, pressButton, goBack, openCupping, scrollBy } = context;
+  const { page, phone, t, signIn, capture, pressButton, goBack, openCupping } = context;
   const { chief, barista } = await createTeam();
   const { session } = await createSession(chief, {
     sources: [await createBeanWithPack(chief), await createBeanWithPack(chief, { name: 'Huila' })],
@@ -78,8 +78,7 @@ export const severalChanges: Scenario = async context => {
   await pressButton(t('sync.view'));
   await getAdminFirestore().doc(`sessions/${session.id}`).delete();
   await phone.network.restore();
-  await page.getByText(t('sync.refusals.session-deleted')).first().waitFor();
-  await scrollBy(2000);
+  await page.getByText(t('sync.discardAll')).scrollIntoViewIfNeeded();
   await capture('bulk-actions');
   await pressButton(t('common.moreActions'));
   await capture('menu');

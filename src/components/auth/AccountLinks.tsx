@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { EmailText } from '../EmailText';
 import { Row } from '../Row';
 import { DeleteAccountSheet } from '../settings/DeleteAccountSheet';
 import { SignOutButton } from './SignOutButton';
@@ -15,9 +15,9 @@ export function AccountLinks({ email }: { email: string }) {
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <View style={styles.container}>
-      <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.email}>
+      <EmailText variant="bodySmall" color="onSurfaceVariant" style={styles.email}>
         {t('auth.setup.signedInAs', { email })}
-      </AppText>
+      </EmailText>
       <Row wraps style={styles.buttons}>
         <SignOutButton />
         <Button

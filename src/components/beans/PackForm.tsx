@@ -1,11 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Bean } from '../../../domain/documents';
 import { useInventoryAccess } from '../../hooks/beans/useInventoryAccess';
 import { usePackForm, type PackFormOptions } from '../../hooks/beans/usePackForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { FormDateField } from '../form/FormDateField';
@@ -22,6 +23,7 @@ interface PackFormProps extends Omit<PackFormOptions, 'beanId'> {
 
 export function PackForm({ bean, pack, newPackId }: PackFormProps) {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const isOnline = useIsOnline();
   const { canEdit } = useInventoryAccess(pack);
   const { control, setFocus, save, remove } = usePackForm({ beanId: bean.id, pack, newPackId });
@@ -38,7 +40,12 @@ export function PackForm({ bean, pack, newPackId }: PackFormProps) {
       isScrollable
       header={<StackHeader title={t(pack ? 'beans.pack.editTitle' : 'beans.pack.newTitle')} />}
       footer={
-        <SaveFooter document={pack} isBusy={save.isBusy || remove.isBusy} onSave={save.run} />
+        <SaveFooter
+          document={pack}
+          isBusy={save.isBusy}
+          isDeleting={remove.isBusy}
+          onSave={save.run}
+        />
       }
       testID="pack-form"
     >
@@ -77,6 +84,7 @@ export function PackForm({ bean, pack, newPackId }: PackFormProps) {
             icon={Trash}
             title={t('beans.pack.delete')}
             subtitle={isOnline ? undefined : t('common.needsConnection')}
+            trailing={remove.isBusy && <ActivityIndicator color={colors.primary} />}
             isDestructive
             disabled={!isOnline || remove.isBusy}
             onPress={remove.run}

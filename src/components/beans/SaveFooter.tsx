@@ -10,10 +10,11 @@ interface SaveFooterProps {
   /** The bean or pack being edited; undefined for a new one. */
   document: OwnedDocument | undefined;
   isBusy: boolean;
+  isDeleting?: boolean;
   onSave(): void;
 }
 
-export function SaveFooter({ document, isBusy, onSave }: SaveFooterProps) {
+export function SaveFooter({ document, isBusy, isDeleting, onSave }: SaveFooterProps) {
   const { t } = useTranslation();
   const { canEdit, needsConnection } = useInventoryAccess(document);
   const isDisabled = !canEdit || needsConnection;
@@ -24,7 +25,12 @@ export function SaveFooter({ document, isBusy, onSave }: SaveFooterProps) {
           {t(canEdit ? 'common.needsConnection' : 'errors.not-permitted')}
         </AppText>
       )}
-      <Button label={t('common.save')} onPress={onSave} isBusy={isBusy} disabled={isDisabled} />
+      <Button
+        label={t('common.save')}
+        onPress={onSave}
+        isBusy={isBusy}
+        disabled={isDisabled || isDeleting}
+      />
     </>
   );
 }

@@ -13,7 +13,7 @@ export function DescriptorCounts({ counts }: { counts: DescriptorCount[] }) {
     <Card testID="descriptor-counts">
       <SectionHeader
         variant="titleMedium"
-        title={t('comparison.descriptors')}
+        title={t('descriptors.title')}
         hint={t('comparison.descriptorsHint')}
       />
       <Row wraps>

@@ -59,7 +59,11 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
             {name}
           </TableText>
           {caption !== null && (
-            <TableText variant="labelSmall" color={row.isHighlighted ? color : 'onSurfaceVariant'}>
+            <TableText
+              variant="labelSmall"
+              ellipsizeMode="middle"
+              color={row.isHighlighted ? color : 'onSurfaceVariant'}
+            >
               {caption}
             </TableText>
           )}

@@ -26,7 +26,10 @@ export function SetupTiles({ session }: { session: Session }) {
           value={t('session.setup.degrees', { degrees: session.waterTempC })}
           label={t('session.setup.water')}
         />
-        <StatTile value={formatNumber(session.cupsPerSample)} label={t('session.setup.cups')} />
+        <StatTile
+          value={formatNumber(session.cupsPerSample)}
+          label={t('session.setup.cups', { count: session.cupsPerSample })}
+        />
       </Row>
       <AppText variant="bodySmall" color="onSurfaceVariant">
         {joinDetails(...details)}

@@ -17,6 +17,7 @@ import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { EmailText } from '../EmailText';
 import { DisplayNameField } from '../form/DisplayNameField';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
@@ -45,9 +46,9 @@ export function ProfileCard() {
         <AppText variant="titleLarge" {...TEXT_PROPS} numberOfLines={2}>
           {displayName}
         </AppText>
-        <AppText variant="bodySmall" {...TEXT_PROPS}>
+        <EmailText variant="bodySmall" {...TEXT_PROPS}>
           {email}
-        </AppText>
+        </EmailText>
       </View>
       <IconButton icon={Pencil} label={t('settings.editName')} onPress={() => setIsEditing(true)} />
       <Sheet isVisible={isEditing} title={t('settings.editName')} onDismiss={closeSheet}>

@@ -6,6 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useDataClient } from '../../context/DataClientContext';
 import { useFormatters } from '../../context/LanguageContext';
@@ -36,11 +37,14 @@ export function ChangeCard({ change }: { change: UnsyncedChange }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { actions, suggestedAction } = useChangeMenu(change);
-  const { entry, refusal } = change;
+  const { path, entry, refusal } = change;
+  const { userId, outbox } = useDataClient();
+  const isUnstored = useStore(outbox.state, state => state.unstoredPaths.has(path));
+  const waitingKey = isUnstored ? 'sync.notSaved' : 'sync.savedOnPhone';
   const { mutation } = entry;
   const name = getChangeName(t, entry);
   // A refusal that is older than the user's removal would promise a sync that cannot happen.
-  const membership = useDocument('members', useDataClient().userId);
+  const membership = useDocument('members', userId);
   const isRemoved = membership.status === 'ready' && !membership.document;
   const ownRefusal = isRemoved ? 'not-member' : entry.refusal;
 
@@ -58,8 +62,8 @@ export function ChangeCard({ change }: { change: UnsyncedChange }) {
       </Row>
       <Row>
         <Badge
-          label={t(refusal ? 'sync.notSynced' : 'sync.savedOnPhone')}
-          tone={refusal ? 'error' : 'neutral'}
+          label={t(refusal ? 'sync.notSynced' : waitingKey)}
+          tone={refusal || isUnstored ? 'error' : 'neutral'}
         />
       </Row>
       {refusal && (

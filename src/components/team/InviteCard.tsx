@@ -12,9 +12,10 @@ import { useDataClient } from '../../context/DataClientContext';
 import { useMember } from '../../context/MemberContext';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/labels';
-import { spacing } from '../../theme/tokens';
+import { PROMINENT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { EmailText } from '../EmailText';
 import { IconTile } from '../IconTile';
 import { Row } from '../Row';
 import { InviteActions } from './InviteActions';
@@ -39,7 +40,9 @@ export function InviteCard({ invite, code, companyName }: InviteCardProps) {
       <Row gap="md">
         <IconTile icon={isExpired ? MailX : Mail} />
         <View accessible style={styles.texts}>
-          <AppText variant="titleMedium">{invite.email}</AppText>
+          <EmailText variant="titleMedium" maxFontSizeMultiplier={PROMINENT_FONT_SCALE}>
+            {invite.email}
+          </EmailText>
           <AppText variant="bodySmall" color={isExpired ? 'error' : 'onSurfaceVariant'}>
             {joinDetails(
               t(`roles.${invite.role}`),

@@ -11,6 +11,7 @@ import { opacity, radius, size, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { ROLE_TONES, RoleBadge } from '../Badge';
+import { EmailText } from '../EmailText';
 import { MemberMenu } from './MemberMenu';
 
 interface MemberRowProps {
@@ -58,13 +59,13 @@ export function MemberRow({ member, isLastOwner, isFirst, isLast }: MemberRowPro
             <AppText variant="titleMedium" numberOfLines={Math.ceil(2 * fontScale)}>
               {getMemberLabel(t, name, member.userId === actor.userId)}
             </AppText>
-            <AppText
+            <EmailText
               variant="bodySmall"
               color="onSurfaceVariant"
-              numberOfLines={Math.ceil(fontScale)}
+              numberOfLines={isInline ? 1 : undefined}
             >
               {member.email}
-            </AppText>
+            </EmailText>
           </View>
           <RoleBadge role={member.role} />
         </View>
@@ -96,7 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: size.touchTarget },
   pressed: { opacity: opacity.pressed },
   details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, marginLeft: spacing.md },
-  inlineDetails: { flexDirection: 'row', alignItems: 'center' },
+  inlineDetails: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { alignSelf: 'stretch' },
   inlineTexts: { flex: 1 },
 }));
