@@ -334,8 +334,8 @@ export const en = {
       share: 'Share code',
       shareText:
         'Join {{company}} on Cupmark. Sign in or create an account with {{email}} and enter the code {{code}}.\n{{link}}',
-      expiresIn_one: 'expires in {{count}} day',
-      expiresIn_other: 'expires in {{count}} days',
+      expiresIn_one: 'expires in {{count}}\u00A0day',
+      expiresIn_other: 'expires in {{count}}\u00A0days',
       expiresToday: 'expires today',
       expired: 'expired',
       resend: 'Resend',
