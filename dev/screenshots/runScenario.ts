@@ -52,8 +52,8 @@ export async function runScenario(
     await capture(`${scenario.name}-failed`);
     throw error;
   } finally {
-    for (const message of consoleErrors) console.error(`Console error: ${message}`);
     await phone.close();
+    for (const message of consoleErrors) console.error(`Console error: ${message}`);
   }
   if (consoleErrors.length > 0) throw new Error(`The app logged ${consoleErrors.length} errors.`);
 }

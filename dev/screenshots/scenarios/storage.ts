@@ -48,7 +48,6 @@ export const outboxReadError: Scenario = async context => {
   await goBack();
   await page.getByTestId('sync-banner').waitFor();
   await phone.restart();
-  await phone.network.restore();
   await page.getByText(t('sync.readError.title')).waitFor();
   await capture('outbox-read-error');
   await pressButton(t('sync.view'));
