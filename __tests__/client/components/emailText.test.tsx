@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { EmailText } from '../../src/components/EmailText';
+import { EmailText } from '../../../src/components/EmailText';
 
 const EMAIL = 'head.roaster@example.com';
 
