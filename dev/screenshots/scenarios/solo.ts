@@ -4,7 +4,7 @@ import type { Scenario } from '../scenario';
 
 /** One bag at home, from the last score to the results. */
 export const oneBag: Scenario = async context => {
-  const { page, phone, t, signIn, capture, pressButton, dismissTip, openCupping } = context;
+  const { page, t, signIn, capture, pressButton, dismissTip, openCupping } = context;
   const { owner } = await createCompany({ name: 'My kitchen' });
   const { session } = await createSession(owner);
   await signIn(owner);
@@ -14,13 +14,19 @@ export const oneBag: Scenario = async context => {
   await capture('summary');
   await pressButton(t('common.done'));
   await capture('submitted');
-  await phone.network.cut();
-  await capture('submitted-offline');
-  await phone.network.restore();
   await pressButton(t('session.actions.reveal'));
   await page.getByTestId('confirm-dialog').waitFor();
   await capture('reveal');
   await pressButton(t('session.actions.reveal'));
   await page.getByTestId('open-cupping').waitFor({ state: 'detached' });
   await capture('revealed');
+};
+
+export const offline: Scenario = async ({ page, phone, t, signIn, capture }) => {
+  const { owner } = await createCompany({ name: 'My kitchen' });
+  await createSession(owner, { scores: { [owner.userId]: [{}] } });
+  await signIn(owner);
+  await page.getByText(t('cuppings.hero.revealPrompt')).waitFor();
+  await phone.network.cut();
+  await capture('submitted-offline');
 };
