@@ -108,3 +108,7 @@ export function hasRepeatedPack({ rows }: Comparison): boolean {
   const packIds = rows.flatMap(row => row.sample?.packId ?? []);
   return new Set(packIds).size < packIds.length;
 }
+
+export function hasSubmittedScores({ rows }: Comparison): boolean {
+  return rows.some(row => row.mean !== null);
+}

@@ -119,3 +119,8 @@ export function createInitialSheet(form: ScoreForm, attributes: readonly Attribu
     cups: Object.fromEntries(marks.map(mark => [mark, []])),
   };
 }
+
+/** An SCA form fixes the count, whatever `cupsPerSample` was set to. */
+export function getCupCount(setup: { form: ScoreForm; cupsPerSample: number }): number {
+  return setup.form === 'standard' ? setup.cupsPerSample : SCA_CUP_COUNT;
+}

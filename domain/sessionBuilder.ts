@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Bean, OwnedDocument, Pack, Sample, Session } from './documents';
 import type { SessionFields } from './formSchemas';
-import { FORM_DEFINITIONS, SCA_CUP_COUNT, STANDARD_ATTRIBUTES } from './scoring';
+import { FORM_DEFINITIONS, getCupCount, STANDARD_ATTRIBUTES } from './scoring';
 
 export interface SampleSource {
   bean: Bean;
@@ -89,7 +89,7 @@ export function buildDraftSession(
       form === 'standard'
         ? STANDARD_ATTRIBUTES.filter(attribute => fields.attributes.includes(attribute))
         : [...FORM_DEFINITIONS[form].attributes],
-    cupsPerSample: form === 'standard' ? fields.cupsPerSample : SCA_CUP_COUNT,
+    cupsPerSample: getCupCount(fields),
     ratioGPer100ml: fields.ratioGPer100ml,
     waterTempC: fields.waterTempC,
     grindProfile: fields.grindProfile,

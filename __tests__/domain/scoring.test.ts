@@ -4,6 +4,7 @@ import {
   calculateTotal,
   createInitialSheet,
   FORM_DEFINITIONS,
+  getCupCount,
   getMaximumTotal,
   REQUIRED_ATTRIBUTES,
 } from '../../domain/scoring';
@@ -60,4 +61,12 @@ test.each([
   ['cva', 100],
 ])('getMaximumTotal on %s with three attributes is %d', (form, expected) => {
   expect(getMaximumTotal({ form, attributes: REQUIRED_ATTRIBUTES })).toBe(expected);
+});
+
+test.each([
+  ['standard', 3],
+  ['sca2004', 5],
+  ['cva', 5],
+])('getCupCount on %s with cupsPerSample 3 is %d', (form, expected) => {
+  expect(getCupCount({ form, cupsPerSample: 3 })).toBe(expected);
 });

@@ -29,13 +29,13 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const cancel = () => onAnswer(false);
+  const handleCancel = () => onAnswer(false);
 
   return (
     <Modal
       visible
       testID="confirm-dialog"
-      onDismiss={cancel}
+      onDismiss={handleCancel}
       overlayAccessibilityLabel={t('common.close')}
       style={styles.wrapper}
       contentContainerStyle={styles.dialog}
@@ -50,7 +50,7 @@ export function ConfirmDialog({
           </AppText>
         ) : null}
         <View style={styles.actions}>
-          <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={cancel} />
+          <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={handleCancel} />
           <Button
             variant={isDestructive ? 'destructive' : 'filled'}
             label={confirmLabel}

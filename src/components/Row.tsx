@@ -5,17 +5,17 @@ import { spacing } from '../theme/tokens';
 interface RowProps extends ViewProps {
   gap?: keyof typeof spacing;
   align?: 'center' | 'flex-start' | 'stretch' | 'baseline';
-  wraps?: boolean;
+  isWrapping?: boolean;
 }
 
-export function Row({ gap = 'sm', align = 'center', wraps, style, ...viewProps }: RowProps) {
+export function Row({ gap = 'sm', align = 'center', isWrapping, style, ...viewProps }: RowProps) {
   return (
     <View
       {...viewProps}
       style={[
         styles.row,
         { gap: spacing[gap], alignItems: align },
-        wraps && styles.wrapping,
+        isWrapping && styles.wrapping,
         style,
       ]}
     />

@@ -24,11 +24,11 @@ export function SwitchIndicator({ isOn, disabled }: { isOn: boolean; disabled?: 
     return () => animation.stop();
   }, [position, isOn]);
 
-  const interpolate = (outputRange: number[]) =>
+  const interpolatePosition = (outputRange: number[]) =>
     position.interpolate({ inputRange: [0, 1], outputRange });
   const transform = [
-    { translateX: interpolate([0, TRACK.width - TRACK.height]) },
-    { scale: interpolate([OFF_THUMB_SCALE, 1]) },
+    { translateX: interpolatePosition([0, TRACK.width - TRACK.height]) },
+    { scale: interpolatePosition([OFF_THUMB_SCALE, 1]) },
   ];
 
   return (

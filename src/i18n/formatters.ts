@@ -14,7 +14,7 @@ export interface Country {
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
-const MISSING_SCORE = '–';
+export const MISSING_VALUE = '–';
 
 /** Their default name is the formal one, such as "United Republic of Tanzania". */
 const SHORT_NAME_COUNTRY_CODES = ['CN', 'IR', 'MK', 'RU', 'TW', 'TZ'];
@@ -78,7 +78,7 @@ export function createFormatters(language: Language) {
     },
     /** Two decimals, rounded half up; a dash when there is no score. */
     formatScore: (score: number | null | undefined) =>
-      typeof score === 'number' ? formatMagnitude(score) : MISSING_SCORE,
+      typeof score === 'number' ? formatMagnitude(score) : MISSING_VALUE,
     formatSignedScore(difference: number): string {
       const sign = difference < 0 ? '−' : '+';
       return (roundToHundredths(difference) === 0 ? '' : sign) + formatMagnitude(difference);

@@ -47,9 +47,9 @@ export function getSampleName(t: TFunction, { sample, code, index }: TableSample
   return sample?.beanName ?? code ?? t('session.sampleNumber', { number: index + 1 });
 }
 
-/** Joins the non-empty `parts` into one line of details. */
+/** Joins the non-empty `parts` into one line of details, which never wraps before a separator. */
 export function joinDetails(...parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00A0· ');
 }
 
 export function getScaleLabel(t: TFunction, { form, maximumTotal }: TotalScale): string {

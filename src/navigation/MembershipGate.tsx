@@ -7,9 +7,9 @@ import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
 import { SheetHost } from '../components/SheetHost';
 import { useDataClient } from '../context/DataClientContext';
-import { DepartureContext } from '../context/DepartureContext';
+import { MembershipEndContext } from '../context/MembershipEndContext';
 import { MemberContext } from '../context/MemberContext';
-import { useDeparture } from '../hooks/auth/useDeparture';
+import { useMembershipEnd } from '../hooks/auth/useMembershipEnd';
 import { useInviteConflict } from '../hooks/auth/useInviteConflict';
 import { useRoleChangeToast } from '../hooks/team/useRoleChangeToast';
 import { useCompanyPrefetch } from '../hooks/useCompanyPrefetch';
@@ -21,7 +21,7 @@ import { MemberNavigator } from './MemberNavigator';
 export function MembershipGate() {
   const client = useDataClient();
   const { document: member, status } = useDocument('members', client.userId);
-  const { reason, runDeparture } = useDeparture(member?.companyId);
+  const { reason, endMembership } = useMembershipEnd(member?.companyId);
   useInviteConflict({ isMember: !!member, isInSetup: !member && status === 'ready' });
 
   function renderContent() {
@@ -46,7 +46,7 @@ export function MembershipGate() {
     );
   }
 
-  return <DepartureContext value={runDeparture}>{renderContent()}</DepartureContext>;
+  return <MembershipEndContext value={endMembership}>{renderContent()}</MembershipEndContext>;
 }
 
 function MemberApp({ member }: { member: Member }) {

@@ -51,7 +51,7 @@ test.each([
 
   await pressButton(card, 'Share as text');
   expect(phone.device.recorded.texts).toEqual([
-    expect.stringMatching(/^Guji Hambela: 48.00\nScore · Morning table.*\nAroma: 6.00\n.*Plum$/s),
+    expect.stringMatching(/^Guji Hambela: 48.00\nScore\s· Morning table.*\nAroma: 6.00\n.*Plum$/s),
   ]);
 });
 

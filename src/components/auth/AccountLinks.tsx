@@ -18,7 +18,7 @@ export function AccountLinks({ email }: { email: string }) {
       <EmailText variant="bodySmall" color="onSurfaceVariant" style={styles.email}>
         {t('auth.setup.signedInAs', { email })}
       </EmailText>
-      <Row wraps style={styles.buttons}>
+      <Row isWrapping style={styles.buttons}>
         <SignOutButton />
         <Button
           variant="destructiveText"

@@ -15,7 +15,7 @@ export function LanguageButtons() {
   const { showError } = useToast();
   const setLanguage = usePreferences(state => state.setLanguage);
   return (
-    <Row wraps style={styles.row}>
+    <Row isWrapping style={styles.row}>
       {LANGUAGE_CODES.filter(code => code !== language).map(code => (
         <Button
           key={code}

@@ -4,6 +4,7 @@ import { findLastTotal } from '../../../domain/beanHistory';
 import type { Bean } from '../../../domain/documents';
 import { useFormatters } from '../../context/LanguageContext';
 import type { BeanHistory } from '../../hooks/beans/useBeanHistory';
+import { MISSING_VALUE } from '../../i18n/formatters';
 import { getProcessLabel, getScaleLabel, joinDetails } from '../../i18n/labels';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -18,7 +19,6 @@ interface BeanHeroProps {
   history: BeanHistory;
 }
 
-const UNKNOWN_VALUE = '–';
 /** A longer name takes the smaller title, so that it leaves room for the packs. */
 const MAX_HEADLINE_LENGTH = 32;
 
@@ -38,7 +38,7 @@ export function BeanHero({ bean, remainingG, history }: BeanHeroProps) {
       {bean.lot ? (
         <AppText color="onPrimaryContainer">{t('beans.detail.lot', { lot: bean.lot })}</AppText>
       ) : null}
-      <Row wraps>
+      <Row isWrapping>
         <Badge tone="surface" label={getProcessLabel(t, bean.process)} />
         <Badge
           tone="surface"
@@ -48,7 +48,7 @@ export function BeanHero({ bean, remainingG, history }: BeanHeroProps) {
           <Badge tone="surface" label={t('beans.detail.grind', { grind: bean.grindProfile })} />
         ) : null}
       </Row>
-      <Row wraps align="stretch">
+      <Row isWrapping align="stretch">
         <StatTile
           value={formatScore(lastTotal?.total)}
           label={[t('beans.detail.lastScore'), lastTotal && getScaleLabel(t, lastTotal.scale)]
@@ -56,11 +56,11 @@ export function BeanHero({ bean, remainingG, history }: BeanHeroProps) {
             .join('\n')}
         />
         <StatTile
-          value={remainingG === null ? UNKNOWN_VALUE : formatGrams(remainingG)}
+          value={remainingG === null ? MISSING_VALUE : formatGrams(remainingG)}
           label={t('beans.detail.inStock')}
         />
         <StatTile
-          value={history.status === 'ready' ? cuppingCount : UNKNOWN_VALUE}
+          value={history.status === 'ready' ? cuppingCount : MISSING_VALUE}
           label={t('beans.detail.cuppingCount', { count: history.cuppings.length })}
         />
       </Row>

@@ -52,7 +52,7 @@ export const BeanRow = memo(function BeanRow({ bean, stock, isStockKnown, today 
           getProcessLabel(t, bean.process),
         )}
       </AppText>
-      <Row wraps style={styles.stock}>
+      <Row isWrapping style={styles.stock}>
         {stock && age ? (
           <>
             <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.packSummary}>

@@ -21,7 +21,7 @@ export function FrequentDescriptors({ scores }: { scores: readonly Score[] }) {
       <AppText role="heading" variant="titleMedium">
         {t('beans.trend.descriptors')}
       </AppText>
-      <Row wraps>
+      <Row isWrapping>
         {descriptorCounts.map(({ key, descriptor, count }) => (
           <Badge
             key={key}

@@ -36,7 +36,7 @@ export function PackCard({ pack, today }: { pack: Pack; today: CalendarDate }) {
           </AppText>
           {canEdit && <Icon source={ChevronRight} size={size.iconSmall} />}
         </Row>
-        <Row wraps style={styles.age}>
+        <Row isWrapping style={styles.age}>
           <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.roastDate}>
             {t('beans.pack.roasted', { date: formatShortDate(pack.roastDate) })}
             {' · '}

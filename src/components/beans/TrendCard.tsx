@@ -30,7 +30,7 @@ export function TrendCard({ trend, bestAge }: { trend: BeanTrend; bestAge: BestA
 
   return (
     <Card variant="large" testID="bean-trend">
-      <Row wraps align="stretch">
+      <Row isWrapping align="stretch">
         <StatTile
           value={t('counts.days', { count: bestAge.ageDays })}
           label={t('beans.trend.bestAge')}

@@ -11,7 +11,7 @@ import { DISTINCT_SERIES_COUNT, SeriesMarker } from './SeriesMarker';
 export function TrendLegend({ series }: { series: readonly PackSeries[] }) {
   const { t } = useTranslation();
   return (
-    <Row wraps gap="md" style={styles.legend}>
+    <Row isWrapping gap="md" style={styles.legend}>
       {series.slice(0, DISTINCT_SERIES_COUNT + 1).map(({ packId, packCode }, seriesIndex) => (
         <Row key={packId} gap="xs" style={styles.entry}>
           <Svg width={size.iconSmall} height={size.iconSmall}>

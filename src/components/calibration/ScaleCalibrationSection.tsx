@@ -28,7 +28,7 @@ export function ScaleCalibrationSection({ scale }: { scale: ScaleCalibration }) 
           {describeScale(t, scale)}
         </AppText>
         <AppText>{describeCalibration(t, formatters, calibration)}</AppText>
-        <Row wraps align="stretch">
+        <Row isWrapping align="stretch">
           {meanDifference !== null && (
             <StatTile
               value={formatters.formatSignedScore(meanDifference)}

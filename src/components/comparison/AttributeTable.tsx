@@ -66,7 +66,7 @@ export function AttributeTable({ attributes, row, ownValues }: AttributeTablePro
         }));
         const label = [name, ...cells.map(({ title, text }) => `${title} ${text}`)].join(', ');
         return (
-          <Row key={attribute} accessible aria-label={label} wraps gap="xs" style={styles.row}>
+          <Row key={attribute} accessible aria-label={label} isWrapping gap="xs" style={styles.row}>
             <AppText
               variant="bodySmall"
               style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { hasRepeatedPack } from '../../../domain/comparison';
+import { hasRepeatedPack, hasSubmittedScores } from '../../../domain/comparison';
 import type { Session } from '../../../domain/documents';
 import { useComparison } from '../../hooks/comparison/useComparison';
 import { spacing } from '../../theme/tokens';
@@ -29,9 +29,9 @@ export function ComparisonContent({ session }: { session: Session }) {
     );
   }
 
-  const { cuppers, rows } = comparison;
+  const { cuppers } = comparison;
   const sessionSummary = <SessionSummary session={session} cupperCount={cuppers.length} />;
-  if (rows.every(row => row.mean === null)) {
+  if (!hasSubmittedScores(comparison)) {
     return (
       <ContentScrollView contentContainerStyle={styles.content}>
         {sessionSummary}

@@ -68,7 +68,7 @@ export function CupperScoreCard({ cupper, score, attributes }: CupperScoreCardPr
         ))}
       </InlineList>
       {badgeLabels.length > 0 && (
-        <Row wraps gap="xs">
+        <Row isWrapping gap="xs">
           {badgeLabels.map(label => (
             <Badge key={label} label={label} tone="error" />
           ))}

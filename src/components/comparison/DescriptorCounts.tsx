@@ -16,7 +16,7 @@ export function DescriptorCounts({ counts }: { counts: DescriptorCount[] }) {
         title={t('descriptors.title')}
         hint={t('comparison.descriptorsHint')}
       />
-      <Row wraps>
+      <Row isWrapping>
         {counts.map(({ key, descriptor, count }) => (
           <Badge
             key={key}

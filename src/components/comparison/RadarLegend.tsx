@@ -41,7 +41,7 @@ export function RadarLegend({ range, hasOwnSeries }: { range: RadarRange; hasOwn
   return (
     <>
       {hasOwnSeries && (
-        <Row wraps gap="lg" style={styles.series}>
+        <Row isWrapping gap="lg" style={styles.series}>
           <SeriesKey label={t('comparison.teamMean')} color="primary" />
           <SeriesKey
             label={t('comparison.me')}

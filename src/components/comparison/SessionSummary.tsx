@@ -38,7 +38,7 @@ export function SessionSummary({
 
   return (
     <>
-      <Row wraps>
+      <Row isWrapping>
         <StatusBadge status={session.status} />
         <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
           <AppText variant="bodySmall" color="onSurfaceVariant">

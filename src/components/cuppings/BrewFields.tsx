@@ -28,7 +28,7 @@ export function BrewFields({ isCupCountFixed }: { isCupCountFixed: boolean }) {
   const cupsLabel = t('cuppings.setup.cups');
 
   return (
-    <Row wraps align="flex-start">
+    <Row isWrapping align="flex-start">
       {isCupCountFixed ? (
         <TextField label={cupsLabel} value={String(SCA_CUP_COUNT)} disabled style={style} />
       ) : (

@@ -37,7 +37,7 @@ export function CuppingForm({ header, ...options }: CuppingFormOptions & { heade
         }
       >
         {prefill.isSetupFromDefaults && <TipCard tipId="newCupping" />}
-        <Row wraps align="flex-start">
+        <Row isWrapping align="flex-start">
           <FormTextField
             control={form.control}
             name="title"

@@ -53,7 +53,7 @@ export function CuppingRow({ session, detail, total, onPress }: CuppingRowProps)
           >
             {session.title}
           </AppText>
-          <Row wraps style={styles.summary}>
+          <Row isWrapping style={styles.summary}>
             <StatusBadge status={session.status} />
             <AppText
               variant="bodySmall"

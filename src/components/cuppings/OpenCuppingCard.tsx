@@ -51,7 +51,7 @@ export function OpenCuppingCard({ session }: { session: Session }) {
           )}
         </AppText>
       )}
-      <Row wraps gap="md" style={styles.actions}>
+      <Row isWrapping gap="md" style={styles.actions}>
         <View style={styles.progress}>
           <ProgressBar
             progress={submittedCount / sampleCount}

@@ -17,7 +17,7 @@ export function PackDescription({ bean, pack }: SampleSource) {
       <AppText variant="titleMedium" numberOfLines={2}>
         {bean.name}
       </AppText>
-      <Row wraps style={styles.details}>
+      <Row isWrapping style={styles.details}>
         <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.summary}>
           {pack.packCode} · {t('counts.days', { count: dayCount })}
         </AppText>

@@ -34,7 +34,7 @@ export function PackPickerSheet({
         sampleCount > 0 && (
           <>
             <FieldMessage hint={limitMessage} />
-            <Row wraps style={styles.buttons}>
+            <Row isWrapping style={styles.buttons}>
               <Button
                 variant="text"
                 label={t('cuppings.packPicker.clear')}

@@ -29,7 +29,7 @@ export function ParticipantsField() {
   const cuppers = [member, ...otherCuppers];
 
   return (
-    <Row wraps style={styles.row}>
+    <Row isWrapping style={styles.row}>
       <Row
         accessible
         role="img"

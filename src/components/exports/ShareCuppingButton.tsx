@@ -2,6 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasSubmittedScores } from '../../../domain/comparison';
 import type { Session } from '../../../domain/documents';
 import { useComparison } from '../../hooks/comparison/useComparison';
 import { EmptyState } from '../EmptyState';
@@ -30,7 +31,7 @@ function ShareSheetContent({ session }: { session: Session }) {
   if (status !== 'ready') {
     return <QueryFallback status={status} />;
   }
-  if (comparison.rows.every(row => row.mean === null)) {
+  if (!hasSubmittedScores(comparison)) {
     return (
       <EmptyState
         illustration="cups"

@@ -39,13 +39,13 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordShown, setIsPasswordShown] = useState(false);
   const lineHeight = typeScale.bodyLarge.lineHeight * useWindowDimensions().fontScale;
-  const focus = () => inputRef.current?.focus();
-  useImperativeHandle(ref, () => ({ focus }), []);
+  const focusInput = () => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }), []);
 
   return (
     <FieldBox
       {...{ label, error, hint, disabled, style, isFocused }}
-      pressableProps={{ accessible: false, tabIndex: -1, onPress: focus }}
+      pressableProps={{ accessible: false, tabIndex: -1, onPress: focusInput }}
       trailing={
         isPassword && (
           <IconButton

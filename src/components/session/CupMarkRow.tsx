@@ -38,7 +38,7 @@ export function CupMarkRow({ mark, cups, disabled, onToggle }: CupMarkRowProps) 
         onPress={() => setIsExplained(!isExplained)}
         style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
       >
-        <Row wraps align="baseline" style={styles.labels}>
+        <Row isWrapping align="baseline" style={styles.labels}>
           <AppText color="onSurfaceVariant" style={styles.name}>
             {name}
           </AppText>

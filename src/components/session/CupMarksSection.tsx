@@ -26,24 +26,24 @@ export function CupMarksSection({ editor, disabled }: { editor: ScoreEditor; dis
   const { haptics } = useServices();
   const { form, cups, defectTypes } = useScoreFields(editor, ['form', 'cups', 'defectTypes']);
   // The first defective cup is saved only together with its type.
-  const [untypedCupIndex, setUntypedCupIndex] = useState<number | null>(null);
+  const [pendingDefectCupIndex, setPendingDefectCupIndex] = useState<number | null>(null);
 
   function toggleMark(mark: CupMark, cupIndex: number): void {
     haptics.trigger('tick');
     if (mark === 'defective' && defectTypes.length === 0) {
-      setUntypedCupIndex(cupIndex);
+      setPendingDefectCupIndex(cupIndex);
     } else {
       editor.saveChanges(saved => toggleCupMark(saved, mark, cupIndex));
     }
   }
 
   function markFirstDefect(type: DefectType): void {
-    if (untypedCupIndex !== null) {
+    if (pendingDefectCupIndex !== null) {
       editor.saveChanges(saved =>
-        toggleCupMark({ ...saved, defectTypes: [type] }, 'defective', untypedCupIndex),
+        toggleCupMark({ ...saved, defectTypes: [type] }, 'defective', pendingDefectCupIndex),
       );
     }
-    setUntypedCupIndex(null);
+    setPendingDefectCupIndex(null);
   }
 
   return (
@@ -80,9 +80,9 @@ export function CupMarksSection({ editor, disabled }: { editor: ScoreEditor; dis
         </ChipRow>
       )}
       <Sheet
-        isVisible={untypedCupIndex !== null && !disabled}
+        isVisible={pendingDefectCupIndex !== null && !disabled}
         title={t('session.cups.defectQuestion')}
-        onDismiss={() => setUntypedCupIndex(null)}
+        onDismiss={() => setPendingDefectCupIndex(null)}
       >
         <Card variant="list">
           {DEFECT_TYPES.map(type => (

@@ -30,7 +30,7 @@ export function DescriptorsSection({
   if (disabled) {
     return (
       descriptors.length > 0 && (
-        <Row wraps>
+        <Row isWrapping>
           {descriptors.map(descriptor => (
             <Badge key={getDescriptorKey(descriptor)} label={getDescriptorLabel(t, descriptor)} />
           ))}

@@ -25,7 +25,7 @@ export function DraftView({ session }: { session: Session }) {
   const start = useSessionTransition(session);
 
   const footer = start ? (
-    <Row wraps>
+    <Row isWrapping>
       <Button
         variant="tonal"
         label={t('common.edit')}

@@ -17,7 +17,7 @@ export function SetupTiles({ session }: { session: Session }) {
   ];
   return (
     <>
-      <Row wraps align="stretch">
+      <Row isWrapping align="stretch">
         <StatTile
           value={formatGrams(calculateDoseG(session.ratioGPer100ml))}
           label={t('session.setup.dose', { volume: CUP_VOLUME_ML })}

@@ -4,6 +4,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 
 import { INITIAL_DEFAULTS } from '../../../domain/documentBuilders';
+import { getCupCount } from '../../../domain/scoring';
 import { useFormatters } from '../../context/LanguageContext';
 import { useMember } from '../../context/MemberContext';
 import { usePreferences } from '../../context/PreferencesContext';
@@ -25,7 +26,7 @@ export function CuppingSection() {
   );
   const summary = t('settings.defaultsSummary', {
     form: t(`forms.${defaults.form}`),
-    cups: t('counts.cups', { count: defaults.cupsPerSample }),
+    cups: t('counts.cups', { count: getCupCount(defaults) }),
     ratio: formatNumber(defaults.ratioGPer100ml),
     temperature: defaults.waterTempC,
   });

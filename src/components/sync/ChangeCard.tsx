@@ -13,6 +13,7 @@ import { useFormatters } from '../../context/LanguageContext';
 import { useChangeMenu } from '../../hooks/sync/useChangeMenu';
 import type { UnsyncedChange } from '../../hooks/sync/useUnsyncedChanges';
 import { useDocument } from '../../hooks/useDocument';
+import { getChangeContext, getChangeName, getRefusalText } from '../../i18n/changeText';
 import { spacing } from '../../theme/tokens';
 import { ActionMenu } from '../ActionMenu';
 import { AppText } from '../AppText';
@@ -21,7 +22,6 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { Row } from '../Row';
-import { getChangeContext, getChangeName, getRefusalText } from './changeText';
 import { ScoreSummary } from './ScoreSummary';
 
 const ICONS = {

@@ -3,11 +3,11 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Score } from '../../../domain/documents';
 import { useFormatters } from '../../context/LanguageContext';
+import { listScoreRemarks, listScoreValues } from '../../i18n/changeText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
-import { listScoreRemarks, listScoreValues } from './changeText';
 
 /** A narrower column would break an attribute's name. */
 const MIN_COLUMN_WIDTH = 120;

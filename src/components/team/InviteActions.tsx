@@ -29,7 +29,7 @@ export function InviteActions({ invite, code, companyName, isExpired }: InviteAc
   const send = useAsyncAction(() => (isExpired ? createInvite(invite) : resendInvite(invite)));
 
   return (
-    <Row wraps style={styles.row}>
+    <Row isWrapping style={styles.row}>
       {code && !isExpired ? (
         <IconButton
           icon={Share2}

@@ -1,6 +1,7 @@
 import { HIGH_SPREAD_THRESHOLD } from '../../../domain/comparison';
 import { html, type Markup } from '../../../domain/html';
 import type { RankedRow } from '../../../domain/ranking';
+import { MISSING_VALUE } from '../../i18n/formatters';
 import { getProcessLabel, getSampleName, HIGH_SPREAD_MARK, joinDetails } from '../../i18n/labels';
 import type { ReportContext } from './reportContext';
 
@@ -15,7 +16,7 @@ export function formatOrigin({ t, formatters }: ReportContext, { sample }: Ranke
 }
 
 export function formatRank({ rank }: RankedRow): string {
-  return String(rank ?? '–');
+  return String(rank ?? MISSING_VALUE);
 }
 
 function renderRankingRow(context: ReportContext, row: RankedRow): Markup {

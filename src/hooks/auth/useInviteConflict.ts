@@ -20,7 +20,7 @@ export function useInviteConflict({
   const isSignedIn = useAccountState().status === 'signedIn';
   const wasInSetupRef = useRef(false);
 
-  const explainConflict = useEffectEvent(async (code: string) => {
+  const showConflictDialog = useEffectEvent(async (code: string) => {
     const shouldDiscard = await confirm({
       title: t('auth.invite.conflictTitle'),
       message: t('auth.invite.conflictMessage', { code: formatInviteCode(code) }),
@@ -39,7 +39,7 @@ export function useInviteConflict({
       wasInSetupRef.current = false;
       clearInvite();
     } else if (isMember && isSignedIn && invite) {
-      void explainConflict(invite.code);
+      void showConflictDialog(invite.code);
     }
   }, [isMember, isInSetup, isSignedIn, invite, clearInvite]);
 }

@@ -28,8 +28,9 @@ export function useComparison(session: Session): ComparisonResult {
   const { t } = useTranslation();
   const member = useMember();
   const { userId } = member;
-  const isScoringAlone = !session.shared && session.status === 'open' && isCreator(member, session);
-  const includesOthers = !isScoringAlone && canViewOtherScores(member, session);
+  const isOwnOpenPersonalSession =
+    !session.shared && session.status === 'open' && isCreator(member, session);
+  const includesOthers = !isOwnOpenPersonalSession && canViewOtherScores(member, session);
   const members = useQuery(queryMembers(member));
   const participants = useQuery(queryParticipants(member, session.id));
   const samples = useQuery(querySessionSamples(member, session));
@@ -37,12 +38,12 @@ export function useComparison(session: Session): ComparisonResult {
   const acceptedScoresSpec = includesOthers
     ? querySubmittedScores(member, session.id)
     : { ...ownScoresSpec, excludesPending: true };
-  const scores = useQuery(isScoringAlone ? ownScoresSpec : acceptedScoresSpec);
+  const scores = useQuery(isOwnOpenPersonalSession ? ownScoresSpec : acceptedScoresSpec);
   const status = canViewComparison(member, session)
     ? combineCompleteStatuses([
         scores,
         members,
-        ...(isScoringAlone ? [] : [participants]),
+        ...(isOwnOpenPersonalSession ? [] : [participants]),
         ...(session.concealed ? [] : [samples]),
       ])
     : 'denied';

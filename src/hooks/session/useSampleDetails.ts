@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TableSample } from '../../../domain/tableSamples';
 import { useFormatters } from '../../context/LanguageContext';
-import { joinDetails } from '../../i18n/labels';
+import { getProcessLabel, joinDetails } from '../../i18n/labels';
 
 /** Returns a function that gives the line under a sample's name. */
 export function useSampleDetails() {
@@ -17,7 +17,7 @@ export function useSampleDetails() {
       code,
       sample.packCode,
       getCountryName(sample.originCountry),
-      t(`processes.${sample.process}`),
+      getProcessLabel(t, sample.process),
     );
   };
 }

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { currentPasswordSchema } from '../../../domain/fieldSchemas';
 import { useAccount } from '../../context/AccountContext';
 import { useDataClient } from '../../context/DataClientContext';
-import { useRunDeparture } from '../../context/DepartureContext';
+import { useEndMembership } from '../../context/MembershipEndContext';
 import { useToast } from '../../context/ToastContext';
 import { useFormRequest } from '../auth/useFormRequest';
 
@@ -14,7 +14,7 @@ const schema = v.object({ password: currentPasswordSchema });
 export function useDeleteAccountForm() {
   const account = useAccount();
   const { userId, callFunction } = useDataClient();
-  const runDeparture = useRunDeparture();
+  const endMembership = useEndMembership();
   const { showError } = useToast();
   const { control, handleSubmit } = useForm({
     resolver: valibotResolver(schema),
@@ -25,7 +25,7 @@ export function useDeleteAccountForm() {
     handleSubmit(async ({ password }) => {
       await account.confirmPassword(password);
       // The form unmounts with the member document, so any later failure is shown as a toast.
-      await runDeparture('accountDeletion', () =>
+      await endMembership('accountDeletion', () =>
         account.deleteAccount(userId, callFunction),
       ).catch(showError);
     }),

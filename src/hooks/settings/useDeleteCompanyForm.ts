@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { Company } from '../../../domain/documents';
 import { normalizeSearchText } from '../../../domain/searchText';
 import { useDataClient } from '../../context/DataClientContext';
-import { useRunDeparture } from '../../context/DepartureContext';
+import { useEndMembership } from '../../context/MembershipEndContext';
 import { useToast } from '../../context/ToastContext';
 import { useAsyncAction } from '../useAsyncAction';
 
 export function useDeleteCompanyForm(company: Company) {
   const { t } = useTranslation();
   const { callFunction, outbox } = useDataClient();
-  const runDeparture = useRunDeparture();
+  const endMembership = useEndMembership();
   const { showMessage } = useToast();
   const [typedName, setTypedName] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -21,7 +21,7 @@ export function useDeleteCompanyForm(company: Company) {
   const deletion = useAsyncAction(async () => {
     setIsSubmitted(true);
     if (isNameMatching) {
-      await runDeparture('voluntary', () =>
+      await endMembership('voluntary', () =>
         callFunction('deleteCompany', { companyId: company.id }),
       );
       // Defaults belong to the user. Every other queued write is for the deleted company.

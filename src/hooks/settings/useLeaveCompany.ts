@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../context/ConfirmContext';
 import { useDataClient } from '../../context/DataClientContext';
-import { useRunDeparture } from '../../context/DepartureContext';
+import { useEndMembership } from '../../context/MembershipEndContext';
 import { useAsyncAction } from '../useAsyncAction';
 import { useUnsyncedCount } from './useUnsyncedCount';
 
@@ -10,7 +10,7 @@ export function useLeaveCompany(companyName: string) {
   const { t } = useTranslation();
   const { callFunction, userId } = useDataClient();
   const confirm = useConfirm();
-  const runDeparture = useRunDeparture();
+  const endMembership = useEndMembership();
   const unsyncedCount = useUnsyncedCount();
 
   return useAsyncAction(async () => {
@@ -25,7 +25,7 @@ export function useLeaveCompany(companyName: string) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await runDeparture('voluntary', () => callFunction('removeMember', { userId }));
+      await endMembership('voluntary', () => callFunction('removeMember', { userId }));
     }
   });
 }

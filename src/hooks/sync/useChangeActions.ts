@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatScoresText, getChangeName } from '../../components/sync/changeText';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useDataClient } from '../../context/DataClientContext';
 import { useFormatters } from '../../context/LanguageContext';
 import { useServices } from '../../context/ServicesContext';
 import { getEntryPath, isUserChange, type UserChangeEntry } from '../../data/outbox/outboxStorage';
+import { formatScoresText, getChangeName } from '../../i18n/changeText';
 import { useAsyncAction } from '../useAsyncAction';
 
 const MAX_LISTED_NAME_COUNT = 8;

@@ -22,7 +22,7 @@ export function useChangeMenu({ entry, refusal }: UnsyncedChange) {
   const sessionId = getSessionId(mutation);
   const canOpen = navigation && refusal !== 'not-member' && refusal !== 'session-deleted';
 
-  const rename = canOpen &&
+  const renameAction = canOpen &&
     mutation.collection === 'packs' &&
     refusal === 'pack-code-taken' && {
       label: t('sync.renamePack'),
@@ -32,7 +32,7 @@ export function useChangeMenu({ entry, refusal }: UnsyncedChange) {
         navigation.navigate('PackForm', { beanId, packId });
       },
     };
-  const open = canOpen &&
+  const openAction = canOpen &&
     sessionId !== null && {
       label: t('sync.openCupping'),
       icon: Coffee,
@@ -41,17 +41,17 @@ export function useChangeMenu({ entry, refusal }: UnsyncedChange) {
         navigation.navigate('Session', { sessionId, sampleId });
       },
     };
-  const share = mutation.collection === 'scores' && {
+  const shareAction = mutation.collection === 'scores' && {
     label: t('sync.share'),
     icon: Share2,
     onPress: () => shareScores([entry]),
   };
-  const retry = entry.refusal !== null && {
+  const retryAction = entry.refusal !== null && {
     label: t('common.retry'),
     icon: RefreshCw,
     onPress: () => retryChanges([entry]),
   };
-  const discard: MenuAction = {
+  const discardAction: MenuAction = {
     label: t('sync.discard.action'),
     icon: Trash,
     isDestructive: true,
@@ -59,7 +59,7 @@ export function useChangeMenu({ entry, refusal }: UnsyncedChange) {
   };
 
   return {
-    actions: [rename, open, share, retry, discard],
-    suggestedAction: entry.refusal && (rename || open || share || retry),
+    actions: [renameAction, openAction, shareAction, retryAction, discardAction],
+    suggestedAction: entry.refusal && (renameAction || openAction || shareAction || retryAction),
   };
 }

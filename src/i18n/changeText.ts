@@ -1,16 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import type { Score } from '../../../domain/documents';
-import type { ErrorCode } from '../../../domain/errors';
-import { FORM_DEFINITIONS } from '../../../domain/scoring';
-import type { UserChangeEntry } from '../../data/outbox/outboxStorage';
-import type { Formatters } from '../../i18n/formatters';
-import {
-  joinDetails,
-  listCupMarkLabels,
-  listDefectLabels,
-  listDescriptorLabels,
-} from '../../i18n/labels';
+import type { Score } from '../../domain/documents';
+import type { ErrorCode } from '../../domain/errors';
+import { FORM_DEFINITIONS } from '../../domain/scoring';
+import type { UserChangeEntry } from '../data/outbox/outboxStorage';
+import type { Formatters } from './formatters';
+import { joinDetails, listCupMarkLabels, listDefectLabels, listDescriptorLabels } from './labels';
 
 /** The refusals whose general error message does not say what to do with a queued change. */
 const EXPLAINED_REFUSALS = [
@@ -58,12 +53,13 @@ export function getRefusalText(t: TFunction, refusal: ErrorCode): string {
 }
 
 /** In the order of the score's form. */
-export function listScoreValues(t: TFunction, { formatScore }: Formatters, score: Score) {
-  return FORM_DEFINITIONS[score.form].attributes
+export function listScoreValues(t: TFunction, { formatScaleValue }: Formatters, score: Score) {
+  const { attributes, scale } = FORM_DEFINITIONS[score.form];
+  return attributes
     .filter(attribute => attribute in score.values)
     .map(attribute => ({
       name: t(`attributes.${attribute}`),
-      value: formatScore(score.values[attribute]),
+      value: formatScaleValue(score.values[attribute] ?? 0, scale),
     }));
 }
 
