@@ -98,6 +98,8 @@ export const longText: Scenario = async context => {
   await page.getByRole('switch', { name: t('cuppings.share.title') }).click();
   await pressButton(t('cuppings.share.choose'));
   await capture('cuppers-long');
+  await page.getByRole('searchbox').fill('xyz');
+  await capture('cuppers-no-results');
 };
 
 export const draft: Scenario = async context => {

@@ -95,6 +95,11 @@ export const roleChanges: Scenario = async context => {
   await chooseAction(owner.displayName, t('team.assignRole.chief'));
   await page.getByText(t('errors.last-owner')).waitFor();
   await capture('last-owner');
+  await getAdminFirestore().doc(`members/${chief.userId}`).update({ role: 'owner' });
+  await page.getByTestId(`member-${chief.userId}`).getByText(t('roles.owner')).waitFor();
+  await chooseAction(owner.displayName, t('team.assignRole.chief'));
+  await page.getByTestId('confirm-dialog').waitFor();
+  await capture('step-down');
 };
 
 export const invites: Scenario = async context => {

@@ -1,3 +1,4 @@
+import { MAX_DESCRIPTOR_COUNT } from '../../../domain/limits';
 import { dragSlider } from '../../chromium/actions';
 import { getAdminFirestore } from '../../fixtures/admin';
 import { createTeam } from '../../fixtures/companies';
@@ -84,6 +85,17 @@ export const scoring: Scenario = async context => {
   await dragSlider(screen.getByRole('slider').first(), 0.9);
   await screen.getByText(t('session.sync.savedLocally')).waitFor();
   await capture('offline-cue');
+};
+
+export const descriptorLimit: Scenario = async context => {
+  const { page, t, capture, pressButton } = context;
+  await openTable(context, { scores: {} });
+  await pressButton(t('descriptors.add'));
+  for (let index = 0; index <= MAX_DESCRIPTOR_COUNT; index++) {
+    await page.getByTestId('sheet').getByRole('checkbox').nth(index).click();
+  }
+  await page.getByText(t('descriptors.limit.listed', { max: MAX_DESCRIPTOR_COUNT })).waitFor();
+  await capture('descriptors-limit');
 };
 
 export const summary: Scenario = async context => {

@@ -1,7 +1,8 @@
+import { fillField } from '../../chromium/actions';
 import { getAdminFirestore } from '../../fixtures/admin';
-import { createTeam } from '../../fixtures/companies';
+import { createCompany, createTeam } from '../../fixtures/companies';
 import { writeDocuments } from '../../fixtures/documents';
-import { createBeanWithPack } from '../../fixtures/inventory';
+import { createBean, createBeanWithPack, createPack } from '../../fixtures/inventory';
 import { createSession } from '../../fixtures/sessions';
 import type { Scenario } from '../scenario';
 
@@ -82,4 +83,33 @@ export const severalChanges: Scenario = async context => {
   await capture('bulk-actions');
   await pressButton(t('common.moreActions'));
   await capture('menu');
+};
+
+/** A pack added offline whose ID another phone has taken, and the cupping that waits behind it. */
+export const takenPackCode: Scenario = async context => {
+  const { page, phone, t, signIn, capture, pressButton, goBack, openTab, openBean } = context;
+  const packCode = 'GH-031';
+  const { owner } = await createCompany();
+  const bean = await createBean(owner);
+  await signIn(owner);
+  await openTab('beans');
+  await openBean(bean.name);
+  await page.getByText(t('beans.detail.noPacksTitle')).waitFor();
+  await phone.network.cut();
+  await pressButton(t('beans.detail.addPack'));
+  await fillField(page, t('beans.pack.packCode'), packCode);
+  await fillField(page, t('beans.pack.weight'), '250');
+  await pressButton(t('common.save'));
+  await pressButton(t('beans.detail.cup'));
+  await pressButton(t('common.create'));
+  await page.getByTestId('session-screen').waitFor();
+  await goBack();
+  await goBack();
+  await createPack(owner, bean, { packCode });
+  await phone.network.restore();
+  await pressButton(t('sync.view'));
+  await page.getByText(t('sync.refusals.pack-code-taken')).waitFor();
+  await capture('pack-code-taken');
+  await page.getByText(t('sync.blocked')).scrollIntoViewIfNeeded();
+  await capture('blocked');
 };
