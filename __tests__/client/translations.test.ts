@@ -42,10 +42,10 @@ describe.each(LANGUAGE_CODES)('the %s resources', language => {
 test('Russian counts take the matching plural form', () => {
   const { t } = createI18n('ru');
   expect([1, 2, 5, 21].map(count => t('counts.days', { count }))).toEqual([
-    '1 день',
-    '2 дня',
-    '5 дней',
-    '21 день',
+    '1\u00A0день',
+    '2\u00A0дня',
+    '5\u00A0дней',
+    '21\u00A0день',
   ]);
 });
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { PROMINENT_FONT_SCALE, radius, spacing } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, PROMINENT_FONT_SCALE, radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 
 interface HeroCardProps extends PropsWithChildren {
@@ -20,6 +20,8 @@ export function HeroCard({
   children,
 }: HeroCardProps) {
   const styles = useStyles();
+  // An enlarged headline would break a name such as Huehuetenango within the word.
+  const isTextLarge = useWindowDimensions().fontScale >= COMPACT_FONT_SCALE;
   return (
     <View style={styles.card} testID={testID}>
       <View style={styles.titles}>
@@ -30,7 +32,7 @@ export function HeroCard({
         ) : null}
         <AppText
           role="heading"
-          variant={titleVariant}
+          variant={isTextLarge ? 'titleLarge' : titleVariant}
           maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
           color="onPrimaryContainer"
         >

@@ -58,7 +58,7 @@ export const tabs: Scenario = async context => {
   await dismissTip();
   await page.getByTestId('bean-row').first().waitFor();
   await capture('beans');
-  await page.getByTestId('bean-row').first().click();
+  await context.openBean('Huehuetenango');
   await page.getByTestId('bean-hero').waitFor();
   await capture('bean');
   await scrollBy(600);

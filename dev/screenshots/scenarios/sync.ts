@@ -110,6 +110,4 @@ export const takenPackCode: Scenario = async context => {
   await pressButton(t('sync.view'));
   await page.getByText(t('sync.refusals.pack-code-taken')).waitFor();
   await capture('pack-code-taken');
-  await page.getByText(t('sync.blocked')).scrollIntoViewIfNeeded();
-  await capture('blocked');
 };

@@ -9,7 +9,7 @@ import type { Bean } from '../../../domain/documents';
 import { getPackAge } from '../../../domain/packAge';
 import { useFormatters } from '../../context/LanguageContext';
 import { getProcessLabel, joinDetails } from '../../i18n/labels';
-import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, PROMINENT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { PackAgeBadge } from '../Badge';
 import { Card } from '../Card';
@@ -36,7 +36,12 @@ export const BeanRow = memo(function BeanRow({ bean, stock, isStockKnown, today 
       testID="bean-row"
     >
       <Row gap="md" align="baseline">
-        <AppText variant="titleMedium" numberOfLines={2} style={styles.name}>
+        <AppText
+          variant="titleMedium"
+          numberOfLines={2}
+          maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
+          style={styles.name}
+        >
           {bean.name}
         </AppText>
         {stock && (
@@ -45,7 +50,11 @@ export const BeanRow = memo(function BeanRow({ bean, stock, isStockKnown, today 
           </AppText>
         )}
       </Row>
-      <AppText color="onSurfaceVariant" numberOfLines={2}>
+      <AppText
+        color="onSurfaceVariant"
+        numberOfLines={2}
+        maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
+      >
         {joinDetails(
           getCountryName(bean.originCountry),
           bean.region,

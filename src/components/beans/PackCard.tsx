@@ -39,7 +39,7 @@ export function PackCard({ pack, today }: { pack: Pack; today: CalendarDate }) {
         <Row isWrapping style={styles.age}>
           <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.roastDate}>
             {t('beans.pack.roasted', { date: formatShortDate(pack.roastDate) })}
-            {' · '}
+            {'\u00A0· '}
             <AppText variant="bodySmall" color="onSurfaceVariant">
               {t('counts.days', { count: age.dayCount })}
             </AppText>

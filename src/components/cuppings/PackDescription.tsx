@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getPackAge } from '../../../domain/packAge';
 import type { SampleSource } from '../../../domain/sessionBuilder';
 import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/labels';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Badge, PackAgeBadge } from '../Badge';
@@ -19,7 +20,7 @@ export function PackDescription({ bean, pack }: SampleSource) {
       </AppText>
       <Row isWrapping style={styles.details}>
         <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.summary}>
-          {pack.packCode} · {t('counts.days', { count: dayCount })}
+          {joinDetails(pack.packCode, t('counts.days', { count: dayCount }))}
         </AppText>
         <PackAgeBadge label={label} />
         {pack.remainingG === 0 && <Badge label={t('cuppings.samples.emptyPack')} />}

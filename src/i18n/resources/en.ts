@@ -167,8 +167,8 @@ export const en = {
     aged: 'aged',
   },
   counts: {
-    days_one: '{{count}} day',
-    days_other: '{{count}} days',
+    days_one: '{{count}}\u00A0day',
+    days_other: '{{count}}\u00A0days',
     beans_one: '{{count}} bean',
     beans_other: '{{count}} beans',
     samples_one: '{{count}} sample',

@@ -169,10 +169,10 @@ export const ru: Translation<'few' | 'many'> = {
     aged: 'давняя обжарка',
   },
   counts: {
-    days_one: '{{count}} день',
-    days_few: '{{count}} дня',
-    days_many: '{{count}} дней',
-    days_other: '{{count}} дня',
+    days_one: '{{count}}\u00A0день',
+    days_few: '{{count}}\u00A0дня',
+    days_many: '{{count}}\u00A0дней',
+    days_other: '{{count}}\u00A0дня',
     beans_one: '{{count}}\u00A0сорт',
     beans_few: '{{count}}\u00A0сорта',
     beans_many: '{{count}}\u00A0сортов',
@@ -647,7 +647,7 @@ export const ru: Translation<'few' | 'many'> = {
       closed: 'Каппинг закрыт, оценки не изменить',
       submitted: 'Возобновить каппинг может шеф или владелец.',
       reopenHints: {
-        revealed: 'Чтобы исправить оценку, возобновите каппинг через меню.',
+        revealed: 'Чтобы исправить оценку, выберите в меню «Вернуть на исправление».',
         closed: 'Чтобы исправить оценку, нажмите «Возобновить».',
       },
       notLoaded: 'Вашей оценки ещё нет на телефоне. Она загрузится, когда появится связь.',
