@@ -58,6 +58,7 @@ export const tabs: Scenario = async context => {
   await dismissTip();
   await page.getByTestId('bean-row').first().waitFor();
   await capture('beans');
+  await page.getByRole('searchbox').fill('Huehue');
   await context.openBean('Huehuetenango');
   await page.getByTestId('bean-hero').waitFor();
   await capture('bean');
