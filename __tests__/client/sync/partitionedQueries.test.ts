@@ -1,8 +1,14 @@
 import { getAdminFirestore } from '../../../dev/fixtures/admin';
-import { createCompany } from '../../../dev/fixtures/companies';
+import { createCompany, createMember } from '../../../dev/fixtures/companies';
 import { createOwnership, writeDocuments } from '../../../dev/fixtures/documents';
 import { createBeanWithPack } from '../../../dev/fixtures/inventory';
-import { queryBeans, queryPacksInStock } from '../../../src/data/queries';
+import { createSession } from '../../../dev/fixtures/sessions';
+import {
+  queryBeans,
+  queryDocument,
+  queryPacksInStock,
+  querySubmittedScores,
+} from '../../../src/data/queries';
 import { MAX_UNPARTITIONED_COUNT } from '../../../src/data/store/partitionedSource';
 import { createSyncPhone, waitUntil } from './support/syncPhone';
 
@@ -63,4 +69,25 @@ test('a large list receives an edit that was made while the phone was offline', 
   await phone.network.restore();
   await waitUntil(() => getResult().isLive);
   expect(getResult().documents.filter(({ name }) => name === 'Nariño')).toHaveLength(1);
+});
+
+test('the rules let a barista listen to the id ranges of a large revealed table', async () => {
+  const { company, owner } = await createCompany();
+  const baristas = await Promise.all(
+    Array.from({ length: 6 }, () => createMember(company.id, 'barista')),
+  );
+  const { session, scores } = await createSession(owner, {
+    status: 'revealed',
+    sources: Array(40).fill(await createBeanWithPack(owner)),
+    participants: baristas,
+    scores: Object.fromEntries(baristas.map(({ userId }) => [userId, Array(40).fill({})])),
+  });
+  const phone = await createSyncPhone(baristas[0]);
+  const spec = querySubmittedScores(baristas[0], session.id);
+  await phone.loadQuery(queryDocument('sessions', session.id));
+  await phone.loadQuery(spec);
+  await phone.client.cache.persist();
+  await phone.restart();
+  const getResult = await phone.loadQuery(spec);
+  expect(listSortedIds(getResult().documents)).toEqual(listSortedIds(scores));
 });
