@@ -44,8 +44,13 @@ export function getMutationPath(mutation: Mutation): string {
   return getDocumentPath(mutation.collection, mutation.document.id);
 }
 
+/** The samples that `mutation` writes together with its session. */
+export function getMutationSamples(mutation: Mutation): Sample[] {
+  return mutation.collection === 'sessions' ? (mutation.samples ?? []) : [];
+}
+
 export function getDocumentWrites(mutation: Mutation): DocumentWrite[] {
-  const samples = mutation.collection === 'sessions' ? (mutation.samples ?? []) : [];
+  const samples = getMutationSamples(mutation);
   return [
     ...samples.map((document): DocumentWrite => ({ collection: 'samples', document })),
     { collection: mutation.collection, document: mutation.document },
@@ -58,7 +63,7 @@ export function getPrerequisitePaths(mutation: Mutation): string[] {
     case 'packs':
       return [getDocumentPath('beans', mutation.document.beanId)];
     case 'sessions':
-      return (mutation.samples ?? []).map(sample => getDocumentPath('packs', sample.packId));
+      return getMutationSamples(mutation).map(sample => getDocumentPath('packs', sample.packId));
     case 'scores':
       return [getDocumentPath('sessions', mutation.document.sessionId)];
     case 'participants': {

@@ -6,6 +6,7 @@ import { AppError } from '../../../domain/errors';
 import { beanSchema } from '../../../domain/formSchemas';
 import { isCreator, type Actor } from '../../../domain/permissions';
 import type { DataClient } from '../dataClient';
+import { getMutationSamples } from '../outbox/mutations';
 import { BEAN_SAMPLE_PAGE_SIZE, queryBeanPacks, queryBeanSamples } from '../queries';
 
 // The user's own documents go through the outbox. Another member's go through a callable.
@@ -42,9 +43,7 @@ export function setBeanArchived(
 
 /** The server cannot check these before a deletion, because it does not have them yet. */
 function listPendingSamples({ outbox }: DataClient): Sample[] {
-  return [...outbox.entries.values()].flatMap(({ mutation }) =>
-    mutation.collection === 'sessions' ? (mutation.samples ?? []) : [],
-  );
+  return [...outbox.entries.values()].flatMap(({ mutation }) => getMutationSamples(mutation));
 }
 
 export async function deleteBean(client: DataClient, beanId: string): Promise<void> {
