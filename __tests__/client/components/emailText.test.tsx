@@ -10,15 +10,20 @@ function renderEmail(fontScale) {
   render(<EmailText selectable>{EMAIL}</EmailText>, { wrapper: PaperProvider });
 }
 
-test('at the default font size, the address is unchanged and can be copied', () => {
-  renderEmail(1);
+test.each([
+  [1, EMAIL],
+  [2, 'head\u200B.roaster\u200B@example\u200B.com'],
+])('at font scale %d, the address is rendered as %j', (fontScale, expectedText) => {
+  renderEmail(fontScale);
 
-  expect(screen.getByText(EMAIL)).toHaveProp('selectable', true);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('with large text, the address can wrap before each separator and cannot be copied', () => {
-  renderEmail(2);
+test.each([
+  [1, true],
+  [2, false],
+])('at font scale %d, selectable is %s', (fontScale, isSelectable) => {
+  renderEmail(fontScale);
 
-  const text = screen.getByText('head\u200B.roaster\u200B@example\u200B.com');
-  expect(text).toHaveProp('selectable', false);
+  expect(screen.getByText(/^head/)).toHaveProp('selectable', isSelectable);
 });

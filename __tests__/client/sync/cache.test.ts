@@ -86,12 +86,22 @@ describe('a corrupt cache entry', () => {
     await phone.restart();
   }
 
-  test('is not shown as an empty list, and is refetched', async () => {
+  async function restartOfflineWithCorruptBean() {
     const { owner, bean, phone, spec } = await createPhoneWithCachedBean();
     await phone.network.cut();
     await corruptBucket(phone, owner, getBucketIndex(bean.id));
     const getBeans = phone.watchQuery(spec);
-    await waitUntil(() => getBeans().status === 'unavailable');
+    await waitUntil(() => getBeans().status !== 'loading');
+    return { bean, phone, getBeans };
+  }
+
+  test('is not shown as an empty list', async () => {
+    const { getBeans } = await restartOfflineWithCorruptBean();
+    expect(getBeans().status).toBe('unavailable');
+  });
+
+  test('is refetched', async () => {
+    const { bean, phone, getBeans } = await restartOfflineWithCorruptBean();
     await phone.network.restore();
     await waitUntil(() => getBeans().isLive);
     expect(getBeans().documents).toEqual([bean]);
