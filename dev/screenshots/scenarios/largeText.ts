@@ -60,7 +60,6 @@ export const tabs: Scenario = async context => {
   await capture('beans');
   await page.getByRole('searchbox').fill('Huehue');
   await context.openBean('Huehuetenango');
-  await page.getByTestId('bean-hero').waitFor();
   await capture('bean');
   await scrollBy(600);
   await capture('bean-packs');
